@@ -1,0 +1,3 @@
+export async function handleClientPage(services, request, response) {
+  response.sendStatus(501);
+}

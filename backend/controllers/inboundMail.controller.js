@@ -1,0 +1,3 @@
+export async function handleInboundMail(services, request, response) {
+  response.sendStatus(501);
+}

@@ -1,0 +1,3 @@
+export async function handleRadarWebhook(services, request, response) {
+  response.sendStatus(501);
+}

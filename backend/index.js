@@ -1,0 +1,7 @@
+import { buildFunctions } from './buildFunctions.js';
+
+// Vendor integration point: pass a MediaStore, PushService and BillingService here. See docs/deploy.md.
+const vendors = { media: null, push: null, billing: null };
+
+export const { api, vault, inboundMail, radarWebhook, clientPages, jobRunner, sweep } =
+  buildFunctions(vendors);
