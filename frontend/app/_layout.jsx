@@ -1,0 +1,2 @@
+export { RootLayout as default } from '../src/screens/shell/RootLayout';
+export { CrashScreen as ErrorBoundary } from '../src/screens/shell/CrashScreen';

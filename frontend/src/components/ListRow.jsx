@@ -1,0 +1,98 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider, Switch } from 'react-native-paper';
+import { Card } from './Card';
+import { Icon, IconTile } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A card of rows under an optional `title`. `action` sits at the right of the title. */
+export function RowGroup({ title, action, footer, children }) {
+  return (
+    <Column gap={action ? 2 : 8}>
+      {Boolean(title) && (
+        <Row justify="space-between" style={styles.caption}>
+          <Text role="heading" aria-level={2} variant="overline" color="textMuted">
+            {title}
+          </Text>
+          {action}
+        </Row>
+      )}
+      <Card gap={0} style={styles.group}>
+        {Children.toArray(children).map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider />}
+            {child}
+          </Fragment>
+        ))}
+      </Card>
+      {Boolean(footer) && (
+        <Text variant="caption" color="textMuted" style={styles.caption}>
+          {footer}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** `leading` replaces the icon tile. `trailing` replaces the chevron that a row with `onPress` has. */
+export function ListRow({
+  label,
+  hint,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  labelLines = 2,
+  ...props
+}) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container {...props} {...(onPress && { onPress })} style={styles.row}>
+      {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
+      <Column grow gap={1}>
+        <Text numberOfLines={labelLines} style={styles.label}>
+          {label}
+        </Text>
+        {Boolean(hint) && (
+          <Text variant="caption" color="textMuted" numberOfLines={3}>
+            {hint}
+          </Text>
+        )}
+      </Column>
+      {Boolean(value) && (
+        <Text variant="small" color="textSecondary" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing === undefined
+        ? onPress && <Icon name="chevron-forward" size={18} color="textMuted" />
+        : trailing}
+    </Container>
+  );
+}
+
+export function SwitchRow({ value, onChange, disabled, ...props }) {
+  const control = (
+    <Switch aria-label={props.label} value={value} onValueChange={onChange} disabled={disabled} />
+  );
+  return <ListRow {...props} trailing={control} />;
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: 4 },
+  group: { padding: 0 },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  label: { fontWeight: '500' },
+  value: { maxWidth: '50%', textAlign: 'right' },
+});

@@ -1,0 +1,24 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { createSubmitHandler } from '../../hooks/useSchemaForm';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+
+/** A form's main button, under its error. `hasFieldSummary` suits forms whose fields can scroll out of view. */
+export function SubmitButton({ form, onSubmit, label, hasFieldSummary = false, ...props }) {
+  const { t } = useTranslation();
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const fieldSummary = hasFieldSummary && Object.keys(errors).length > 0 ? t('form.hasErrors') : null;
+  const message = errors.root?.message ?? fieldSummary;
+  return (
+    <>
+      {Boolean(message) && <Notice tone="red" message={message} />}
+      <Button
+        {...props}
+        label={label ?? t('common.save')}
+        isLoading={isSubmitting}
+        onPress={createSubmitHandler(form, onSubmit)}
+      />
+    </>
+  );
+}

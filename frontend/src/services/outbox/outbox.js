@@ -1,0 +1,128 @@
+import { loadItemStore } from './itemStore.js';
+import { createSender } from './sender.js';
+
+/**
+ * The ordered, persistent queue of a member's writes. An item is `queued`, `sending`, `failed` or
+ * `applied`. An applied item keeps overlaying the cache for `settleDelayMs`, while listeners catch up.
+ *
+ * `transport` has `isOffline()`, `send(item)`, `cancel(item)` and `upload(file)`.
+ */
+export async function loadOutbox({
+  storage,
+  transport,
+  onSettled,
+  retryDelayMs = 1000,
+  settleDelayMs = 20_000,
+}) {
+  const itemStore = await loadItemStore(storage);
+  const settleTimeoutIds = new Set();
+  const listeners = new Set();
+  const sender = createSender({
+    itemStore,
+    transport,
+    retryDelayMs,
+    onApplied: markApplied,
+    onFailed: markFailed,
+  });
+
+  function emit(event) {
+    for (const listener of listeners) listener(event);
+  }
+
+  function scheduleSettle(item) {
+    const timeoutId = setTimeout(() => {
+      settleTimeoutIds.delete(timeoutId);
+      onSettled(item);
+      itemStore.remove(item.id).catch(console.warn);
+    }, settleDelayMs);
+    settleTimeoutIds.add(timeoutId);
+  }
+
+  async function markApplied(item, { result, paths, writtenAt }) {
+    // A patch for a record that the server did not write would never be caught up with.
+    const changes = {
+      state: 'applied',
+      writtenAt,
+      patches: item.patches.filter(({ path }) => paths.includes(path)),
+    };
+    await itemStore.update(item.id, changes);
+    scheduleSettle({ ...item, ...changes });
+    emit({ type: 'applied', item, result });
+  }
+
+  async function markFailed(item, { kind = 'fault', code, message, field }) {
+    if (!itemStore.getItem(item.id)) return; // Withdrawn while the request was in flight.
+    const error = { kind, code, message, field };
+    // The user cannot act on bookkeeping such as a read mark, so it must not block their real work.
+    await (item.summary ? itemStore.update(item.id, { state: 'failed', error }) : itemStore.remove(item.id));
+    emit({ type: 'failed', item, error });
+  }
+
+  /** Resolves once the item is saved on the device. */
+  async function enqueue({ delayMs = 0, files = [], summary = null, editPath = null, ...fields }) {
+    const createdAt = Date.now();
+    const notBefore = delayMs > 0 ? createdAt + delayMs : 0;
+    const status = { state: 'queued', wasSent: false, faultCount: 0, error: null };
+    await itemStore.add({ ...fields, ...status, files, summary, editPath, createdAt, notBefore });
+    sender.drain();
+  }
+
+  async function retry(id) {
+    await itemStore.update(id, { state: 'queued', faultCount: 0, error: null });
+    sender.drain();
+  }
+
+  /**
+   * Removes an item and returns true, or returns false when the server has applied it. Rejects when an
+   * item that was sent cannot be cancelled for lack of a connection.
+   */
+  async function withdraw(id) {
+    const item = itemStore.getItem(id);
+    if (!item || item.state === 'applied') return false;
+    if (item.wasSent && (await transport.cancel(item)).wasApplied) {
+      // Sending it again returns the first result, which moves the item to `applied`.
+      if (itemStore.getItem(id)?.state === 'failed') await retry(id);
+      return false;
+    }
+    await itemStore.remove(id);
+    sender.drain();
+    return true;
+  }
+
+  /** Ends every delay, the undo window included, and sends what it can. */
+  function flush() {
+    const delayedItems = itemStore.getItems().filter((item) => item.notBefore > 0);
+    for (const { id } of delayedItems) itemStore.updateInMemory(id, { notBefore: 0 });
+    return sender.drain();
+  }
+
+  /** `listener` receives `{ type: 'applied', item, result }` and `{ type: 'failed', item, error }`. */
+  function addListener(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  function close() {
+    sender.stop();
+    settleTimeoutIds.forEach(clearTimeout);
+  }
+
+  itemStore
+    .getItems()
+    .filter((item) => item.state === 'applied')
+    .forEach(scheduleSettle);
+
+  const { store, getItem, removeUnreadable } = itemStore;
+  return {
+    store,
+    getItem,
+    removeUnreadable,
+    enqueue,
+    retry,
+    withdraw,
+    flush,
+    drain: sender.drain,
+    addListener,
+    close,
+  };
+}

@@ -1,0 +1,3 @@
+export function createDeviceAuthentication() {
+  return null;
+}

@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { ServicesContext } from './context/services';
+import './locales/i18n';
+import { CrashScreen } from './screens/shell/CrashScreen';
+import { startAuth } from './services/authState';
+import { assertVendorInterfaces } from './services/vendorInterfaces';
+
+const routes = require.context('../app', true, /\.jsx?$/);
+
+/**
+ * Starts the app. `createServices()` returns `{ firebase, signInUrl }`, the vendor services `media`, `push`
+ * and `billing`, and the device services that differ between the release and dev entry points.
+ */
+export function startApp(createServices) {
+  preventAutoHideAsync();
+  try {
+    const services = createServices();
+    assertVendorInterfaces(services);
+    startAuth(services);
+    registerRootComponent(() => (
+      <ServicesContext value={services}>
+        <ExpoRoot context={routes} />
+      </ServicesContext>
+    ));
+  } catch (error) {
+    registerRootComponent(() => <CrashScreen error={error} />);
+  }
+}

@@ -1,0 +1,76 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { getCalendars, getLocales } from 'expo-localization';
+import { t } from 'i18next';
+
+export const DEVICE_LOCALE = getLocales()[0].languageTag;
+const { uses24hourClock } = getCalendars()[0];
+
+const createFormatter = (options) => new Intl.DateTimeFormat(DEVICE_LOCALE, options);
+const timeFormatter = createFormatter({
+  hour: 'numeric',
+  minute: '2-digit',
+  ...(typeof uses24hourClock === 'boolean' && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
+});
+const DATE_FORMATTERS = {
+  weekday: createFormatter({ weekday: 'short' }),
+  short: createFormatter({ day: 'numeric', month: 'short' }),
+  day: createFormatter({ weekday: 'short', day: 'numeric', month: 'short' }),
+  full: createFormatter({ day: 'numeric', month: 'short', year: 'numeric' }),
+  month: createFormatter({ month: 'long', year: 'numeric' }),
+};
+
+/**
+ * Formats an instant in the device's zone, or a `YYYY-MM-DD` date, which is the same day in every zone.
+ * `style` is `weekday`, `short`, `day`, `full` or `month`.
+ */
+export function formatDate(value, style = 'full') {
+  return DATE_FORMATTERS[style].format(typeof value === 'string' ? parseISO(value) : value);
+}
+
+/** Formats an instant in the device's zone, or an `HH:mm` clock time. */
+export function formatTime(value) {
+  return timeFormatter.format(typeof value === 'string' ? parseISO(`2000-01-01T${value}`) : value);
+}
+
+export function formatDateTime(instant) {
+  const isThisYear = new Date(instant).getFullYear() === new Date().getFullYear();
+  return `${formatDate(instant, isThisYear ? 'day' : 'full')}, ${formatTime(instant)}`;
+}
+
+/** The shortest unambiguous form for a list row: a time today, then a weekday, then a date. */
+export function formatListTime(instant, now = Date.now()) {
+  const ageInDays = differenceInCalendarDays(now, instant);
+  if (ageInDays === 0) return formatTime(instant);
+  if (ageInDays === 1) return t('common.yesterday');
+  if (ageInDays > 1 && ageInDays < 7) return formatDate(instant, 'weekday');
+  return formatDate(instant, Math.abs(ageInDays) < 300 ? 'short' : 'full');
+}
+
+export function formatDuration(totalMinutes) {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return t('common.minutes', { minutes });
+  return t(minutes === 0 ? 'common.hours' : 'common.hoursMinutes', { hours, minutes });
+}
+
+/** `amount` is a decimal string, such as `380.00`. */
+export function formatMoney(amount, currency) {
+  return new Intl.NumberFormat(DEVICE_LOCALE, { style: 'currency', currency }).format(Number(amount));
+}
+
+export function formatNumber(value, options) {
+  return new Intl.NumberFormat(DEVICE_LOCALE, options).format(value);
+}
+
+export function formatFileSize(byteCount) {
+  const kilobytes = Math.max(1, Math.round(byteCount / 1024));
+  if (kilobytes < 1000) return t('common.kilobytes', { size: kilobytes });
+  return t('common.megabytes', { size: formatNumber(kilobytes / 1024, { maximumFractionDigits: 1 }) });
+}
+
+/** Returns the `YYYY-MM-DD` date of a Date or instant in the device's zone. */
+export function toDeviceDate(value) {
+  return lightFormat(value, 'yyyy-MM-dd');
+}
