@@ -1,0 +1,3 @@
+import { buildAppConfig } from '@rovedesk/frontend/app.config.js';
+
+export default buildAppConfig('../frontend');

@@ -1,0 +1,1 @@
+module.exports = require('@rovedesk/frontend/babel.config.cjs');

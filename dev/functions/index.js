@@ -1,0 +1,6 @@
+import { buildFunctions } from '../../backend/buildFunctions.js';
+import { createServerStandIns } from './standIns.js';
+
+// The emulator never fires schedules, so `sweep` is left out and stack/sweepTicker.js runs it.
+export const { api, vault, inboundMail, radarWebhook, clientPages, jobRunner } =
+  buildFunctions(createServerStandIns());

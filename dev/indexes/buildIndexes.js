@@ -1,0 +1,75 @@
+import { loadSampleQueries } from './queryCatalogue.js';
+
+const RANGE_OPERATORS = ['<', '<=', '>', '>='];
+
+// Large values that no query filters on.
+const UNINDEXED_FIELDS = {
+  agreements: ['text'],
+  jobs: ['payload'],
+  messages: ['bodyHtml', 'bodyText', 'quotedHtml'],
+  notes: ['text'],
+  receipts: ['response'],
+};
+
+const TTL_FIELDS = { receipts: 'expiresAt' };
+
+// Serves hasActiveMemberInAnyWorkspace, the one query that is outside the catalogue.
+const MEMBER_EMAIL_INDEX = {
+  collectionGroup: 'members',
+  queryScope: 'COLLECTION_GROUP',
+  fields: ['active', 'email'].map((fieldPath) => ({ fieldPath, order: 'ASCENDING' })),
+};
+
+/** Returns the composite index that `query` needs, or `null` when single-field indexes serve it. */
+export function deriveIndex({ collection, where, orderBy, sum }) {
+  const equalityFilters = where.filter(([, operator]) => !RANGE_OPERATORS.includes(operator));
+  const rangeFields = where
+    .filter(([, operator]) => RANGE_OPERATORS.includes(operator))
+    .map(([field]) => field);
+
+  // Firestore orders by any range field that `orderBy` omits, and a summed field must be in the index.
+  const directionsByField = new Map(orderBy);
+  for (const field of [...rangeFields.sort(), ...[...sum].sort()]) {
+    if (!directionsByField.has(field)) directionsByField.set(field, orderBy.at(-1)?.[1] ?? 'asc');
+  }
+  if (directionsByField.size === 0) return null;
+
+  const fields = [
+    ...equalityFilters
+      .toSorted(([left], [right]) => (left < right ? -1 : 1))
+      .map(([fieldPath, operator]) =>
+        operator === 'array-contains'
+          ? { fieldPath, arrayConfig: 'CONTAINS' }
+          : { fieldPath, order: 'ASCENDING' },
+      ),
+    ...[...directionsByField].map(([fieldPath, direction]) => ({
+      fieldPath,
+      order: direction === 'desc' ? 'DESCENDING' : 'ASCENDING',
+    })),
+  ];
+  return fields.length > 1
+    ? { collectionGroup: collection.split('/').pop(), queryScope: 'COLLECTION', fields }
+    : null;
+}
+
+/** Returns the content of firestore.indexes.json. */
+export async function buildIndexes() {
+  const derivedIndexes = (await loadSampleQueries()).map(({ query }) => deriveIndex(query)).filter(Boolean);
+  const uniqueIndexes = new Set(
+    [...derivedIndexes, MEMBER_EMAIL_INDEX].map((index) => JSON.stringify(index)),
+  );
+  return {
+    indexes: [...uniqueIndexes].sort().map((text) => JSON.parse(text)),
+    fieldOverrides: [
+      ...Object.entries(UNINDEXED_FIELDS).flatMap(([collectionGroup, fieldPaths]) =>
+        fieldPaths.map((fieldPath) => ({ collectionGroup, fieldPath, indexes: [] })),
+      ),
+      ...Object.entries(TTL_FIELDS).map(([collectionGroup, fieldPath]) => ({
+        collectionGroup,
+        fieldPath,
+        ttl: true,
+        indexes: [],
+      })),
+    ],
+  };
+}

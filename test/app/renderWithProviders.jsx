@@ -1,0 +1,24 @@
+import { render } from '@testing-library/react-native';
+import { Portal } from 'react-native-paper';
+import { AppThemeProvider } from '../../frontend/src/context/AppThemeProvider';
+import { DialogProvider } from '../../frontend/src/context/DialogProvider';
+import { ServicesContext } from '../../frontend/src/context/services';
+import { SessionContext } from '../../frontend/src/context/session';
+import { ToastProvider } from '../../frontend/src/context/ToastProvider';
+import '../../frontend/src/locales/i18n';
+
+export function renderWithProviders(element, { services = {}, session = null } = {}) {
+  return render(
+    <ServicesContext value={services}>
+      <SessionContext value={session}>
+        <AppThemeProvider>
+          <DialogProvider>
+            <ToastProvider>
+              <Portal.Host>{element}</Portal.Host>
+            </ToastProvider>
+          </DialogProvider>
+        </AppThemeProvider>
+      </SessionContext>
+    </ServicesContext>,
+  );
+}
