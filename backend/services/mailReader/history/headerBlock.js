@@ -1,0 +1,66 @@
+import { HEADER_LABELS, REPLY_SEPARATOR } from './vocabulary.js';
+
+export const RULE_LINE = /^[-_=—*]{5,}$/;
+
+const MAX_BLOCK_LINE_COUNT = 20;
+const MAX_CONTINUATION_LINE_COUNT = 3;
+const LABELLED_LINE = /^\*?([^:：*]{1,24})\*?[:：]\*?(.*)$/;
+
+function parseHeaderLine(line) {
+  const match = line && LABELLED_LINE.exec(line.text);
+  if (!match) return null;
+  const label = match[1].trim();
+  const field = HEADER_LABELS.find(({ pattern }) => pattern.test(label))?.field;
+  return field ? { field, value: match[2].trim() } : null;
+}
+
+function collectFields(lines, firstIndex) {
+  const fields = {};
+  let endIndex = firstIndex;
+  let lastField = null;
+  const limitIndex = Math.min(lines.length, firstIndex + MAX_BLOCK_LINE_COUNT);
+  for (let index = firstIndex; index < limitIndex; index += 1) {
+    const header = parseHeaderLine(lines[index]);
+    if (header) {
+      if (header.field !== 'other' && header.field in fields) break;
+      fields[header.field] = header.value;
+      lastField = header.field;
+      endIndex = index + 1;
+    } else if (!lastField || lines[index].followsBlank || index - endIndex >= MAX_CONTINUATION_LINE_COUNT) {
+      break;
+    } else if (lastField === 'from') {
+      fields.from += ` ${lines[index].text}`;
+    }
+  }
+  return { fields, endIndex };
+}
+
+/**
+ * Matches the From/Sent/To/Subject block that Outlook and others write above history, with its separator,
+ * at `lines[startIndex]`. Returns null or `{ endIndex, fields, hasSeparator }`.
+ */
+export function matchHeaderBlock(lines, startIndex) {
+  const { text, followsRule } = lines[startIndex];
+  const hasReplySeparator = REPLY_SEPARATOR.test(text);
+  const hasSeparatorLine = hasReplySeparator || RULE_LINE.test(text);
+  const { fields, endIndex } = collectFields(lines, startIndex + (hasSeparatorLine ? 1 : 0));
+  if (!fields.from) return null;
+  // Clients do not quote trace headers; people paste them.
+  if (
+    'trace' in fields ||
+    (!hasSeparatorLine &&
+      !followsRule &&
+      !lines[startIndex].followsBlank &&
+      parseHeaderLine(lines[startIndex - 1]))
+  )
+    return null;
+
+  const fieldCount = ['date', 'to', 'subject'].filter((field) => field in fields).length;
+  const hasTimestamp = /\d[:.h]\d\d/.test(fields.date ?? '');
+  const hasSeparator = hasSeparatorLine || followsRule;
+  // A leave request or an itinerary has From, To and Date lines too.
+  const describesMail = fields.from.includes('@')
+    ? hasTimestamp || hasSeparator || fieldCount === 3
+    : 'subject' in fields && (hasTimestamp || hasSeparator);
+  return hasReplySeparator || (fieldCount >= 2 && describesMail) ? { endIndex, fields, hasSeparator } : null;
+}
