@@ -9,7 +9,11 @@ const BASE64_IMAGE_PREFIX = /^(image\/[\w.+-]{1,40})[^,]{0,200};base64,/i;
 const UNSAFE_NAME_CHARACTERS = /[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
 
 function sanitizeFileName(fileName) {
-  const safeName = (fileName ?? '').replace(UNSAFE_NAME_CHARACTERS, '').replace(/[/\\]/g, '_').trim();
+  const safeName = (fileName ?? '')
+    .normalize()
+    .replace(UNSAFE_NAME_CHARACTERS, '')
+    .replace(/[/\\]/g, '_')
+    .trim();
   return /^\.*$/.test(safeName) ? null : safeName;
 }
 

@@ -27,7 +27,10 @@ export function readHeaders(message) {
     messageId: parseMessageIds(message.messageId)[0] ?? null,
     inReplyTo: parseMessageIds(message.inReplyTo),
     references: parseMessageIds(message.references),
-    subject: (message.subject ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim(),
+    subject: (message.subject ?? '')
+      .normalize()
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim(),
     from: flattenAddresses([message.from, message.sender])[0] ?? null,
     replyTo: flattenAddresses(message.replyTo),
     to: flattenAddresses(message.to),

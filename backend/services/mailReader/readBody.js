@@ -7,14 +7,20 @@ import { splitLines } from './markup/splitLines.js';
 import { tokenizeHtml } from './markup/tokenizeHtml.js';
 import { LINE_BREAK_TOKEN, tokenizeText } from './markup/tokenizeText.js';
 
+const TERMINAL_COLOR_CODES = /\u001B\[[\d;]{0,30}m/g;
 const CONTROL_CHARACTERS = /[^\P{Cc}\t\n\r\f]/gu;
+
+/** Removes terminal colour codes and control characters, and composes accents so that search matches. */
+function cleanText(text) {
+  return text.replace(TERMINAL_COLOR_CODES, '').replace(CONTROL_CHARACTERS, '').normalize();
+}
 
 /** Prefers the HTML alternative, unless it shows nothing. */
 function tokenizeBody({ html, text }) {
-  const htmlTokens = tokenizeHtml(html.replace(CONTROL_CHARACTERS, ''));
+  const htmlTokens = tokenizeHtml(cleanText(html).trim());
   const htmlLines = splitLines(htmlTokens);
   if (htmlLines.length > 0) return { tokens: htmlTokens, lines: htmlLines };
-  const tokens = tokenizeText(text.replace(CONTROL_CHARACTERS, ''));
+  const tokens = tokenizeText(cleanText(text));
   return { tokens, lines: splitLines(tokens) };
 }
 

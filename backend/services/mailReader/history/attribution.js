@@ -1,65 +1,85 @@
 import { ATTRIBUTION_VERB, DATE_OPENERS } from './vocabulary.js';
 
-const MAX_WRAPPED_LINE_COUNT = 3;
+const MAX_WRAPPED_LINE_COUNT = 4;
 const MAX_ATTRIBUTION_LENGTH = 320;
 const ADDRESS = /[\w.+-]@[\w-]+\.\w/;
-const DATE = /(?<!\d)(?:19|20)\d\d(?!\d)|\d[./-]\d{1,2}[./-]\d\d|\d:\d\d/;
-const DATE_START = new RegExp(
-  `^[- ]*(?:${DATE_OPENERS} ?(?:[\\p{L}-]+[.,]{0,2} ){0,3}|(?:[\\p{L}-]+\\.?, |\\p{Ll}{2,4}\\.? )(?:\\p{L}+ )?)?\\d`,
-  'u',
-);
-// New words and the attribution on one line: "Yes please. On 5 Jan ..."
+const BRACKETED_ADDRESS = /[<(] ?(?:mailto:)?[\w.+=-]+@[\w-]+\.\w/;
+const YEAR = /(?<!\d)(?:19|20)\d\d(?!\d)/;
+const DATE = new RegExp(`${YEAR.source}|\\d[./-]\\d{1,2}[./-]\\d\\d|\\d:\\d\\d`);
+// Clients write a date with a time or with commas, unlike the author's "At 10:32 the console wrote:".
+const CLIENT_DATE = /\d\d\D{1,12}\d{1,2}[:.h]\d\d|\d.*[,，]|[,，].*\d{4}/;
+const OPENER_AND_DAY = `${DATE_OPENERS} ?(?:[\\p{L}-]+[.,]{0,2} ){0,3}`;
+const WEEKDAY = '(?:[\\p{L}-]+\\.?, |\\p{Ll}{2,4}\\.? )(?:\\p{L}+ )?';
+const DATE_START = new RegExp(`^[- ]*(?:${OPENER_AND_DAY}|${WEEKDAY})?\\d`, 'u');
+// New words and the attribution on one line: "Room 4. On 5 Jan ..."
 const EMBEDDED_DATE_START = new RegExp(`[^- ][- ]*${DATE_OPENERS} (?:[\\p{L}-]+[.,]{0,2} ){0,3}\\d`, 'u');
 const AUTHOR_START = /^(?:[^\s.!?,]+ ){0,5}[<(]?[\w.+-]+@/;
-const ENDS_WITH_MAILBOX = /@[\w.-]+ ?(?:>+ ?[:：]?|\)?[:：])$/;
+// "Sam Ortiz wrote:" in a client's own form, as opposed to the author's "The vendor wrote:".
 const BARE_NAME = /^(?:\p{Lu}\S* ){2,4}\p{Ll}[\p{Ll} ]{3,10}:$/u;
-const SENDER_CLAUSE = /\d (?:from|от) .*>:$/;
+const DASHED_LINE = /^-{3,}[^-].*--$/;
+// A mailbox with a display name, which a log line that ends in an address lacks.
+const FINAL_MAILBOX = /(?:\p{Lu}[^\s\p{Lu}]*|"|@[\w.-]+) < ?[\w.+-]+@[\w.-]+ ?> ?[:：]?$/u;
+const FINAL_COLON = /[:：]$/;
 
 function classifyText(text) {
   if (text.length > MAX_ATTRIBUTION_LENGTH) return null;
   const hasAddress = ADDRESS.test(text);
-  const hasColon = /[:：]$/.test(text);
-  if (!hasAddress && !hasColon) return null;
+  const hasColon = FINAL_COLON.test(text);
+  const isDashed = DASHED_LINE.test(text);
+  if (!hasAddress && !hasColon && !isDashed) return null;
 
-  const hasVerb = ATTRIBUTION_VERB.test(text);
+  const hasVerb = ATTRIBUTION_VERB.test(text) || (hasAddress && hasColon && text.startsWith('Quoting '));
   const hasDate = DATE.test(text);
-  if (
-    !hasVerb &&
-    !(hasAddress && ((hasDate && (hasColon || ENDS_WITH_MAILBOX.test(text))) || text.startsWith('Quoting ')))
-  )
-    return null;
+  const endsWithMailbox = FINAL_MAILBOX.test(text);
+  // In a language whose verb is unknown, a year and a bracketed address still identify the line.
+  const hasMailbox = BRACKETED_ADDRESS.test(text);
+  if (!hasVerb && !(hasMailbox && YEAR.test(text) && (hasColon || endsWithMailbox))) return null;
 
-  const startsWithDate = hasDate && DATE_START.test(text) && !EMBEDDED_DATE_START.test(text);
+  const hasEmbeddedStart = EMBEDDED_DATE_START.test(text);
+  const startsWithDate = hasDate && DATE_START.test(text) && !hasEmbeddedStart;
+  const startsWithAuthor = (AUTHOR_START.test(text) || isDashed) && !hasEmbeddedStart;
+  const isFoldable = (hasVerb || endsWithMailbox) && (startsWithDate || startsWithAuthor);
   return {
     hasVerb,
-    hasDetails: hasDate || hasAddress,
     startsWithDate,
+    isFoldable,
+    hasEmbeddedStart,
+    hasDetails:
+      hasMailbox ||
+      (hasAddress && (startsWithDate || /^\S+@/.test(text))) ||
+      isDashed ||
+      (hasDate && CLIENT_DATE.test(text)),
     isBareName: BARE_NAME.test(text),
-    isFoldable:
-      (hasVerb || ENDS_WITH_MAILBOX.test(text)) && (startsWithDate || (!hasDate && AUTHOR_START.test(text))),
-    // Without quote marks after it, only a complete attribution shows that history follows.
-    isConclusive: startsWithDate && hasAddress && (hasVerb || SENDER_CLAUSE.test(text)),
+    isConclusive: isFoldable && hasDate && hasAddress && (hasVerb || hasColon),
   };
+}
+
+/** Returns `text` joined with `line`, or null when `line` cannot be its wrapped continuation. */
+function joinContinuation(text, firstLine, line) {
+  if (!line || line.followsBlank || !(DATE_START.test(text) || AUTHOR_START.test(text))) return null;
+  // A wrap before the closing bracket of an address looks like a quote mark.
+  if (line.isQuoted && /<[^<>]*@[^<>]*$/.test(text)) return `${text}> ${line.text}`;
+  if (line.isQuoted !== firstLine.isQuoted || classifyText(line.text)?.startsWithDate) return null;
+  return `${text} ${line.text}`;
 }
 
 /**
  * Matches an attribution ("On DATE, AUTHOR wrote:") that starts at `lines[startIndex]` and may be wrapped.
- * Returns null or `{ endIndex, hasDetails, isFoldable, isConclusive }`. It is not foldable when its line
- * may also hold new words.
+ * Returns null or a match that ends before `endIndex`. `isFoldable` is false when its line may also hold
+ * new words. `isConclusive` means that history follows even without quote marks.
  */
 export function matchAttribution(lines, startIndex) {
-  let text = '';
+  let { text } = lines[startIndex];
   let match = null;
-  for (let index = startIndex; index < startIndex + MAX_WRAPPED_LINE_COUNT; index += 1) {
-    const line = lines[index];
-    if (index > startIndex) {
-      const isContinuation = line && !line.followsBlank && line.isQuoted === lines[startIndex].isQuoted;
-      if (!isContinuation || !DATE_START.test(text) || classifyText(line.text)?.startsWithDate) break;
-    }
-    text = text ? `${text} ${line.text}` : line.text;
+  for (
+    let endIndex = startIndex + 1;
+    text && endIndex <= startIndex + MAX_WRAPPED_LINE_COUNT;
+    endIndex += 1
+  ) {
     const classification = classifyText(text);
-    if (classification) match = { ...classification, endIndex: index + 1 };
-    if (classification?.hasVerb || /[:：!?]$|\p{L}{3}\.$/u.test(text.slice(-4))) break;
+    if (classification) match = { ...classification, endIndex };
+    if (classification?.hasVerb || /[:：!?]$|\p{L}{4}\.$/u.test(text.slice(-5))) break;
+    text = joinContinuation(text, lines[startIndex], lines[endIndex]);
   }
   return match;
 }

@@ -46,13 +46,8 @@ export function matchHeaderBlock(lines, startIndex) {
   const { fields, endIndex } = collectFields(lines, startIndex + (hasSeparatorLine ? 1 : 0));
   if (!fields.from) return null;
   // Clients do not quote trace headers; people paste them.
-  if (
-    'trace' in fields ||
-    (!hasSeparatorLine &&
-      !followsRule &&
-      !lines[startIndex].followsBlank &&
-      parseHeaderLine(lines[startIndex - 1]))
-  )
+  const precedingLines = lines.slice(Math.max(0, startIndex - MAX_CONTINUATION_LINE_COUNT), startIndex);
+  if ('trace' in fields || precedingLines.some((line) => parseHeaderLine(line)?.field === 'trace'))
     return null;
 
   const fieldCount = ['date', 'to', 'subject'].filter((field) => field in fields).length;
@@ -61,6 +56,6 @@ export function matchHeaderBlock(lines, startIndex) {
   // A leave request or an itinerary has From, To and Date lines too.
   const describesMail = fields.from.includes('@')
     ? hasTimestamp || hasSeparator || fieldCount === 3
-    : 'subject' in fields && (hasTimestamp || hasSeparator);
+    : 'subject' in fields && hasTimestamp;
   return hasReplySeparator || (fieldCount >= 2 && describesMail) ? { endIndex, fields, hasSeparator } : null;
 }

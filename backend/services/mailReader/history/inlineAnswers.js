@@ -1,78 +1,50 @@
 import { isChromatic, isRed } from '../markup/colors.js';
-import { FOOTER_START, INLINE_ANSWER_NOTICE, SIGN_OFF } from './vocabulary.js';
+import { getSenderNames, removeSignature } from './signature.js';
+import { INLINE_ANSWER_NOTICE } from './vocabulary.js';
 
 const NAME_TAG = /[[(<](\p{L}[\p{L} .]{0,30})[\])>:]|(?:^|[?.] )(\p{L}{2,20}) ?(?::|>+) ?\S/gu;
-const ARROW_ANSWER = /\? ?(?:[-=]{1,2}>|→|>>) ?\S/;
+const ARROW_ANSWER = /(?:^|\? ?)(?:[-=]{1,2}>|→) ?\S|\? ?>> ?\S/;
+const SHORT_ANSWER = /\? (?:[-–] \S|\*\S|(?:[Yy]es|[Nn]o|Ja|Nein|Oui|Non)\b|\p{Lu}{2}[\p{Lu}\d ,.!'-]*$)/u;
 const WARNING_BANNER = /^\W*(?:caution|warning|external|achtung|attention)\b/i;
 
-function getSenderNames(from) {
-  const words =
-    (from?.name ?? '')
-      .toLowerCase()
-      .split(',')
-      .reverse()
-      .join(' ')
-      .match(/\p{L}+/gu) ?? [];
-  return new Set(
-    words.length > 1 ? [words[0], words.join(' '), words.map(([initial]) => initial).join('')] : words,
-  );
-}
+const getRuns = (lines) => lines.flatMap((line) => line.runs).filter((run) => !run.isDecorative);
+const endsWithAny = (run, characters) => characters.includes(run.text.trimEnd().at(-1));
 
-function isSignatureStart({ text, runs }) {
-  return text === '--' || SIGN_OFF.test(text) || FOOTER_START.test(text) || Boolean(runs[0]?.isSignature);
-}
-
-/** Tells whether the lines after a quote are only a signature or footer. */
-export function isSignatureBlock(lines, from) {
-  const firstLine = lines.find(({ text }) => text);
-  if (!firstLine) return false;
-  return (
-    isSignatureStart(firstLine) ||
-    /^[-_=—*]{2,}$/.test(firstLine.text) ||
-    getSenderNames(from).has(firstLine.text.toLowerCase())
-  );
-}
-
-function getStyleKey(run) {
+function getColorKey(run) {
   if (run.isHighlighted) return 'highlight';
   return isChromatic(run.color) ? run.color.hex : 'plain';
 }
 
-/**
- * Returns the runs of `messageLines` in the colours that seem to be answers: a colour that starts after
- * a question, or that is red, highlighted or used in `newLines`. Signatures are colourful and are skipped.
- */
-export function findColoredAnswers(newLines, messageLines) {
-  const getRuns = (lines) => lines.flatMap((line) => line.runs).filter((run) => !run.isDecorative);
-  const signatureIndex = messageLines.findIndex((line, index) => index > 1 && isSignatureStart(line));
-  const contentLines = messageLines
-    .slice(0, signatureIndex < 0 ? undefined : signatureIndex)
-    .filter(({ text }) => !WARNING_BANNER.test(text));
-  const runs = getRuns(contentLines);
-  if (runs.every((run) => getStyleKey(run) === 'plain')) return [];
-
-  const isAnnounced = hasInlineAnswerNotice(newLines);
-  const authorKeys = new Set(getRuns(newLines.slice(0, 1)).map(getStyleKey));
-  const lineStartRuns = new Set(contentLines.map((line) => line.runs[0]));
-  const answerKeys = new Set();
-  runs.forEach((run, index) => {
-    const key = getStyleKey(run);
-    if (key === 'plain' || key === getStyleKey(runs[0]) || key === getStyleKey(runs[index - 1])) return;
-    const promptEndings = lineStartRuns.has(run) ? '?？' : '?？.:!-–';
-    const followsPrompt = promptEndings.includes(runs[index - 1].text.trimEnd().at(-1));
-    const isSentence = /[.!]$/.test(run.text.trimEnd());
-    if (
-      isAnnounced ||
-      followsPrompt ||
-      isSentence ||
-      isRed(run.color) ||
-      run.isHighlighted ||
-      authorKeys.has(key)
-    ) {
-      answerKeys.add(key);
-    }
+/** Returns the runs of `line` that change colour or weight directly after a question. */
+function findRestyledRuns(line) {
+  return getRuns([line]).filter((run, index, runs) => {
+    const previousRun = runs[index - 1];
+    if (!previousRun || !endsWithAny(previousRun, '?？')) return false;
+    return getColorKey(run) !== getColorKey(previousRun) || (run.isEmphasized && !previousRun.isEmphasized);
   });
-  return runs.filter((run) => answerKeys.has(getStyleKey(run)));
+}
+
+/**
+ * Returns the runs of the quoted `messageLines` whose style suggests an answer. A second colour does when
+ * it is announced, red, the author's own, or starts an answer-like run. Signatures are skipped.
+ */
+export function findStyledAnswers(newLines, messageLines) {
+  const contentLines = removeSignature(messageLines).filter(({ text }) => !WARNING_BANNER.test(text));
+  const runs = getRuns(contentLines);
+  const isAnnounced = hasInlineAnswerNotice(newLines);
+  const authorKeys = new Set(['highlight', ...getRuns(newLines.slice(0, 1)).map(getColorKey)]);
+  const lineStartRuns = new Set(contentLines.map((line) => line.runs[0]));
+
+  const answerStartRuns = runs.filter((run, index) => {
+    const key = getColorKey(run);
+    if (key === 'plain' || key === getColorKey(runs[0]) || key === getColorKey(runs[index - 1])) return false;
+    const followsPrompt = endsWithAny(runs[index - 1], lineStartRuns.has(run) ? '?？' : '?？.:!-–');
+    return isAnnounced || followsPrompt || endsWithAny(run, '.!') || isRed(run.color) || authorKeys.has(key);
+  });
+  const answerKeys = new Set(answerStartRuns.map(getColorKey));
+  return runs
+    .filter((run) => answerKeys.has(getColorKey(run)))
+    .concat(contentLines.flatMap(findRestyledRuns));
 }
 
 export function hasInlineAnswerNotice(newLines) {
@@ -82,23 +54,29 @@ export function hasInlineAnswerNotice(newLines) {
   );
 }
 
-/** Tells whether `messageLines` hold an answer tagged "[Dana]", "DW:" or with an arrow after a question. */
+/** Tells whether `messageLines` hold an answer tagged "[Dana]", "DW:" or "-->", or appended to a question. */
 export function hasTaggedAnswer(messageLines, from) {
   const senderNames = getSenderNames(from);
+  const isSenderTag = ([, bracketed, prefixed]) => senderNames.has((bracketed ?? prefixed).toLowerCase());
   return messageLines.some(
     ({ text }) =>
-      ARROW_ANSWER.test(text) ||
-      [...text.matchAll(NAME_TAG)].some(([, bracketed, prefixed]) =>
-        senderNames.has((bracketed ?? prefixed).toLowerCase()),
-      ),
+      ARROW_ANSWER.test(text) || SHORT_ANSWER.test(text) || [...text.matchAll(NAME_TAG)].some(isSenderTag),
   );
 }
 
-/** Tells whether the sender signed below a message that `introText` attributes to someone else. */
-export function hasAnswerBelow(messageLines, introText, from) {
+/** Tells whether the sender signed below a quoted message whose `author` is someone else. */
+export function hasAnswerBelow(messageLines, author, from) {
   const senderNames = getSenderNames(from);
   const isOwnMessage = [from?.address, from?.name].some(
-    (value) => value && introText.toLowerCase().includes(value.toLowerCase()),
+    (value) => value && author.toLowerCase().includes(value.toLowerCase()),
   );
   return !isOwnMessage && messageLines.slice(1).some(({ text }) => senderNames.has(text.toLowerCase()));
+}
+
+/** Tells whether one blank line splits the ">" lines in two. The second part may be a shell transcript. */
+export function hasDetachedQuote(messageLines) {
+  return (
+    messageLines.slice(2).filter((line) => line.isQuoted && !line.isInBlockquote && line.followsBlank)
+      .length === 1
+  );
 }

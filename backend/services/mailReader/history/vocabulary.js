@@ -16,15 +16,15 @@ export const FORWARD_SUBJECT = compilePattern(`${SUBJECT_TAGS}${FORWARD_PREFIXES
 
 /** The labels of a quoted header block, by field. */
 export const HEADER_LABELS = Object.entries({
-  from: 'from, von, de, van, da, fra, från, od, lähettäjä, feladó, kimden, de la, от, от кого, від, από, מאת, من, 发件人, 寄件者, 差出人, 보낸 사람',
-  date: `sent, sent at, date, gesendet, datum, envoyé, envoyé le, enviad[oa], enviado el, enviad[oa] em, fecha, verzonden, inviato, data, sendt,
+  from: 'from, von, de, van, da, fra, från, od, mittente, nadawca, lähettäjä, feladó, kimden, de la, от, от кого, від, από, מאת, من, 发件人, 寄件者, 差出人, 보낸 사람',
+  date: `sent, sent at, date, gesendet, datum, envoyé, envoyé le, message du, enviad[oa], enviado el, enviad[oa] em, fecha, verzonden, inviato, data, sendt,
     dato, skickat, wysłano, lähetetty, päivämäärä, odesláno, elküldve, küldve, gönderildi, tarih, trimis, отправлено, дата, надіслано,
     στάλθηκε, נשלח, تاريخ الإرسال, 发送时间, 日期, 时间, 寄件日期, 送信日時, 日時, 보낸 날짜`,
   to: 'to, an, à, a, pour, para, aan, til, till, do, komu, vastaanottaja, címzett, kime, către, кому, προς, אל, إلى, 收件人, 收件者, 宛先, 받는 사람',
   subject: `subject, betreff, objet, sujet, asunto, assunto, onderwerp, oggetto, emne, ämne, temat, aihe, předmět, tárgy, konu,
     subiect, тема, θέμα, נושא, الموضوع, 主题, 主旨, 件名, 제목`,
   other:
-    'cc, bcc, kopie, kopia, kopi, копия, 抄送, reply-to, antwort an, répondre à, importance, attachments',
+    'cc, bcc, copie à, kopie, kopia, kopi, копия, 抄送, reply-to, antwort an, répondre à, importance, attachments',
   trace: 'received, return-path, message-id, dkim-signature, authentication-results, content-type, x-[\\w-]+',
 }).map(([field, labels]) => ({ field, pattern: compilePattern(`^${buildGroup(labels)}$`) }));
 
@@ -41,7 +41,7 @@ export const FORWARD_SEPARATOR = compilePattern(
     (?:début du )?message (?:transféré|réexpédié), (?:inicio del )?mensaje reenviado,
     (?:início da )?mensagem (?:re)?encaminhada, (?:inizio )?messaggio inoltrato, (?:begin )?doorgestuurd bericht,
     (?:start på )?videresendt (?:besked|meddelelse|melding), vidarebefordrat (?:meddelande|mejl),
-    wiadomość przekazana, пересылаемое сообщение, 转发的?邮件, 転送されたメッセージ`)}[-_=—: ]*$`,
+    wiadomość przekazana, treść przekazanej wiadomości, пересылаемое сообщение, 转发的?邮件, 転送されたメッセージ`)}[-_=—: ]*$`,
 );
 
 const FINAL_VERBS =
@@ -57,13 +57,13 @@ export const ATTRIBUTION_VERB = compilePattern(
 
 /** The words that precede the date of an attribution. Case-sensitive, as clients capitalise them. */
 export const DATE_OPENERS = buildGroup(
-  'On, At, Am, Le, El, Em, Il, Op, Den, På, Dnia, W dniu, Dne, Pada, Vào, În, Στις, 在',
+  'On, At, Am, Le, El, Em, Il, In data, Op, Den, På, Dnia, W dniu, Dne, Pada, Vào, În, Στις, 在',
 );
 
 export const SIGN_OFF = compilePattern(
   `^${buildGroup(`(?:(?:best|kind|warm|with) )?regards, best(?: wishes)?, (?:many )?thanks, thank you, cheers, sincerely,
     (?:mit )?(?:\\p{L}+ )?gr(?:üßen?|üssen?|uß), (?:bien )?cordialement, (?:un )?saludos?, atentamente, atenciosamente,
-    (?:cordiali )?saluti, (?:met vriendelijke )?groet(?:en)?, (?:med )?v[eä]nn?lig h[iä]ls\\p{L}+, mvh, pozdrawiam, с уважением`)}[,.!]?$`,
+    (?:cordiali )?saluti, (?:met vriendelijke )?groet(?:en)?, (?:med )?v[eä]nn?lig h[iä]ls\\p{L}+, mvh, pozdrawiam, с уважением`)}(?:, \\p{L}+)?[,.!]?$`,
 );
 
 export const FOOTER_START = compilePattern(

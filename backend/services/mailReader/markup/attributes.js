@@ -21,6 +21,16 @@ export function parseStyle(styleText = '') {
   return declarations;
 }
 
+/** Returns `[className, color]` for each rule of `styleSheet` that colours a plain class selector. */
+export function parseClassColors(styleSheet) {
+  return styleSheet.split('}').flatMap((rule) => {
+    const [selector, declarations] = rule.split('{', 2);
+    const className = /\.([\w-]{1,80})$/.exec(selector.trim())?.[1];
+    const color = className && parseStyle(declarations).get('color');
+    return color ? [[className, color]] : [];
+  });
+}
+
 function normalizeUrl(value = '') {
   return value
     .trim()

@@ -1,4 +1,4 @@
-import { isChromatic, isRed } from './colors.js';
+import { isRed } from './colors.js';
 
 /**
  * Returns the text tokens to wrap in `<mark>`. Text colours are dropped because they may be unreadable in

@@ -24,16 +24,18 @@ const SANITIZE_OPTIONS = {
 function serializeToken(token, markedRuns) {
   if (token.type === 'close') return `</${token.tag}>`;
   if (token.type === 'text') {
-    const text = escapeHtml(token.text);
+    const text = escapeHtml(token.text).replaceAll('\n', '<br />');
     return markedRuns.has(token) ? `<mark>${text}</mark>` : text;
   }
   const attributes = Object.entries(token.attributes).map(
     ([name, value]) => ` ${name}="${escapeHtml(value)}"`,
   );
-  return `<${token.tag}${attributes.join('')}>`;
+  return `<${token.tag}${attributes.join('')}${token.type === 'void' ? ' /' : ''}>`;
 }
 
-/** Serialises balanced `tokens`. sanitize-html runs last, so its allowlist holds whatever the tokens are. */
+/** Serialises balanced `tokens`, with the text tokens in `markedRuns` wrapped in `<mark>`. */
 export function renderHtml(tokens, markedRuns) {
-  return sanitizeHtml(tokens.map((token) => serializeToken(token, markedRuns)).join(''), SANITIZE_OPTIONS);
+  const html = tokens.map((token) => serializeToken(token, markedRuns)).join('');
+  // Escaped text has nothing to sanitise. For any markup, sanitize-html's allowlist has the last word.
+  return tokens.every(({ type }) => type === 'text') ? html : sanitizeHtml(html, SANITIZE_OPTIONS);
 }

@@ -1,13 +1,13 @@
-import { buildAttributes, parseStyle } from './attributes.js';
+import { buildAttributes, parseClassColors, parseStyle } from './attributes.js';
 import { isChromatic, isNearWhite, parseColor } from './colors.js';
 import { parseHtml } from './parseHtml.js';
 import { BLOCK_TAGS, DISCARDED_TAGS, INLINE_TAGS, TABLE_PART_TAGS, TAG_ALIASES, VOID_TAGS } from './tags.js';
-import { LINE_BREAK_TOKEN, preserveSpaces } from './tokenizeText.js';
+import { LINE_BREAK_TOKEN, splitPreformattedText } from './tokenizeText.js';
 
 // The app's renderer recurses, and each level is a native view. A table's parts may add three levels.
 const MAX_OUTPUT_DEPTH = 32;
 const SIGNATURE_CONTAINER = /\b(?:gmail_signature|moz-signature|AppleMailSignature|signature)\b/i;
-const ROOT_CONTEXT = { depth: 0, color: null, background: null };
+const EMPHASIS_TAGS = new Set(['b', 'strong', 'i', 'em']);
 
 function resolveTag(tagName, source, style) {
   // GMX and WEB.DE mark their quotes with this attribute.
@@ -22,7 +22,8 @@ function resolveTag(tagName, source, style) {
 
 /** Returns the properties that the children of an element inherit. */
 function deriveContext(parent, tag, source, style) {
-  const context = { ...parent, color: parseColor(style.get('color') ?? source.color) ?? parent.color };
+  const colorValue = style.get('color') ?? parent.classColors.get(source.class) ?? source.color;
+  const context = { ...parent, color: parseColor(colorValue) ?? parent.color };
   const background = parseColor(style.get('background-color') ?? style.get('background') ?? source.bgcolor);
   if (background && BLOCK_TAGS.has(tag)) {
     // A near-white page gives way to the app's own card, which follows the theme.
@@ -34,22 +35,29 @@ function deriveContext(parent, tag, source, style) {
     context.isPreformatted = tag === 'pre' || /^(?:pre|break-spaces)/.test(style.get('white-space'));
   }
   if ((tag === 'a' && source.href) || /^h\d$/.test(tag)) context.isDecorative = true;
+  if (EMPHASIS_TAGS.has(tag)) context.isEmphasized = true;
   if (SIGNATURE_CONTAINER.test(`${source.class} ${source.id}`)) context.isSignature = true;
   if (tag === 'table') context.isTableKept = parent.depth < MAX_OUTPUT_DEPTH;
   return context;
 }
 
-function appendText(
-  tokens,
-  value,
-  { color, background, isHighlighted, isDecorative, isSignature, isPreformatted },
-) {
-  const lines = isPreformatted
-    ? value.split('\n').map(preserveSpaces)
+function appendText(tokens, value, context) {
+  const { color, background, isHighlighted, isEmphasized, isDecorative, isSignature } = context;
+  const lines = context.isPreformatted
+    ? splitPreformattedText(value)
     : [value.replace(/[ \t\r\n\f]{2,}|[\t\r\n\f]/g, ' ')];
   lines.forEach((text, index) => {
     if (index > 0) tokens.push(LINE_BREAK_TOKEN);
-    tokens.push({ type: 'text', text, color, background, isHighlighted, isDecorative, isSignature });
+    tokens.push({
+      type: 'text',
+      text,
+      color,
+      background,
+      isHighlighted,
+      isEmphasized,
+      isDecorative,
+      isSignature,
+    });
   });
 }
 
@@ -57,6 +65,11 @@ function appendText(
 function enterElement(tokens, element, parent) {
   const source = Object.fromEntries(element.attrs.map(({ name, value }) => [name, value]));
   const style = parseStyle(source.style);
+  if (element.tagName === 'style') {
+    for (const [className, color] of parseClassColors(element.childNodes[0]?.value ?? '')) {
+      parent.classColors.set(className, color);
+    }
+  }
   if (DISCARDED_TAGS.has(element.tagName) || style.get('display') === 'none') return null;
 
   const tag = resolveTag(element.tagName, source, style);
@@ -73,9 +86,7 @@ function enterElement(tokens, element, parent) {
     return { context };
   }
 
-  const isKept = TABLE_PART_TAGS.has(tag)
-    ? parent.isTableKept && parent.depth < MAX_OUTPUT_DEPTH + 3
-    : parent.depth < MAX_OUTPUT_DEPTH;
+  const isKept = TABLE_PART_TAGS.has(tag) ? parent.isTableKept : parent.depth < MAX_OUTPUT_DEPTH;
   if (!isKept && BLOCK_TAGS.has(tag)) {
     appendToken(tokens, LINE_BREAK_TOKEN);
     return { context, endToken: LINE_BREAK_TOKEN };
@@ -102,7 +113,8 @@ function appendToken(tokens, token) {
  */
 export function tokenizeHtml(html) {
   const tokens = [];
-  const stack = [{ children: parseHtml(html).childNodes.values(), context: ROOT_CONTEXT }];
+  const rootContext = { depth: 0, color: null, background: null, classColors: new Map() };
+  const stack = [{ children: parseHtml(html).childNodes.values(), context: rootContext }];
   while (stack.length > 0) {
     const { children, context, endToken } = stack.at(-1);
     const node = children.next().value;

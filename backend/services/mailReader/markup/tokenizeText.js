@@ -1,11 +1,26 @@
 export const LINE_BREAK_TOKEN = { type: 'void', tag: 'br', attributes: {} };
 
+const MAX_LINE_COUNT = 50_000;
+const MAX_LINKED_LINE_LENGTH = 100_000;
 const URL_PATTERN = /(?<![\w@.])(?:https?:\/\/|www\.)[\w[][^\s<>"]*/gi;
 const CLOSING_BRACKETS = { ')': '(', ']': '[' };
 
 /** Replaces the spaces that HTML would collapse with no-break spaces. */
-export function preserveSpaces(line) {
-  return line.replaceAll('\t', '    ').replace(/^ | (?= )/g, '\u00A0');
+function preserveSpaces(text) {
+  return text
+    .replaceAll('\t', '    ')
+    .replace(/ {2,}/g, (spaces) => `${'\u00A0'.repeat(spaces.length - 1)} `)
+    .replace(/^ /gm, '\u00A0');
+}
+
+/**
+ * Returns the lines of preformatted `text`, with their indentation preserved. Beyond MAX_LINE_COUNT it
+ * returns one string that keeps its line feeds, since tokens for each line would exhaust memory.
+ */
+export function splitPreformattedText(text) {
+  const spacedText = preserveSpaces(text.replace(/\r\n?/g, '\n'));
+  const lines = spacedText.split('\n', MAX_LINE_COUNT + 1);
+  return lines.length > MAX_LINE_COUNT ? [spacedText.replace(/\n{3,}/g, '\n\n')] : lines;
 }
 
 function trimUrl(candidate) {
@@ -19,7 +34,7 @@ function trimUrl(candidate) {
   return candidate.slice(0, length);
 }
 
-function appendLine(tokens, line) {
+function appendLinkedLine(tokens, line) {
   let offset = 0;
   for (const match of line.matchAll(URL_PATTERN)) {
     const url = trimUrl(match[0]);
@@ -37,8 +52,9 @@ function appendLine(tokens, line) {
 /** Converts a text/plain body to the tokens that tokenizeHtml returns, with its URLs linked. */
 export function tokenizeText(text) {
   const tokens = [];
-  for (const line of text.split(/\r\n|[\r\n]/)) {
-    appendLine(tokens, preserveSpaces(line));
+  for (const line of splitPreformattedText(text)) {
+    if (line.length > MAX_LINKED_LINE_LENGTH) tokens.push({ type: 'text', text: line });
+    else appendLinkedLine(tokens, line);
     tokens.push(LINE_BREAK_TOKEN);
   }
   return tokens;
