@@ -63,6 +63,9 @@ describe('folds trailing history', () => {
     'under a header block that directly follows an address line': {
       html: `<p>${ANSWER}</p><p>A: 12 Mill Lane</p><p>${convertToHtml(HEADER_BLOCK)}</p><p>${QUESTION}</p>`,
     },
+    'under a header block with no address or subject': {
+      text: `${ANSWER}\n\nFrom: Sam\nSent: 4 March 2026\nTo: Dana\n\n${QUESTION}`,
+    },
     'under a separator alone': { text: `${ANSWER}\n\n-----Original Message-----\n\n${QUESTION}` },
     'without quote marks': { text: `${ANSWER}\n\n${ATTRIBUTION}\n\n${QUESTION}` },
     'in a blockquote': { html: buildGmailHtml(ANSWER, QUESTION) },
@@ -172,6 +175,13 @@ describe('keeps new words visible', () => {
     'in a forward with only a signature': {
       subject: 'FW: Scanner',
       text: `Dana\n\n${HEADER_BLOCK}\n\n${ANSWER}`,
+    },
+    'in a Norwegian forward': {
+      subject: 'VS: Scanner',
+      text: `Dana\n\nFra: ${DESK}\nSendt: 4. mars 2026 08:15\nEmne: Scanner\n\n${ANSWER}`,
+    },
+    'after an itinerary': {
+      text: `I travel.\n\nFrom: Oslo\nTo: Bergen\nDate: 9 March 2026 10:00\n\n${ANSWER}`,
     },
     'in a forward inside a reply': {
       text: `FYI\n\n----- Forwarded message -----\n${HEADER_BLOCK}\n\n${ANSWER}`,

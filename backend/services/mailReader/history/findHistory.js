@@ -23,7 +23,9 @@ function isFromThirdParty(author, { inReplyTo, from, to, cc }) {
   return ![...to, ...cc].some((mailbox) => getDomain(mailbox?.address) === authorDomain);
 }
 
-function isReply({ subject, inReplyTo, references }) {
+function isReply({ subject, inReplyTo, references }, lines) {
+  // "VS:" is a reply in Finnish, but a forward in Danish and Norwegian, whose From label is "Fra".
+  if (/^vs:/i.test(subject) && lines.some(({ text }) => text.startsWith('Fra:'))) return false;
   if (FORWARD_SUBJECT.test(subject)) return false;
   return REPLY_SUBJECT.test(subject) || inReplyTo.length > 0 || references.length > 0;
 }
@@ -43,7 +45,7 @@ function hasUnsplitText(lines) {
  * fold, or null when any of them may be new; and `answerRuns`, the inline answers marked only by style.
  */
 export function findHistory(lines, headers) {
-  if (!isReply(headers) || hasUnsplitText(lines)) return NO_HISTORY;
+  if (!isReply(headers, lines) || hasUnsplitText(lines)) return NO_HISTORY;
   const quote = findLastQuote(lines, headers);
   if (!quote) return NO_HISTORY;
 

@@ -35,6 +35,16 @@ function collectFields(lines, firstIndex) {
   return { fields, endIndex };
 }
 
+/** A leave request or an itinerary has From, To and Date lines too, so those alone are not enough. */
+function describesMail(fields, hasSeparator) {
+  const fieldCount = ['sent', 'date', 'to', 'subject'].filter((field) => field in fields).length;
+  if (fieldCount < 2) return false;
+  if (/\d/.test(fields.sent ?? '')) return true;
+  const hasTimestamp = /\d[:.h]\d\d/.test(fields.date ?? '');
+  if (fields.from.includes('@')) return hasTimestamp || hasSeparator || fieldCount >= 3;
+  return 'subject' in fields && hasTimestamp;
+}
+
 /**
  * Matches the From/Sent/To/Subject block that Outlook and others write above history, with its separator,
  * at `lines[startIndex]`. Returns null or `{ endIndex, fields, hasSeparator }`.
@@ -43,6 +53,7 @@ export function matchHeaderBlock(lines, startIndex) {
   const { text, followsRule } = lines[startIndex];
   const hasReplySeparator = REPLY_SEPARATOR.test(text);
   const hasSeparatorLine = hasReplySeparator || RULE_LINE.test(text);
+  const hasSeparator = hasSeparatorLine || followsRule;
   const { fields, endIndex } = collectFields(lines, startIndex + (hasSeparatorLine ? 1 : 0));
   if (!fields.from) return null;
   // Clients do not quote trace headers; people paste them.
@@ -50,12 +61,6 @@ export function matchHeaderBlock(lines, startIndex) {
   if ('trace' in fields || precedingLines.some((line) => parseHeaderLine(line)?.field === 'trace'))
     return null;
 
-  const fieldCount = ['date', 'to', 'subject'].filter((field) => field in fields).length;
-  const hasTimestamp = /\d[:.h]\d\d/.test(fields.date ?? '');
-  const hasSeparator = hasSeparatorLine || followsRule;
-  // A leave request or an itinerary has From, To and Date lines too.
-  const describesMail = fields.from.includes('@')
-    ? hasTimestamp || hasSeparator || fieldCount === 3
-    : 'subject' in fields && hasTimestamp;
-  return hasReplySeparator || (fieldCount >= 2 && describesMail) ? { endIndex, fields, hasSeparator } : null;
+  if (!hasReplySeparator && !describesMail(fields, hasSeparator)) return null;
+  return { endIndex, fields, hasSeparator };
 }

@@ -9,7 +9,7 @@ const REPLY_PREFIXES = buildGroup(
   're, aw, sv, vs, antw, antwort, r, rif, res, odp, ynt, vá, ответ, отв, απ, השב, رد, 回复, 回覆, 答复, 返信, 회신',
 );
 const FORWARD_PREFIXES = buildGroup(
-  'fwd?, wg, tr, rv, enc, i, vb, vl, pd, doorst, ilt, пересл, 转发, 轉寄, 転送, 전달',
+  'fwd?, wg, tr, rv, enc, i, vb, vl, pd, doorst, videresendt?, [iİ]lt, пересл, 转发, 轉寄, 転送, 전달',
 );
 export const REPLY_SUBJECT = compilePattern(`${SUBJECT_TAGS}${REPLY_PREFIXES}(?:[[(]\\d+[\\])])? ?[:：]`);
 export const FORWARD_SUBJECT = compilePattern(`${SUBJECT_TAGS}${FORWARD_PREFIXES} ?[:：]|\\(fwd\\)$`);
@@ -17,9 +17,10 @@ export const FORWARD_SUBJECT = compilePattern(`${SUBJECT_TAGS}${FORWARD_PREFIXES
 /** The labels of a quoted header block, by field. */
 export const HEADER_LABELS = Object.entries({
   from: 'from, von, de, van, da, fra, från, od, mittente, nadawca, lähettäjä, feladó, kimden, de la, от, от кого, від, από, מאת, من, 发件人, 寄件者, 差出人, 보낸 사람',
-  date: `sent, sent at, date, gesendet, datum, envoyé, envoyé le, message du, enviad[oa], enviado el, enviad[oa] em, fecha, verzonden, inviato, data, sendt,
-    dato, skickat, wysłano, lähetetty, päivämäärä, odesláno, elküldve, küldve, gönderildi, tarih, trimis, отправлено, дата, надіслано,
-    στάλθηκε, נשלח, تاريخ الإرسال, 发送时间, 日期, 时间, 寄件日期, 送信日時, 日時, 보낸 날짜`,
+  sent: `sent, sent at, gesendet, envoyé, envoyé le, message du, enviad[oa], enviado el, enviad[oa] em,
+    verzonden, inviato, sendt, skickat, wysłano, lähetetty, odesláno, elküldve, küldve, gönderildi, trimis,
+    отправлено, надіслано, στάλθηκε, נשלח, تاريخ الإرسال, 发送时间, 寄件日期, 送信日時, 보낸 날짜`,
+  date: 'date, datum, fecha, data, dato, päivämäärä, tarih, дата, 日期, 时间, 日時',
   to: 'to, an, à, a, pour, para, aan, til, till, do, komu, vastaanottaja, címzett, kime, către, кому, προς, אל, إلى, 收件人, 收件者, 宛先, 받는 사람',
   subject: `subject, betreff, objet, sujet, asunto, assunto, onderwerp, oggetto, emne, ämne, temat, aihe, předmět, tárgy, konu,
     subiect, тема, θέμα, נושא, الموضوع, 主题, 主旨, 件名, 제목`,
