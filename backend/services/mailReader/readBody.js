@@ -7,12 +7,12 @@ import { splitLines } from './markup/splitLines.js';
 import { tokenizeHtml } from './markup/tokenizeHtml.js';
 import { LINE_BREAK_TOKEN, tokenizeText } from './markup/tokenizeText.js';
 
-const TERMINAL_COLOR_CODES = /\u001B\[[\d;]{0,30}m/g;
-const CONTROL_CHARACTERS = /[^\P{Cc}\t\n\r\f]/gu;
+// The optional group is the rest of a terminal colour code, such as "[31m" after ESC.
+const CONTROL_CHARACTERS = /[^\P{Cc}\t\n\r\f](?:\[[\d;]{0,30}m)?/gu;
 
 /** Removes terminal colour codes and control characters, and composes accents so that search matches. */
 function cleanText(text) {
-  return text.replace(TERMINAL_COLOR_CODES, '').replace(CONTROL_CHARACTERS, '').normalize();
+  return text.replace(CONTROL_CHARACTERS, '').normalize();
 }
 
 /** Prefers the HTML alternative, unless it shows nothing. */
