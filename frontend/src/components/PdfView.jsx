@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import Pdf from 'react-native-pdf';
+import { defineStyles } from '../context/theme';
+
+/** A read-only view of the PDF in `base64` that fills its parent. `title` is its accessible name. */
+export function PdfView({ title, base64, onError }) {
+  const styles = useStyles();
+  const source = useMemo(() => ({ uri: `data:application/pdf;base64,${base64}` }), [base64]);
+  return (
+    <View role="document" aria-label={title} style={styles.fill}>
+      <Pdf source={source} trustAllCerts={false} onError={onError} style={styles.fill} />
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({ fill: { flex: 1, backgroundColor: colors.page } }));

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton, Screen, StateScreen } from '../../components';
+import { PdfView } from '../../components/PdfView';
+import { useToaster } from '../../context/ToastProvider';
+import { shareFile } from '../../services/shareFile';
+import { usePdfFile } from './usePdfFile';
+
+/** Shows and shares the `{ fileName, base64 }` that the read `command` returns for `input`. */
+export function PdfScreen({ title, subtitle, command, input }) {
+  const { t } = useTranslation();
+  const toaster = useToaster();
+  const { file, ...result } = usePdfFile(command, input);
+  if (!file) return <StateScreen title={title} result={result} />;
+
+  const sharePdf = () => shareFile({ ...file, mime: 'application/pdf' }).catch(toaster.showError);
+  return (
+    <Screen
+      isScrollable={false}
+      title={title}
+      subtitle={subtitle}
+      actions={<IconButton icon="share-outline" label={t('common.share')} onPress={sharePdf} />}
+    >
+      <PdfView title={file.fileName} base64={file.base64} onError={toaster.showError} />
+    </Screen>
+  );
+}
