@@ -1,0 +1,52 @@
+import { getWeekday, getZonedParts, isValidTimeZone } from './dates.js';
+import { getPrefs } from './members.js';
+
+/** `permission` is what a recipient needs. `group` orders the switches in Settings. */
+export const ALERT_TYPES = {
+  assigned: { group: 'tickets', permission: 'desk.work', icon: 'person-add', tone: 'blue' },
+  clientReplied: { group: 'tickets', permission: 'workspace.read', icon: 'mail', tone: 'blue' },
+  mentioned: { group: 'tickets', permission: 'workspace.read', icon: 'at', tone: 'purple' },
+  slaAtRisk: { group: 'tickets', permission: 'workspace.read', icon: 'hourglass', tone: 'amber' },
+  slaBreached: { group: 'tickets', permission: 'workspace.read', icon: 'alert-circle', tone: 'red' },
+  snoozeEnded: { group: 'tickets', permission: 'workspace.read', icon: 'alarm', tone: 'purple' },
+  sendFailed: { group: 'tickets', permission: 'desk.work', icon: 'warning', tone: 'red' },
+  timerReminder: { group: 'work', permission: 'desk.work', icon: 'stopwatch', tone: 'amber' },
+  radarCritical: { group: 'work', permission: 'site.work', icon: 'pulse', tone: 'red' },
+  approvalRequested: { group: 'work', permission: 'workspace.manage', icon: 'file-tray', tone: 'amber' },
+  approvalDecided: { group: 'work', permission: 'desk.work', icon: 'checkmark-done', tone: 'green' },
+  quoteDecided: { group: 'sales', permission: 'sales.work', icon: 'pricetag', tone: 'green' },
+  agreementDecided: { group: 'sales', permission: 'sales.work', icon: 'create', tone: 'green' },
+  invoiceOverdue: { group: 'sales', permission: 'sales.work', icon: 'receipt', tone: 'red' },
+  renewalDue: { group: 'sales', permission: 'sales.work', icon: 'refresh-circle', tone: 'amber' },
+};
+
+export function isAlertTypeEnabled({ alertTypes }, type) {
+  return alertTypes === null || alertTypes.includes(type);
+}
+
+/**
+ * A window belongs to the weekday on which it starts, includes `quietStart` and excludes `quietEnd`.
+ * Equal times make a window of 24 hours.
+ */
+export function isInQuietHours({ quietDays, quietStart, quietEnd, timeZone }, nowMs) {
+  // The rules cannot validate a time zone, and one member's bad value must not fail a whole push job.
+  const { date, clockTime } = getZonedParts(nowMs, isValidTimeZone(timeZone) ? timeZone : 'UTC');
+  const weekday = getWeekday(date);
+  const hasStartedToday = quietDays.includes(weekday) && clockTime >= quietStart;
+  if (quietStart < quietEnd) return hasStartedToday && clockTime < quietEnd;
+  const previousWeekday = (weekday + 6) % 7;
+  return hasStartedToday || (quietDays.includes(previousWeekday) && clockTime < quietEnd);
+}
+
+/** True when `alert` may be pushed to `member` at `nowMs`. Every alert is listed regardless. */
+export function mayDeliver(member, alert, nowMs) {
+  const prefs = getPrefs(member);
+  if (!isAlertTypeEnabled(prefs, alert.type)) return false;
+  if (member.status === 'ooo' && !alert.urgent) return false;
+  const isSuppressed = prefs.dnd || isInQuietHours(prefs, nowMs);
+  return !isSuppressed || Boolean(alert.urgent && prefs.urgentBypass);
+}
+
+export function getAlertPath(memberId, alertId) {
+  return `members/${memberId}/alerts/${alertId}`;
+}
