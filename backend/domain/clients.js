@@ -1,0 +1,35 @@
+import { foldText } from './text.js';
+
+/** Returns a complete client document. */
+export function buildClient({ name, tier = null, domains = [], address = null, notes = null }) {
+  return { name, sortName: foldText(name), tier, domains, address, notes, archived: false };
+}
+
+/** Returns a complete contact document. `client` supplies the name that lists show beside the contact. */
+export function buildContact({ clientId, name, jobTitle = null, email = null, phone = null }, client) {
+  return {
+    clientId,
+    clientName: client?.name ?? null,
+    name,
+    sortName: foldText(name),
+    jobTitle,
+    email,
+    phone,
+    archived: false,
+  };
+}
+
+/** Adds `sortName` to `changes` when they include `name`. */
+export function addSortName(changes) {
+  return changes.name === undefined ? changes : { ...changes, sortName: foldText(changes.name) };
+}
+
+/** The natural key of a client: two records with the same key describe the same company. */
+export function getClientKey({ name }) {
+  return foldText(name);
+}
+
+/** The natural key of a contact: its address within its client, or its name when it has no address. */
+export function getContactKey({ clientId, email, name }) {
+  return `${clientId}/${email ?? foldText(name)}`;
+}
