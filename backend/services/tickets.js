@@ -1,22 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { deriveSlaChanges } from '../domain/sla.js';
+import { deriveTicketChanges } from '../domain/ticketChanges.js';
 import { buildTicket } from '../domain/tickets.js';
+import { createAlerts } from './alerts.js';
 import { allocateNumber } from './counters.js';
 import { createToken } from './secrets.js';
 
+const MAX_SUBJECTS_IN_SUMMARY = 3;
+
+export function recordTicketEvent({ store, member, now }, ticket, { type, from = null, to = null }) {
+  store.create(`ticketEvents/${randomUUID()}`, {
+    ticketId: ticket.id,
+    clientId: ticket.clientId,
+    actorId: member?.id ?? null,
+    type,
+    from,
+    to,
+    createdAt: now,
+  });
+}
+
+function describeAssignment(tickets, actor) {
+  const [ticket] = tickets;
+  const isSingle = tickets.length === 1;
+  const target = isSingle ? `#${ticket.number}` : `${tickets.length} tickets`;
+  return {
+    title: actor ? `${actor.name} assigned you ${target}` : `You were assigned ${target}`,
+    body: tickets
+      .slice(0, MAX_SUBJECTS_IN_SUMMARY)
+      .map(({ subject }) => subject)
+      .join(' · '),
+    path: isSingle ? `/tickets/${ticket.id}` : '/inbox?view=mine',
+    ticketId: isSingle ? ticket.id : null,
+    urgent: tickets.some(({ priority }) => priority === 'urgent'),
+  };
+}
+
+/** Sends one alert for `tickets`, which have all just been given the same assignee. */
+async function alertAssignee(context, tickets) {
+  const assigneeId = tickets[0]?.assigneeId;
+  if (!assigneeId) return;
+  const alert = describeAssignment(tickets, context.member);
+  await createAlerts(context, { ...alert, type: 'assigned', recipientIds: [assigneeId] });
+}
+
 /** Creates a numbered ticket from `fields` and returns it. */
-export async function openTicket({ store, now }, ticketId, fields) {
+export async function openTicket(context, ticketId, fields) {
+  const { store, now } = context;
   const number = await allocateNumber(store, 'tickets');
-  const ticket = buildTicket({ ...fields, number, threadToken: createToken() }, now);
-  store.create(`tickets/${ticketId}`, ticket);
-  return { ...ticket, id: ticketId };
+  const initialFields = buildTicket({ ...fields, number, threadToken: createToken() }, now);
+  const sla = deriveSlaChanges(buildTicket({}, now), initialFields, context);
+  store.create(`tickets/${ticketId}`, { ...initialFields, ...sla.fields });
+
+  const ticket = { ...initialFields, ...sla.fields, id: ticketId };
+  recordTicketEvent(context, ticket, { type: 'opened' });
+  await alertAssignee(context, [ticket]);
+  return ticket;
+}
+
+function writeTicketChanges(context, ticket, changes) {
+  const { fields, events } = deriveTicketChanges(ticket, changes, context);
+  const changedTicket = { ...ticket, ...fields };
+  context.store.update(`tickets/${ticket.id}`, fields);
+  for (const event of events) recordTicketEvent(context, changedTicket, event);
+  return changedTicket;
+}
+
+/**
+ * Applies each of `updates`, a `{ ticket, changes }`, with the fields, events and alert that follow from it.
+ * Returns the changed tickets. The updates may set at most one distinct `assigneeId`.
+ */
+export async function applyTicketUpdates(context, updates) {
+  const changedTickets = updates.map(({ ticket, changes }) => writeTicketChanges(context, ticket, changes));
+  const reassignedTickets = changedTickets.filter(
+    ({ assigneeId }, index) => assigneeId !== updates[index].ticket.assigneeId,
+  );
+  await alertAssignee(context, reassignedTickets);
+  return changedTickets;
+}
+
+export function changeTickets(context, tickets, changes) {
+  const updates = tickets.map((ticket) => ({ ticket, changes }));
+  return applyTicketUpdates(context, updates);
 }
 
 /** Applies `changes` to `ticket` and returns the changed ticket. */
-export async function changeTicket({ store, now }, ticket, changes) {
-  const fields = { ...changes, updatedAt: now };
-  store.update(`tickets/${ticket.id}`, fields);
-  return { ...ticket, ...fields };
-}
-
-export async function changeTickets(context, tickets, changes) {
-  for (const ticket of tickets) await changeTicket(context, ticket, changes);
+export async function changeTicket(context, ticket, changes) {
+  const [changedTicket] = await changeTickets(context, [ticket], changes);
+  return changedTicket;
 }
