@@ -1,5 +1,6 @@
 import { getWeekday, getZonedParts, isValidTimeZone } from './dates.js';
 import { getPrefs } from './members.js';
+import { updateRecord } from './patches.js';
 
 /** `permission` is what a recipient needs. `group` orders the switches in Settings. */
 export const ALERT_TYPES = {
@@ -49,4 +50,8 @@ export function mayDeliver(member, alert, nowMs) {
 
 export function getAlertPath(memberId, alertId) {
   return `members/${memberId}/alerts/${alertId}`;
+}
+
+export function getAlertReadPatches(memberId, alertIds, readAt) {
+  return alertIds.map((alertId) => updateRecord(getAlertPath(memberId, alertId), { readAt }));
 }

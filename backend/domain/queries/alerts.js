@@ -1,6 +1,6 @@
 import { defineQuery, SAMPLE_MEMBER_ID } from './defineQuery.js';
 
-export const MAX_DEVICE_COUNT = 10;
+const MAX_DEVICE_COUNT = 10;
 
 export const queryAlerts = defineQuery({
   permission: 'workspace.read',
