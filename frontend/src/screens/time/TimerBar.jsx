@@ -1,3 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Icon, Row, Text, Touchable } from '../../components';
+import { GUTTER, TOUCH_TARGET } from '../../config/theme';
+import { defineStyles } from '../../context/theme';
+import { usePermission } from '../../hooks/useMember';
+import { ElapsedTime } from './ElapsedTime';
+import { formatTicketTitle } from './timeFormat';
+import { useTimer } from './useTimer';
+
+/** The running timer, under the title bar of every screen. */
 export function TimerBar() {
-  return null;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { running, stop } = useTimer();
+  const canWork = usePermission('desk.work');
+  // Every mounted screen has a bar, and only the one in front needs to tick.
+  const isFocused = useIsFocused();
+  if (!running || !canWork) return null;
+
+  const title = formatTicketTitle(running);
+  return (
+    <Row gap={0} style={styles.bar}>
+      <Touchable
+        aria-label={t('time.timer.runningOn', { title })}
+        onPress={() => router.navigate(`/tickets/${running.ticketId}`)}
+        style={[styles.target, styles.summary]}
+      >
+        <Icon name="stopwatch" size={18} color="green" />
+        {isFocused && <ElapsedTime startedAt={running.startedAt} variant="bodyStrong" color="green" />}
+        <Text variant="small" color="green" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+      </Touchable>
+      <Touchable onPress={stop} style={styles.target}>
+        <Icon name="stop-circle" size={20} color="green" />
+        <Text variant="bodyStrong" color="green">
+          {t('time.timer.stop')}
+        </Text>
+      </Touchable>
+    </Row>
+  );
 }
+
+const useStyles = defineStyles(({ tones }) => ({
+  bar: { backgroundColor: tones.green.fill },
+  target: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: GUTTER,
+  },
+  summary: { flex: 1, gap: 8, paddingRight: 0 },
+  title: { flex: 1 },
+}));

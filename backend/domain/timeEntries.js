@@ -1,0 +1,82 @@
+import Big from 'big.js';
+import { getWeekStart, getZonedDate, MINUTE_MS } from './dates.js';
+import { roundedMinutes } from './time.js';
+
+/** The fields that an entry or a timer copies from its `ticket`, which may be `null`. */
+export function getTicketFields(ticket) {
+  return {
+    ticketId: ticket?.id ?? null,
+    ticketNumber: ticket?.number ?? null,
+    ticketSubject: ticket?.subject ?? null,
+    clientId: ticket?.clientId ?? null,
+    clientName: ticket?.clientName ?? null,
+  };
+}
+
+// A period is `{ start, end }`, which is rounded up, or `{ start, minutes }`, which stays as typed.
+function getPeriodFields({ start, end = null, minutes }, { timeZone, timeIncrement }) {
+  const date = getZonedDate(start, timeZone);
+  return {
+    start,
+    end,
+    minutes: end === null ? minutes : roundedMinutes(start, end, timeIncrement),
+    date,
+    weekStart: getWeekStart(date),
+    isEndInferred: false,
+  };
+}
+
+function getBillableMinutes({ billable, minutes }) {
+  return billable ? minutes : 0;
+}
+
+export function getPeriodEndingAt(endedAt, minutes) {
+  return { start: endedAt - minutes * MINUTE_MS, minutes };
+}
+
+/** Returns an entry with no rate and no lock; the server adds those. */
+export function buildTimeEntry({ period, workType, billable, note }, ticketFields, { member, workspace }) {
+  const periodFields = getPeriodFields(period, workspace);
+  return {
+    memberId: member.id,
+    ...ticketFields,
+    ...periodFields,
+    workType,
+    billable,
+    billableMinutes: getBillableMinutes({ billable, minutes: periodFields.minutes }),
+    note,
+    tier: null,
+    rate: null,
+    locked: false,
+    needsReview: false,
+    invoiceId: null,
+  };
+}
+
+/** Returns the fields that `changes` alters in `entry`. `ticket` is the one that `changes.ticketId` names. */
+export function getEntryChanges(entry, { period, ticketId, ...details }, { ticket, workspace }) {
+  const fields = {
+    ...details,
+    ...(period && getPeriodFields(period, workspace)),
+    ...(ticketId !== undefined && getTicketFields(ticket)),
+  };
+  return { ...fields, billableMinutes: getBillableMinutes({ ...entry, ...fields }) };
+}
+
+/** An entry that is still in the outbox has not had its rate looked up. */
+export function isRateMissing(entry) {
+  return entry.billable && entry.rate === null && !entry.pending;
+}
+
+/** Returns `minutes`, `billableMinutes` and the decimal `amount` of the billable entries that have a rate. */
+export function sumEntries(entries) {
+  const rateMinutes = entries.reduce(
+    (total, entry) => total.plus(new Big(entry.rate ?? 0).times(entry.billableMinutes)),
+    new Big(0),
+  );
+  return {
+    minutes: entries.reduce((total, entry) => total + entry.minutes, 0),
+    billableMinutes: entries.reduce((total, entry) => total + entry.billableMinutes, 0),
+    amount: rateMinutes.div(60).toFixed(2, Big.roundHalfUp),
+  };
+}

@@ -1,0 +1,69 @@
+import { MAX_ENTRY_MINUTES } from '@rovedesk/backend/domain/time.js';
+import { isRateMissing } from '@rovedesk/backend/domain/timeEntries.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Column, Row, Text, Touchable } from '../../components';
+import { useWorkspace } from '../../hooks/useMember';
+import { formatDuration } from '../../utils/format';
+import { formatEntryRange, formatTicketTitle } from './timeFormat';
+
+function getBadges(entry, isOverlapping) {
+  const isFailed = entry.pending?.state === 'failed';
+  return [
+    isFailed && { name: 'failed', tone: 'red', icon: 'alert-circle' },
+    entry.pending?.state === 'queued' && { name: 'waiting', tone: 'amber', icon: 'cloud-upload-outline' },
+    entry.minutes > MAX_ENTRY_MINUTES && { name: 'tooLong', tone: 'red', icon: 'alert-circle' },
+    isOverlapping && { name: 'overlap', tone: 'amber', icon: 'warning' },
+    entry.needsReview && { name: 'needsReview', tone: 'purple' },
+    isRateMissing(entry) && { name: 'noRate', tone: 'amber' },
+    !entry.billable && { name: 'notBillable', tone: 'grey' },
+    entry.invoiceId && { name: 'invoiced', tone: 'green', icon: 'lock-closed' },
+  ].filter(Boolean);
+}
+
+/** An entry inside a RowGroup. `title` and `caption` replace the names of its ticket and client. */
+export function EntryRow({
+  entry,
+  title = formatTicketTitle(entry),
+  caption = entry.clientName,
+  isOverlapping = false,
+  onPress,
+}) {
+  const { t } = useTranslation();
+  const { timeZone } = useWorkspace();
+  const badges = getBadges(entry, isOverlapping);
+  const details = [caption, entry.workType, entry.end && formatEntryRange(entry, timeZone)];
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container {...(onPress && { onPress })} style={styles.row}>
+      <Column grow gap={3}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+        {Boolean(entry.note) && (
+          <Text variant="small" color="textSecondary" numberOfLines={3}>
+            {entry.note}
+          </Text>
+        )}
+        {badges.length > 0 && (
+          <Row wrap gap={6}>
+            {badges.map(({ name, ...badge }) => (
+              <Badge key={name} {...badge} label={t(`time.badges.${name}`)} />
+            ))}
+          </Row>
+        )}
+      </Column>
+      <Text variant="bodyStrong" color="primary">
+        {formatDuration(entry.minutes)}
+      </Text>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+});
