@@ -1,6 +1,9 @@
 /** The version of the Firestore layout under a workspace. A change to stored shapes raises it. */
 export const WORKSPACE_FORMAT_VERSION = 1;
 
+export const ENTITLEMENTS_PATH = 'settings/entitlements';
+export const TEST_MAIL_PATH = 'settings/testMail';
+
 export function buildWorkspace({ name, deskAddress, timeZone, currency = 'USD' }) {
   return {
     formatVersion: WORKSPACE_FORMAT_VERSION,

@@ -9,6 +9,7 @@ import { searchJobs } from './search.jobs.js';
 import { siteJobs } from './site.jobs.js';
 import { ticketJobs } from './ticket.jobs.js';
 import { timeJobs } from './time.jobs.js';
+import { workspaceJobs } from './workspace.jobs.js';
 
 const jobModules = [
   alertJobs,
@@ -22,6 +23,7 @@ const jobModules = [
   siteJobs,
   ticketJobs,
   timeJobs,
+  workspaceJobs,
 ];
 
 /** Maps a job type to `{ run(scope, payload), onFailure(context, payload, error) }`. */

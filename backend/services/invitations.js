@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { CommandError } from '../domain/errors.js';
 import { buildMember, MAX_MEMBER_COUNT } from '../domain/members.js';
 import { queryActiveMembers } from '../domain/queries/members.js';
+import { ENTITLEMENTS_PATH } from '../domain/workspace.js';
 import { enqueueAccountSync, findAccount } from './accounts.js';
 
 async function assertSeatAvailable(store) {
-  const entitlements = await store.get('settings/entitlements');
+  const entitlements = await store.get(ENTITLEMENTS_PATH);
   const seatCount = Math.min(entitlements?.seats ?? MAX_MEMBER_COUNT, MAX_MEMBER_COUNT);
   const { count } = await store.aggregate(queryActiveMembers());
   if (count >= seatCount) {
