@@ -1,1 +1,8 @@
-export const inboundMailRoutes = [];
+import { readFullBodyPage, readOriginalPage } from '../controllers/inboundMail.controller.js';
+import { inboundMailCommands } from '../domain/commands/inboundMail.js';
+import { defineRoute } from './defineRoute.js';
+
+export const inboundMailRoutes = [
+  defineRoute(inboundMailCommands.readOriginal, 'workspace.read', readOriginalPage),
+  defineRoute(inboundMailCommands.readFullBody, 'workspace.read', readFullBodyPage),
+];

@@ -68,9 +68,8 @@ export function readBounce(message, headers, bodyText) {
 
   const failures = undelivered.filter(({ action }) => !action.startsWith('delayed'));
   const reported = failures.length > 0 ? failures : undelivered;
-  const originalMessageIds = parseMessageIds(
-    getField(readPart(message, ORIGINAL_MIME) || text, 'Message-ID'),
-  );
+  const originalText = readPart(message, ORIGINAL_MIME) || text;
+  const originalMessageIds = parseMessageIds(getField(originalText, 'Message-ID'));
   // Earlier References name messages that were delivered.
   const parentIds = headers.inReplyTo.length > 0 ? headers.inReplyTo : headers.references.slice(-1);
   const ownAddresses = new Set([headers.from, ...headers.to].map((mailbox) => mailbox?.address));
@@ -87,6 +86,7 @@ export function readBounce(message, headers, bodyText) {
 
   return {
     originalMessageIds: originalMessageIds.length > 0 ? originalMessageIds : parentIds,
+    originalReferences: parseMessageIds(getField(originalText, 'References')),
     recipients: recipientSources.find((addresses) => addresses.length > 0) ?? [],
     reason: reason.trim().slice(0, MAX_REASON_LENGTH),
     isPermanent:

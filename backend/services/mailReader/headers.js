@@ -36,5 +36,6 @@ export function readHeaders(message) {
     to: flattenAddresses(message.to),
     cc: flattenAddresses(message.cc),
     sentAt: Number.isNaN(sentAt) ? null : sentAt,
+    originWorkspaceId: getHeader(message, 'x-rovedesk-workspace') || null,
   };
 }

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+// Below the 1 MiB document limit, and a multiple of 3 so that the base64 of chunks can be concatenated.
+const CHUNK_BYTES = 900_000;
+// A Firestore request holds 10 MiB.
+export const CHUNKS_PER_REQUEST = 6;
+
+function listChunkPaths(original, startIndex = 0, count = original.chunkCount) {
+  const length = Math.min(count, original.chunkCount - startIndex);
+  return Array.from({ length }, (_, offset) => `mailChunks/${original.id}_${startIndex + offset}`);
+}
+
+/** Stores `rawBytes` in server-only chunks and returns the message's `original` field. */
+export async function saveOriginal({ transact }, rawBytes) {
+  const sizeBytes = rawBytes.length;
+  const original = { id: randomUUID(), sizeBytes, chunkCount: Math.ceil(sizeBytes / CHUNK_BYTES) };
+  for (let startIndex = 0; startIndex < original.chunkCount; startIndex += CHUNKS_PER_REQUEST) {
+    await transact(({ store }) => {
+      listChunkPaths(original, startIndex, CHUNKS_PER_REQUEST).forEach((path, offset) => {
+        const startByte = (startIndex + offset) * CHUNK_BYTES;
+        store.set(path, { bytes: rawBytes.subarray(startByte, startByte + CHUNK_BYTES) });
+      });
+    });
+  }
+  return original;
+}
+
+export function deleteOriginal({ transact }, original) {
+  return transact(({ store }) => listChunkPaths(original).forEach((path) => store.delete(path)));
+}
+
+/** Returns the bytes of `count` chunks from `startIndex`; by default, the whole mail. */
+export async function loadOriginal({ store }, original, startIndex, count) {
+  const chunks = await store.getMany(listChunkPaths(original, startIndex, count));
+  return Buffer.concat(chunks.map(({ bytes }) => bytes));
+}
+
+/** Returns `message` with its whole body and history, read again from the original when it `isTruncated`. */
+export async function loadFullMessage(scope, message) {
+  if (!message.isTruncated) return message;
+  const { readMail } = await import('../mailReader/readMail.js');
+  const { bodyHtml, quotedHtml, bodyText } = await readMail(await loadOriginal(scope, message.original));
+  return { ...message, bodyHtml, quotedHtml, bodyText, isTruncated: false };
+}
