@@ -39,11 +39,11 @@ export const queryWarrantiesEnding = defineQuery({
   }),
 });
 
-/** Includes retired assets, whose labels stay reserved. */
+/** Takes at most 30 `labels`. Includes retired assets, whose labels stay reserved. */
 export const queryAssetsByLabel = defineQuery({
   permission: 'workspace.read',
-  samples: [{ label: 'A-1' }],
-  build: ({ label }) => ({ collection: 'assets', where: [['label', '==', label]], limit: 2 }),
+  samples: [{ labels: ['A-1'] }],
+  build: ({ labels }) => ({ collection: 'assets', where: [['label', 'in', labels]] }),
 });
 
 export const queryContactAssets = defineQuery({
