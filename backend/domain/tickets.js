@@ -62,6 +62,10 @@ export function getStatusChanges(ticket, { status, snoozeUntil = null, archived 
   return isKeptOpen ? null : { status, snoozeUntil, archived };
 }
 
+export function getReadMarkPath(memberId, ticketId) {
+  return `members/${memberId}/readMarks/${ticketId}`;
+}
+
 /** Returns the server time of the newest client mail or mention of `memberId`, or 0. */
 export function getLastActivityAt(ticket, memberId) {
   return Math.max(ticket.lastInboundAt ?? 0, ticket.mentionedAt[memberId] ?? 0);

@@ -21,18 +21,16 @@ export function recordTicketEvent({ store, member, now }, ticket, { type, from =
 }
 
 function describeAssignment(tickets, actor) {
-  const [ticket] = tickets;
-  const isSingle = tickets.length === 1;
-  const target = isSingle ? `#${ticket.number}` : `${tickets.length} tickets`;
+  const action = actor ? `${actor.name} assigned you` : 'You were assigned';
+  if (tickets.length === 1) {
+    const [{ id, number, subject }] = tickets;
+    return { title: `#${number} ${subject}`, body: `${action} this ticket.`, ticketId: id };
+  }
+  const subjects = tickets.slice(0, MAX_SUBJECTS_IN_SUMMARY).map(({ subject }) => subject);
   return {
-    title: actor ? `${actor.name} assigned you ${target}` : `You were assigned ${target}`,
-    body: tickets
-      .slice(0, MAX_SUBJECTS_IN_SUMMARY)
-      .map(({ subject }) => subject)
-      .join(' · '),
-    path: isSingle ? `/tickets/${ticket.id}` : '/inbox?view=mine',
-    ticketId: isSingle ? ticket.id : null,
-    urgent: tickets.some(({ priority }) => priority === 'urgent'),
+    title: `${action} ${tickets.length} tickets`,
+    body: subjects.join(' · '),
+    path: '/inbox?view=mine',
   };
 }
 
@@ -41,7 +39,8 @@ async function alertAssignee(context, tickets) {
   const assigneeId = tickets[0]?.assigneeId;
   if (!assigneeId) return;
   const alert = describeAssignment(tickets, context.member);
-  await createAlerts(context, { ...alert, type: 'assigned', recipientIds: [assigneeId] });
+  const urgent = tickets.some(({ priority }) => priority === 'urgent');
+  await createAlerts(context, { ...alert, type: 'assigned', recipientIds: [assigneeId], urgent });
 }
 
 /** Creates a numbered ticket from `fields` and returns it. */

@@ -1,0 +1,90 @@
+import { getReadMarkPath, isTicketUnread } from '@rovedesk/backend/domain/tickets.js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Badge, Column, Icon, Row, Text } from '../../components';
+import { useSession } from '../../context/session';
+import { defineStyles, useAppTheme } from '../../context/theme';
+import { useCachedRecord } from '../../hooks/useRecord';
+import { formatDateTime, formatListTime } from '../../utils/format';
+import { SlaBadge } from '../ticket/SlaBadge';
+import {
+  formatClientName,
+  formatStatus,
+  formatSubject,
+  formatTicketNumber,
+  PRIORITY_APPEARANCE,
+  STATUS_APPEARANCE,
+} from '../ticket/ticketLabels';
+
+function StatusBadge({ ticket }) {
+  const { t } = useTranslation();
+  if (ticket.status === 'open') return null;
+  const label = ticket.snoozeUntil
+    ? t('ticket.until', { time: formatDateTime(ticket.snoozeUntil) })
+    : formatStatus(ticket);
+  return <Badge {...STATUS_APPEARANCE[ticket.status]} label={label} />;
+}
+
+/** The content of a ticket's row. `leading` sits between the priority stripe and the text. */
+export function TicketSummary({ ticket, leading }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { tones } = useAppTheme();
+  const { memberId } = useSession();
+  const assignee = useCachedRecord(ticket.assigneeId && `members/${ticket.assigneeId}`);
+  const isUnread = isTicketUnread(ticket, useCachedRecord(getReadMarkPath(memberId, ticket.id)), memberId);
+  const { tone } = PRIORITY_APPEARANCE[ticket.priority];
+
+  return (
+    <Row gap={10} style={styles.summary}>
+      <View style={[styles.stripe, { backgroundColor: tones[tone].text }]} />
+      {leading}
+      <Column grow gap={2}>
+        <Row gap={6}>
+          {isUnread && <View role="img" aria-label={t('inbox.unread')} style={styles.unreadDot} />}
+          <Text variant="bodyStrong" numberOfLines={1} style={[styles.fill, !isUnread && styles.readSubject]}>
+            {formatSubject(ticket)}
+          </Text>
+          {ticket.pinnedBy.includes(memberId) && (
+            <View role="img" aria-label={t('inbox.pinned')}>
+              <Icon name="pin" size={15} color="primary" />
+            </View>
+          )}
+          <Text variant="caption" color="textMuted">
+            {formatListTime(ticket.lastMessageAt)}
+          </Text>
+        </Row>
+        <Text variant="small" color="textMuted" numberOfLines={1}>
+          <Text variant="smallStrong" color="textSecondary">
+            {formatClientName(ticket)}
+          </Text>
+          {Boolean(ticket.preview) && ` · ${ticket.preview}`}
+        </Text>
+        <Row gap={6} style={styles.footer}>
+          <Row wrap gap={4} style={styles.fill}>
+            <Badge tone={tone} label={t(`ticket.priorities.${ticket.priority}`)} />
+            <StatusBadge ticket={ticket} />
+            <SlaBadge ticket={ticket} />
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {formatTicketNumber(ticket)}
+          </Text>
+          {assignee && (
+            <View role="img" aria-label={t('inbox.assignedTo', { name: assignee.name })}>
+              <Avatar name={assignee.name} size={22} />
+            </View>
+          )}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const useStyles = defineStyles(({ tones }) => ({
+  summary: { paddingLeft: 16, paddingRight: 12, paddingVertical: 9 },
+  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
+  unreadDot: { width: 8, height: 8, borderRadius: 4, backgroundColor: tones.blue.text },
+  readSubject: { fontWeight: '500' },
+  footer: { minHeight: 22, marginTop: 1 },
+  fill: { flex: 1 },
+}));

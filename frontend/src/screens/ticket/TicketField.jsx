@@ -1,0 +1,58 @@
+import { queryViewTickets } from '@rovedesk/backend/domain/queries/tickets.js';
+import { matchesFilter } from '@rovedesk/backend/domain/text.js';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { OptionSheet, PickerField } from '../../components';
+import { useSession } from '../../context/session';
+import { useQuery } from '../../hooks/useQuery';
+import { useRecord } from '../../hooks/useRecord';
+import { formatClientName, formatSubject, formatTicketNumber } from './ticketLabels';
+
+function toOption(ticket) {
+  return {
+    value: ticket.id,
+    label: formatSubject(ticket),
+    hint: `${formatTicketNumber(ticket)} · ${formatClientName(ticket)}`,
+    icon: 'file-tray',
+  };
+}
+
+/** Calls `onSelect(ticketId)`. Lists my open tickets, then the newest open ones. */
+export function TicketSheet({ title, ...props }) {
+  const { t } = useTranslation();
+  const { memberId } = useSession();
+  const [filter, setFilter] = useState('');
+  const mine = useQuery(queryViewTickets({ view: 'mine', memberId }));
+  const newest = useQuery(queryViewTickets({ view: 'all' }));
+  const options = [...new Set([...mine.records, ...newest.records])]
+    .map(toOption)
+    .filter(({ label, hint }) => matchesFilter(`${label} ${hint}`, filter));
+
+  return (
+    <OptionSheet
+      {...props}
+      title={title ?? t('ticket.title')}
+      options={options}
+      status={newest.status}
+      onSearch={setFilter}
+    />
+  );
+}
+
+/** A form field whose value is a ticket id. */
+export function TicketField({ label, ...props }) {
+  const { t } = useTranslation();
+  const ticketId = useWatch({ control: props.form.control, name: props.name });
+  const { record: ticket } = useRecord(ticketId ? `tickets/${ticketId}` : null);
+  const ticketText = ticket ? `${formatTicketNumber(ticket)} ${formatSubject(ticket)}` : t('ticket.title');
+  return (
+    <PickerField
+      icon="file-tray-outline"
+      {...props}
+      label={label ?? t('ticket.title')}
+      formatValue={(value) => value && ticketText}
+      renderPicker={(picker) => <TicketSheet {...picker} />}
+    />
+  );
+}
