@@ -20,6 +20,7 @@ export function buildAppConfig(projectPath) {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       supportsTablet: true,
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       associatedDomains: authHosts.map((host) => `applinks:${host}`),
     },
     android: {
@@ -39,6 +40,7 @@ export function buildAppConfig(projectPath) {
       'expo-router',
       'expo-font',
       'expo-localization',
+      'expo-quick-actions',
       [
         'expo-splash-screen',
         { image: getAssetPath('mark'), imageWidth: 140, backgroundColor: BRAND_COLORS.primary },

@@ -10,6 +10,7 @@ export function buildWorkspace({ name, deskAddress, timeZone, currency = 'USD' }
     name,
     deskName: `${name} Support`,
     deskAddress,
+    maxMessageMegabytes: 35,
     timeZone,
     businessHours: { days: [1, 2, 3, 4, 5], start: '09:00', end: '17:00' },
     slaHours: { urgent: 1, high: 4, normal: 8, low: 16 },

@@ -1,5 +1,8 @@
 import { PermanentJobError } from './jobQueue.js';
 
+/** Marks our own mail, so that a copy that comes back to the desk cannot start a loop. */
+export const WORKSPACE_HEADER = 'X-Rovedesk-Workspace';
+
 function createUncertainError(cause) {
   return new PermanentJobError('uncertain', 'May have been sent', { cause });
 }
@@ -21,7 +24,10 @@ export async function sendJobMail(scope, message) {
 
   try {
     const from = { name: workspace.deskName, address: workspace.deskAddress };
-    const { rejected } = await services.mailer.send({ from, ...message }, () => setBodyStarted(true));
+    const headers = { ...message.headers, [WORKSPACE_HEADER]: workspace.id };
+    const { rejected } = await services.mailer.send({ from, ...message, headers }, () =>
+      setBodyStarted(true),
+    );
     return { rejected };
   } catch (error) {
     if (error.responseCode >= 500) {

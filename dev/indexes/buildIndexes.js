@@ -4,14 +4,25 @@ const RANGE_OPERATORS = ['<', '<=', '>', '>='];
 
 // Large values that no query filters on.
 const UNINDEXED_FIELDS = {
-  agreements: ['text'],
+  agreements: ['deliveries', 'signers', 'text', 'timeline'],
+  contracts: ['notes', 'pastTerms'],
+  invoices: ['deliveries', 'lines', 'terms', 'timeEntryIds', 'timeline'],
   jobs: ['payload'],
-  messages: ['bodyHtml', 'bodyText', 'quotedHtml'],
-  notes: ['text'],
+  mailChunks: ['bytes'],
+  messages: ['attachments', 'bodyHtml', 'bodyText', 'quotedHtml', 'references'],
+  notes: ['reactions', 'text'],
+  quotes: ['deliveries', 'lines', 'terms', 'timeline'],
   receipts: ['response'],
+  savedReplies: ['body'],
+  searchEntries: ['passages'],
 };
 
-const TTL_FIELDS = { receipts: 'expiresAt' };
+const TTL_FIELDS = {
+  alerts: 'expiresAt',
+  clientLinks: 'deleteAt',
+  devices: 'expiresAt',
+  receipts: 'expiresAt',
+};
 
 // Serves hasActiveMemberInAnyWorkspace, the one query that is outside the catalogue.
 const MEMBER_EMAIL_INDEX = {

@@ -4,16 +4,17 @@ import { isValidTimeZone } from '../dates.js';
 import { clockTimeSchema, createRequiredTextSchema, emailSchema, idSchema } from '../schemas.js';
 import { defineCommand } from './defineCommand.js';
 
-const SLA_MESSAGE = 'Enter hours from 0.25 to 1000.';
-
 // Forms hold text, and many keypads type a decimal comma.
-const slaHoursSchema = z.preprocess(
-  (value) =>
-    typeof value === 'string' && /^\s*\d*([.,]\d{1,2})?\s*$/.test(value)
-      ? Number(value.replace(',', '.'))
-      : value,
-  z.number(SLA_MESSAGE).min(0.25, SLA_MESSAGE).max(1000, SLA_MESSAGE),
-);
+function parseTypedNumber(value) {
+  const isNumericText = typeof value === 'string' && /^\d*([.,]\d{1,2})?$/.test(value.trim());
+  return isNumericText ? Number(value.replace(',', '.')) : value;
+}
+
+function createTypedNumberSchema(min, max, message) {
+  return z.preprocess(parseTypedNumber, z.number(message).min(min, message).max(max, message));
+}
+
+const slaHoursSchema = createTypedNumberSchema(0.25, 1000, 'Enter hours from 0.25 to 1000.');
 
 const businessHoursSchema = z
   .object({
@@ -33,6 +34,7 @@ export const workspaceCommands = {
       name: createRequiredTextSchema(100, 'Enter your company name.'),
       deskName: createRequiredTextSchema(100, 'Enter the name that clients see.'),
       deskAddress: emailSchema,
+      maxMessageMegabytes: createTypedNumberSchema(1, 100, 'Enter a size from 1 to 100.'),
     }),
   }),
   setSchedule: defineCommand({

@@ -9,16 +9,26 @@ import { SubmitButton } from './SubmitButton';
 
 /**
  * A Screen for a form, which asks before it loses what was typed. After `onSubmit(values)` resolves, it
- * calls `onSaved(result)`, which by default goes back. `footer` sits above the main button.
+ * calls `onSaved(result)`, which by default goes back. `footer` sits above the main button, which also
+ * receives `submitProps`. A form that `isAutosaved` keeps a draft, so leaving it asks nothing.
  */
-export function FormScreen({ form, submitLabel, onSubmit, onSaved = navigateBack, footer, ...screenProps }) {
+export function FormScreen({
+  form,
+  submitLabel,
+  onSubmit,
+  onSaved = navigateBack,
+  isAutosaved = false,
+  footer,
+  submitProps,
+  ...screenProps
+}) {
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const { isDirty } = useFormState({ control: form.control });
   const [saved, setSaved] = useState(null);
   const handleSaved = useEffectEvent(onSaved);
 
-  usePreventRemove(isDirty && !saved, async ({ data }) => {
+  usePreventRemove(isDirty && !saved && !isAutosaved, async ({ data }) => {
     if (await dialogs.confirm(getDiscardPrompt())) navigation.dispatch(data.action);
   });
 
@@ -37,7 +47,13 @@ export function FormScreen({ form, submitLabel, onSubmit, onSaved = navigateBack
       footer={
         <>
           {footer}
-          <SubmitButton hasFieldSummary form={form} label={submitLabel} onSubmit={handleSubmit} />
+          <SubmitButton
+            hasFieldSummary
+            form={form}
+            label={submitLabel}
+            onSubmit={handleSubmit}
+            {...submitProps}
+          />
         </>
       }
     />

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { createSubmitHandler } from '../../hooks/useSchemaForm';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { Column, Row } from '../Stack';
 
-/** A form's main button, under its error. `hasFieldSummary` suits forms whose fields can scroll out of view. */
-export function SubmitButton({ form, onSubmit, label, hasFieldSummary = false, ...props }) {
+/**
+ * A form's main button, under its error and to the right of `accessory`. `hasFieldSummary` suits forms
+ * whose fields can scroll out of view.
+ */
+export function SubmitButton({ form, onSubmit, label, accessory, hasFieldSummary = false, ...props }) {
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const fieldSummary = hasFieldSummary && Object.keys(errors).length > 0 ? t('form.hasErrors') : null;
@@ -13,12 +17,17 @@ export function SubmitButton({ form, onSubmit, label, hasFieldSummary = false, .
   return (
     <>
       {Boolean(message) && <Notice tone="red" message={message} />}
-      <Button
-        {...props}
-        label={label ?? t('common.save')}
-        isLoading={isSubmitting}
-        onPress={createSubmitHandler(form, onSubmit)}
-      />
+      <Row>
+        {accessory}
+        <Column grow>
+          <Button
+            {...props}
+            label={label ?? t('common.save')}
+            isLoading={isSubmitting}
+            onPress={createSubmitHandler(form, onSubmit)}
+          />
+        </Column>
+      </Row>
     </>
   );
 }

@@ -8,8 +8,13 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 export function DeskScreen() {
   const { t } = useTranslation();
   const session = useSession();
-  const { name, deskName, deskAddress } = useWorkspace();
-  const form = useSchemaForm(workspaceCommands.setDesk.schema, { name, deskName, deskAddress });
+  const { name, deskName, deskAddress, maxMessageMegabytes } = useWorkspace();
+  const form = useSchemaForm(workspaceCommands.setDesk.schema, {
+    name,
+    deskName,
+    deskAddress,
+    maxMessageMegabytes: String(maxMessageMegabytes),
+  });
 
   return (
     <FormScreen
@@ -37,6 +42,14 @@ export function DeskScreen() {
         type="email"
         label={t('workspace.deskAddress')}
         hint={t('workspace.deskAddressHint')}
+      />
+      <TextField
+        form={form}
+        name="maxMessageMegabytes"
+        type="decimal"
+        icon="attach"
+        label={t('workspace.maxMessageSize')}
+        hint={t('workspace.maxMessageSizeHint')}
       />
     </FormScreen>
   );

@@ -5,7 +5,8 @@ const MAX_BACKOFF_FACTOR = 30;
 
 /** Sends the items of `itemStore` one at a time, in order, through `transport`. */
 export function createSender({ itemStore, transport, retryDelayMs, onApplied, onFailed }) {
-  let drainPromise = null;
+  let lastPass = Promise.resolve();
+  let pendingPass = null;
   let timeoutId = null;
   let retryCount = 0;
   let isStopped = false;
@@ -57,22 +58,21 @@ export function createSender({ itemStore, transport, retryDelayMs, onApplied, on
     return null;
   }
 
-  /** Resolves when nothing more can be sent now. */
-  function drain() {
+  async function runPass() {
+    pendingPass = null;
     clearTimeout(timeoutId);
-    drainPromise ??= sendDueItems()
-      .catch((error) => {
-        console.warn('Outbox drain failed', error);
-        return getNextBackoffMs();
-      })
-      .then((delayMs) => {
-        drainPromise = null;
-        if (isStopped) return;
-        // An item may have become due between the loop's last check and this callback.
-        const hasDueItem = !transport.isOffline() && findNextItem(itemStore.getItems(), Date.now());
-        if (delayMs !== null || hasDueItem) timeoutId = setTimeout(drain, delayMs ?? 0);
-      });
-    return drainPromise;
+    const delayMs = await sendDueItems().catch((error) => {
+      console.warn('Outbox pass failed', error);
+      return getNextBackoffMs();
+    });
+    if (delayMs !== null && !isStopped) timeoutId = setTimeout(drain, delayMs);
+  }
+
+  /** Starts a pass after the current one, and resolves when nothing more can be sent now. */
+  function drain() {
+    pendingPass ??= lastPass.then(runPass);
+    lastPass = pendingPass;
+    return pendingPass;
   }
 
   function stop() {

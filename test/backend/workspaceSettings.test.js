@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { workspaceCommands } from '../../backend/domain/commands/workspace.js';
+import { WORKSPACE_PATH } from '../../backend/domain/paths.js';
+import { TEST_MAIL_PATH } from '../../backend/domain/workspace.js';
+import { startTestBackend } from '../support/backend.js';
+
+const backend = await startTestBackend();
+
+const SCHEDULE = {
+  timeZone: 'Europe/Berlin',
+  businessHours: { days: [1, 2, 3], start: '08:00', end: '16:00' },
+  slaHours: { urgent: '0,5', high: '2', normal: 8, low: 16 },
+};
+
+const INVALID_SCHEDULES = {
+  timeZone: { timeZone: 'Mars/Olympus' },
+  'businessHours.days': { businessHours: { ...SCHEDULE.businessHours, days: [] } },
+  'businessHours.end': { businessHours: { ...SCHEDULE.businessHours, end: '08:00' } },
+  'slaHours.low': { slaHours: { ...SCHEDULE.slaHours, low: '1,000' } },
+};
+
+test('SLA hours typed with a decimal comma are stored as numbers', async () => {
+  const workspace = await backend.createWorkspace();
+
+  await workspace.run('admin', workspaceCommands.setSchedule, SCHEDULE);
+
+  assert.deepEqual((await workspace.get(WORKSPACE_PATH)).slaHours, {
+    urgent: 0.5,
+    high: 2,
+    normal: 8,
+    low: 16,
+  });
+});
+
+for (const [field, changes] of Object.entries(INVALID_SCHEDULES)) {
+  test(`an invalid ${field} is refused`, async () => {
+    const workspace = await backend.createWorkspace();
+
+    await assert.rejects(workspace.run('admin', workspaceCommands.setSchedule, { ...SCHEDULE, ...changes }), {
+      field,
+    });
+  });
+}
+
+test('a second tag with the same name is refused', async () => {
+  const workspace = await backend.createWorkspace({ tags: [{ id: 'a', name: 'Réseau', tone: 'blue' }] });
+
+  await assert.rejects(
+    workspace.run('admin', workspaceCommands.saveLabel, { list: 'tags', id: 'b', name: 'reseau' }),
+    { code: 'exists' },
+  );
+});
+
+test('a 101st board is refused', async () => {
+  const boards = Array.from({ length: 100 }, (_, index) => ({ id: `b${index}`, name: `Board ${index}` }));
+  const workspace = await backend.createWorkspace({ boards });
+
+  await assert.rejects(
+    workspace.run('admin', workspaceCommands.saveLabel, { list: 'boards', id: 'extra', name: 'Extra' }),
+    { code: 'limit' },
+  );
+});
+
+test('a test mail comes from the desk name and address', async () => {
+  const workspace = await backend.createWorkspace();
+  await workspace.run('admin', workspaceCommands.setDesk, {
+    name: 'Oak IT',
+    deskName: 'Oak, Help',
+    deskAddress: 'help@oak.example',
+    maxMessageMegabytes: 35,
+  });
+
+  await workspace.run('admin', workspaceCommands.sendTestMail, {});
+  await workspace.drainJobs();
+
+  assert.deepEqual(backend.smtp.mails[0].from, { name: 'Oak, Help', address: 'help@oak.example' });
+});
+
+test("a refused test mail records the mail server's reason", async () => {
+  const workspace = await backend.createWorkspace();
+  backend.smtp.hooks.onRecipient = () =>
+    Promise.reject(Object.assign(new Error('Relay denied'), { responseCode: 554 }));
+
+  await workspace.run('admin', workspaceCommands.sendTestMail, {});
+  await workspace.drainJobs();
+
+  assert.match((await workspace.get(TEST_MAIL_PATH)).reason, /Relay denied/);
+});
