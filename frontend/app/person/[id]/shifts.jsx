@@ -1,0 +1,1 @@
+export { PersonShiftsScreen as default } from '../../../src/screens/people/PersonShiftsScreen';

@@ -1,0 +1,1 @@
+export { TimeOffFormScreen as default } from '../../src/screens/hr/TimeOffFormScreen';

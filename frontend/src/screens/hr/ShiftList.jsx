@@ -1,0 +1,59 @@
+import { countShiftMinutes, MAX_SHIFT_MS } from '@rovedesk/backend/domain/shifts.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, Column, RecordList, Row, Text } from '../../components';
+import { formatDate, formatDateTime, formatDuration, formatTime, toDeviceDate } from '../../utils/format';
+import { ShiftSheet } from './ShiftSheet';
+
+function formatShiftTimes({ start, end }) {
+  if (end === null) return formatTime(start);
+  const endsSameDay = toDeviceDate(start) === toDeviceDate(end);
+  return `${formatTime(start)} – ${endsSameDay ? formatTime(end) : formatDateTime(end)}`;
+}
+
+function ShiftRow({ shift, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <Column grow>
+          <Text variant="bodyStrong">{formatDate(shift.start, 'day')}</Text>
+          <Text variant="small" color="textSecondary">
+            {formatShiftTimes(shift)}
+          </Text>
+        </Column>
+        <Column align="flex-end" gap={2}>
+          {shift.end === null ? (
+            <Badge tone="green" label={t('hr.shifts.inProgress')} />
+          ) : (
+            <Text variant="bodyStrong">{formatDuration(countShiftMinutes(shift))}</Text>
+          )}
+          {shift.end > shift.start + MAX_SHIFT_MS && <Badge tone="amber" label={t('hr.shifts.tooLong')} />}
+          {shift.correctedAt !== null && <Badge label={t('hr.shifts.corrected')} />}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function ShiftList({ result, header, isEditable }) {
+  const { t } = useTranslation();
+  const [editedShift, setEditedShift] = useState(null);
+  return (
+    <>
+      <RecordList
+        result={result}
+        header={header}
+        renderRow={(shift) => (
+          <ShiftRow shift={shift} onPress={isEditable ? () => setEditedShift(shift) : undefined} />
+        )}
+        empty={{
+          icon: 'time-outline',
+          title: t('hr.shifts.emptyTitle'),
+          message: t('hr.shifts.emptyMessage'),
+        }}
+      />
+      {editedShift && <ShiftSheet shift={editedShift} onClose={() => setEditedShift(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { shiftCommands } from '@rovedesk/backend/domain/commands/shifts.js';
+import { addDays } from '@rovedesk/backend/domain/dates.js';
+import { clockTimeSchema, dateSchema } from '@rovedesk/backend/domain/schemas.js';
+import { assertShiftHasEnded } from '@rovedesk/backend/domain/shifts.js';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { Button, DateField, FormSheet, Row, TimeField } from '../../components';
+import { useDialogs } from '../../context/DialogProvider';
+import { useSession } from '../../context/session';
+import { useCommands } from '../../hooks/useCommands';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+
+const formSchema = z.object({ date: dateSchema, start: clockTimeSchema, end: clockTimeSchema });
+
+const toDeviceInstant = (date, clockTime) => parseISO(`${date}T${clockTime}`).getTime();
+
+/** Corrects or deletes one of the member's own shifts. */
+export function ShiftSheet({ shift, onClose }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const commands = useCommands();
+  const dialogs = useDialogs();
+  const form = useSchemaForm(formSchema, {
+    date: lightFormat(shift.start, 'yyyy-MM-dd'),
+    start: lightFormat(shift.start, 'HH:mm'),
+    end: shift.end && lightFormat(shift.end, 'HH:mm'),
+  });
+
+  async function correctShift({ date, start, end }) {
+    const input = {
+      shiftId: shift.id,
+      start: toDeviceInstant(date, start),
+      end: toDeviceInstant(end < start ? addDays(date, 1) : date, end),
+    };
+    assertShiftHasEnded(input, Date.now());
+    await session.submit(shiftCommands.correct, input, { summary: t('hr.shifts.correct') });
+  }
+
+  async function removeShift() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('hr.shifts.deleteTitle'),
+      message: t('hr.shifts.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onClose();
+    commands.submit(shiftCommands.remove, { shiftId: shift.id }, { summary: t('hr.shifts.delete') });
+  }
+
+  return (
+    <FormSheet title={t('hr.shifts.correct')} form={form} onSubmit={correctShift} onClose={onClose}>
+      <DateField form={form} name="date" label={t('hr.shifts.date')} />
+      <Row align="flex-start">
+        <TimeField grow form={form} name="start" label={t('hr.shifts.start')} />
+        <TimeField grow form={form} name="end" label={t('hr.shifts.end')} />
+      </Row>
+      <Button variant="danger" icon="trash-outline" label={t('hr.shifts.delete')} onPress={removeShift} />
+    </FormSheet>
+  );
+}

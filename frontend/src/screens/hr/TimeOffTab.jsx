@@ -1,0 +1,47 @@
+import { addDays } from '@rovedesk/backend/domain/dates.js';
+import { queryOwnTimeOff } from '@rovedesk/backend/domain/queries/hr.js';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Column, RecordList, Text } from '../../components';
+import { useMember } from '../../hooks/useMember';
+import { useQuery } from '../../hooks/useQuery';
+import { useToday } from '../time/useToday';
+import { AbsenceGroup } from './AbsenceGroup';
+import { TimeOffCard } from './TimeOffCard';
+
+const UPCOMING_DAY_COUNT = 30;
+
+export function TimeOffTab() {
+  const { t } = useTranslation();
+  const member = useMember();
+  const today = useToday();
+  const result = useQuery(queryOwnTimeOff({ memberId: member.id }));
+  const header = (
+    <Column gap={16}>
+      <AbsenceGroup
+        title={t('hr.absences.upcoming', { count: UPCOMING_DAY_COUNT })}
+        from={today}
+        to={addDays(today, UPCOMING_DAY_COUNT)}
+        excludedMemberId={member.id}
+      />
+      <Text role="heading" aria-level={2} variant="overline" color="textMuted">
+        {t('hr.timeOff.mine')}
+      </Text>
+    </Column>
+  );
+
+  return (
+    <RecordList
+      result={result}
+      header={header}
+      renderRow={(request) => (
+        <TimeOffCard request={request} onPress={() => router.push(`/time-off/${request.id}`)} />
+      )}
+      empty={{
+        icon: 'sunny-outline',
+        title: t('hr.timeOff.emptyTitle'),
+        message: t('hr.timeOff.emptyMessage'),
+      }}
+    />
+  );
+}
