@@ -11,7 +11,7 @@ function findMentionedMember(text, index, members) {
   );
 }
 
-/** Splits `text` into `{ text, memberId }` segments; `memberId` is `null` outside a mention of `members`. */
+/** Splits `text` into `{ text, startIndex, memberId }` segments. Only a mention of `members` has a `memberId`. */
 export function splitMentions(text, members) {
   const longestNameFirst = [...members].sort((left, right) => right.name.length - left.name.length);
   const segments = [];
@@ -20,12 +20,14 @@ export function splitMentions(text, members) {
     const member = index >= segmentStart && findMentionedMember(text, index, longestNameFirst);
     if (!member) continue;
     segments.push(
-      { text: text.slice(segmentStart, index), memberId: null },
-      { text: `@${member.name}`, memberId: member.id },
+      { text: text.slice(segmentStart, index), startIndex: segmentStart },
+      { text: `@${member.name}`, startIndex: index, memberId: member.id },
     );
     segmentStart = index + 1 + member.name.length;
   }
-  return [...segments, { text: text.slice(segmentStart), memberId: null }].filter((segment) => segment.text);
+  return [...segments, { text: text.slice(segmentStart), startIndex: segmentStart }].filter(
+    (segment) => segment.text,
+  );
 }
 
 /** Returns the ids of the `members` that `text` mentions. Members who share a name are all included. */

@@ -1,0 +1,40 @@
+import { getZonedParts } from '../../domain/dates.js';
+import { renderTextAsHtml } from '../../domain/outboundMessages.js';
+
+function formatSender({ from, fromName }) {
+  return fromName ? `${fromName} <${from}>` : from;
+}
+
+function formatSentAt({ sentAt }, timeZone) {
+  const { date, clockTime } = getZonedParts(sentAt, timeZone);
+  return `${date} ${clockTime}`;
+}
+
+function renderReplyQuote(source, timeZone) {
+  const attribution = `On ${formatSentAt(source, timeZone)}, ${formatSender(source)} wrote:`;
+  // Embedded images do not travel with a reply, and remote ones may be trackers.
+  const bodyHtml = source.bodyHtml.replace(/<img\b[^>]*>/g, '');
+  return `${renderTextAsHtml(attribution)}<blockquote type="cite">${bodyHtml}</blockquote>`;
+}
+
+function renderForwardQuote(message, source, timeZone) {
+  const missingFileNames = source.attachments
+    .filter(({ id }) => !message.attachmentIds.includes(id))
+    .map(({ fileName }) => fileName);
+  const headerLines = [
+    '---------- Forwarded message ----------',
+    `From: ${formatSender(source)}`,
+    `Date: ${formatSentAt(source, timeZone)}`,
+    `Subject: ${source.subject}`,
+    `To: ${source.to.join(', ')}`,
+    ...(missingFileNames.length > 0 ? [`Files not included: ${missingFileNames.join(', ')}`] : []),
+  ];
+  return `${renderTextAsHtml(headerLines.join('\n'))}<br />${source.bodyHtml}${source.quotedHtml}`;
+}
+
+/** Returns the HTML that quotes `source`, whose own HTML is sanitised, below the outbound `message`. */
+export function renderQuote(message, source, { timeZone }) {
+  return message.kind === 'forward'
+    ? renderForwardQuote(message, source, timeZone)
+    : renderReplyQuote(source, timeZone);
+}

@@ -1,0 +1,69 @@
+import { queryTicketNotes } from '@rovedesk/backend/domain/queries/notes.js';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Column, EmptyState, Notice, ResultState } from '../../components';
+import { GUTTER } from '../../config/theme';
+import { usePermission } from '../../hooks/useMember';
+import { useQuery } from '../../hooks/useQuery';
+import { NoteComposer } from './NoteComposer';
+import { NoteList } from './NoteList';
+import { NoteSheet } from './NoteSheet';
+import { useMarkNotesSeen } from './useMarkNotesSeen';
+
+/** A ticket's Team segment: banner, notes and note field. `highlight` is the search highlight or `null`. */
+export function TeamChat({ ticket, highlight = null }) {
+  const { t } = useTranslation();
+  const canWrite = usePermission('desk.work');
+  const { records: notes, status, retry, loadMore } = useQuery(queryTicketNotes({ ticketId: ticket.id }));
+  const listRef = useRef(null);
+  const [openNoteId, setOpenNoteId] = useState(null);
+  const [editedNote, setEditedNote] = useState(null);
+  const openNote = notes.find(({ id }) => id === openNoteId);
+  const matchId = highlight?.active?.sourceId;
+  const isMatchOnLaterPage = Boolean(matchId) && !notes.some(({ id }) => id === matchId);
+
+  useMarkNotesSeen(ticket.id, notes);
+  useEffect(() => {
+    if (isMatchOnLaterPage) loadMore();
+  }, [isMatchOnLaterPage, loadMore]);
+
+  return (
+    <Column grow>
+      <Notice isBanner tone="amber" icon="lock-closed" message={t('chat.banner')} />
+      {notes.length > 0 ? (
+        <NoteList
+          listRef={listRef}
+          notes={notes}
+          highlight={highlight}
+          onLoadOlder={loadMore}
+          onOpenNote={setOpenNoteId}
+        />
+      ) : (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.placeholder}>
+          {status === 'ready' || ticket.pending ? (
+            <EmptyState
+              icon="chatbubbles-outline"
+              tone="amber"
+              title={t('chat.emptyTitle')}
+              message={t(canWrite ? 'chat.emptyMessage' : 'chat.emptyReadOnly')}
+            />
+          ) : (
+            <ResultState status={status} retry={retry} />
+          )}
+        </ScrollView>
+      )}
+      {canWrite && (
+        <NoteComposer
+          ticketId={ticket.id}
+          editedNote={editedNote}
+          onEditEnd={() => setEditedNote(null)}
+          onNoteAdded={() => listRef.current?.scrollToEnd()}
+        />
+      )}
+      {openNote && <NoteSheet note={openNote} onEdit={setEditedNote} onClose={() => setOpenNoteId(null)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ placeholder: { padding: GUTTER } });

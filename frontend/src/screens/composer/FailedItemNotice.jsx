@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components';
+import { useOutboxActions } from '../../hooks/useOutbox';
+import { getErrorMessage } from '../../utils/errorMessage';
+
+/** Says why a record never left the outbox. `pending` is that record's `pending` field. */
+export function FailedItemNotice({ pending: { itemId, error }, style }) {
+  const { t } = useTranslation();
+  const { retryItem, discardItem } = useOutboxActions();
+  const actions = [
+    { label: t('common.retry'), onPress: () => retryItem(itemId) },
+    { label: t('common.discard'), onPress: () => discardItem(itemId) },
+  ];
+  return <Notice tone="red" message={getErrorMessage(error)} actions={actions} style={style} />;
+}

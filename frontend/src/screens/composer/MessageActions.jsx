@@ -1,0 +1,28 @@
+import { isMailMessage } from '@rovedesk/backend/domain/replyRecipients.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Pill, Row } from '../../components';
+import { usePermission } from '../../hooks/useMember';
+import { COMPOSER_MODES, ICONS_BY_MODE, openComposer } from './composerModes';
+
+export function MessageActions({ ticket, message }) {
+  const { t } = useTranslation();
+  const canReply = usePermission('desk.work');
+  if (!canReply || message.pending || !isMailMessage(message)) return null;
+
+  return (
+    <Row wrap gap={0} style={styles.row}>
+      {COMPOSER_MODES.map((mode) => (
+        <Pill
+          key={mode}
+          icon={ICONS_BY_MODE[mode]}
+          label={t(`composer.modes.${mode}`)}
+          aria-label={t(`composer.messageActions.${mode}`)}
+          onPress={() => openComposer(ticket.id, { mode, messageId: message.id })}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { columnGap: 6 } });

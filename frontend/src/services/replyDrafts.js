@@ -1,0 +1,83 @@
+// A draft holds the composer's form values. `to` and `cc` are comma-separated, and their last entry is the
+// address that is still being typed.
+
+const DRAFT_KEY_PREFIX = 'replyDraft/';
+
+export function getDraftKey(ticketId) {
+  return DRAFT_KEY_PREFIX + ticketId;
+}
+
+export function listDrafts(deviceValues) {
+  return Object.entries(deviceValues.store.getState())
+    .filter(([key, value]) => value && key.startsWith(DRAFT_KEY_PREFIX))
+    .map(([, draft]) => draft);
+}
+
+/** Returns the addresses in typed or pasted `text`, which may use the form `"Lee, Pat" <pat@example.com>`. */
+export function splitAddresses(text) {
+  const addresses = text
+    .replace(/"[^"]*"/g, '')
+    .split(/[,;\n]/)
+    .map((entry) => (entry.match(/<([^<>]*)>/)?.[1] ?? entry).trim().toLowerCase());
+  return [...new Set(addresses.filter(Boolean))];
+}
+
+export function joinAddresses(addresses, partialAddress = '') {
+  return [...addresses, partialAddress].join(',');
+}
+
+/** Converts the input of `message.send` to a draft. */
+export function toDraft({ kind, to, cc, ...fields }) {
+  const replyMode = cc.length > 0 ? 'replyAll' : 'reply';
+  return {
+    ...fields,
+    mode: kind === 'forward' ? kind : replyMode,
+    to: joinAddresses(to ?? []),
+    cc: joinAddresses(cc),
+  };
+}
+
+export function toSendInput({ mode, to, cc, ...fields }) {
+  return {
+    ...fields,
+    kind: mode === 'forward' ? mode : 'reply',
+    to: splitAddresses(to),
+    cc: splitAddresses(cc),
+  };
+}
+
+/** Returns the input that would send a stored outbound `message` again under `id`, without its logged time. */
+export function toResendInput(message, id) {
+  const ownAttachments = message.attachments.filter(({ isForwarded }) => !isForwarded);
+  return {
+    id,
+    ticketId: message.ticketId,
+    kind: message.kind,
+    inReplyToId: message.inReplyToId,
+    to: message.to,
+    cc: message.cc,
+    text: message.bodyText,
+    attachments: ownAttachments,
+    storageKeys: Object.fromEntries(ownAttachments.map((file) => [file.id, file.storageKey])),
+    omittedAttachmentIds: [],
+    time: null,
+    status: message.requestedStatus,
+    seenInboundAt: message.seenInboundAt,
+  };
+}
+
+export function hasDraftContent({ text, attachments, time }) {
+  return Boolean(text.trim() || time) || attachments.length > 0;
+}
+
+/** Makes the `input` of `message.send` its ticket's draft, ahead of anything drafted there since. */
+export function restoreDraft(deviceValues, input) {
+  const key = getDraftKey(input.ticketId);
+  const newerDraft = deviceValues.getValue(key);
+  return deviceValues.setValue(key, {
+    ...toDraft(input),
+    text: [input.text, newerDraft?.text].filter(Boolean).join('\n\n'),
+    attachments: [...input.attachments, ...(newerDraft?.attachments ?? [])],
+    storageKeys: { ...input.storageKeys, ...newerDraft?.storageKeys },
+  });
+}
