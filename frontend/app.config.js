@@ -41,6 +41,7 @@ export function buildAppConfig(projectPath) {
       'expo-font',
       'expo-localization',
       'expo-quick-actions',
+      ['react-native-notify-kit', { android: { foregroundService: { types: ['shortService'] } } }],
       [
         'expo-splash-screen',
         { image: getAssetPath('mark'), imageWidth: 140, backgroundColor: BRAND_COLORS.primary },

@@ -5,6 +5,7 @@ const RANGE_OPERATORS = ['<', '<=', '>', '>='];
 // Large values that no query filters on.
 const UNINDEXED_FIELDS = {
   agreements: ['deliveries', 'signers', 'text', 'timeline'],
+  clients: ['notes'],
   contracts: ['notes', 'pastTerms'],
   invoices: ['deliveries', 'lines', 'terms', 'timeEntryIds', 'timeline'],
   jobs: ['payload'],
@@ -15,6 +16,7 @@ const UNINDEXED_FIELDS = {
   receipts: ['response'],
   savedReplies: ['body'],
   searchEntries: ['passages'],
+  vaultSecrets: ['secretCipher'],
 };
 
 const TTL_FIELDS = {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { defineStyles, useAppTheme } from '../context/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -99,5 +99,9 @@ export const useInputStyles = defineStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 112,
+    textAlignVertical: 'top',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
 }));

@@ -14,7 +14,8 @@ export function createCommandClient({ memberId, outbox, recordCache, connection,
   /**
    * Queues a command and returns its id once it is saved. Options: `summary` (its name on the Outbox
    * screen), `editPath` (the route that edits it), `delayMs` (an undo window), `files` (uploaded first,
-   * with each key put in `input.storageKeys[file.id]`) and `id` (makes a repeated submit a no-op).
+   * with each key put in `input.storageKeys[file.id]`), `id` (makes a repeated submit a no-op) and
+   * `sequence` (the queue position of the item that it replaces).
    */
   async function submit(command, rawInput, { id = createId(), ...options } = {}) {
     if (command.mode !== 'queued')

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+const compareBySequence = (left, right) => left.sequence - right.sequence;
+
 function isOutboxItem(value) {
   return typeof value?.id === 'string' && Number.isInteger(value.sequence) && Array.isArray(value.patches);
 }
@@ -12,7 +14,7 @@ export async function loadItemStore(storage) {
       .map(({ value }) => value)
       .filter(isOutboxItem)
       .map((item) => ({ ...item, notBefore: 0, state: item.state === 'sending' ? 'queued' : item.state }))
-      .sort((left, right) => left.sequence - right.sequence),
+      .sort(compareBySequence),
     unreadableKeys: [
       ...unreadableKeys,
       ...entries.filter(({ value }) => !isOutboxItem(value)).map(({ key }) => key),
@@ -29,8 +31,8 @@ export async function loadItemStore(storage) {
   /** Shows the item at once, and takes it back if it cannot be saved. */
   async function add(fields) {
     lastSequence += 1;
-    const item = { ...fields, sequence: lastSequence };
-    store.setState({ items: [...getItems(), item] });
+    const item = { ...fields, sequence: fields.sequence ?? lastSequence };
+    store.setState({ items: [...getItems(), item].sort(compareBySequence) });
     try {
       await storage.save(item.id, item);
     } catch (error) {

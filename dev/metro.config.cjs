@@ -1,0 +1,1 @@
+module.exports = require('@rovedesk/frontend/metro.config.cjs');
