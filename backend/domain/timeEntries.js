@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { getWeekStart, getZonedDate, MINUTE_MS } from './dates.js';
 import { roundedMinutes } from './time.js';
 
@@ -71,12 +71,25 @@ export function isRateMissing(entry) {
 /** Returns `minutes`, `billableMinutes` and the decimal `amount` of the billable entries that have a rate. */
 export function sumEntries(entries) {
   const rateMinutes = entries.reduce(
-    (total, entry) => total.plus(new Big(entry.rate ?? 0).times(entry.billableMinutes)),
-    new Big(0),
+    (total, entry) => total.plus(Big(entry.rate ?? 0).times(entry.billableMinutes)),
+    Big(0),
   );
   return {
     minutes: entries.reduce((total, entry) => total + entry.minutes, 0),
     billableMinutes: entries.reduce((total, entry) => total + entry.billableMinutes, 0),
     amount: rateMinutes.div(60).toFixed(2, Big.roundHalfUp),
   };
+}
+
+/**
+ * True when two periods share at least a minute. Pickers drop the seconds that timers keep, so less than
+ * that is not an overlap. A typed duration has no `end` and overlaps nothing.
+ */
+function hasOverlap(left, right) {
+  if (!left.end || !right.end) return false;
+  return Math.min(left.end, right.end) - Math.max(left.start, right.start) >= MINUTE_MS;
+}
+
+export function findOverlappingEntry(entry, entries) {
+  return entries.find((other) => other.id !== entry.id && hasOverlap(entry, other)) ?? null;
 }

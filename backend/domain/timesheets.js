@@ -1,4 +1,10 @@
+import { addDays } from './dates.js';
+
 export const MAX_WEEK_ENTRY_COUNT = 500;
+
+export function listWeekDates(weekStart) {
+  return Array.from({ length: 7 }, (_, index) => addDays(weekStart, index));
+}
 
 export function getTimesheetPath(memberId, weekStart) {
   return `timesheets/${memberId}_${weekStart}`;
@@ -17,4 +23,9 @@ export function isWeekLocked(timesheet) {
 export function getLockReason(entry, timesheet) {
   if (entry.invoiceId) return 'invoiced';
   return isWeekLocked(timesheet) ? timesheet.status : null;
+}
+
+/** Only an owner approves their own week. */
+export function canApproveWeekOf(approver, memberId) {
+  return approver.id !== memberId || approver.role === 'owner';
 }

@@ -1,1 +1,58 @@
-export const timeJobs = { handlers: {}, sweepTasks: [] };
+import {
+  queryEntriesWithoutRate,
+  queryTicketEntries,
+  queryTimersDueForReminder,
+} from '../domain/queries/time.js';
+import { getTicketFields } from '../domain/timeEntries.js';
+import { getTimerPath } from '../domain/timers.js';
+import { createAlerts } from '../services/alerts.js';
+import { getRateFields } from '../services/rates.js';
+
+async function refreshEntries({ store }, ids) {
+  for (const entry of await store.getMany(ids.map((id) => `timeEntries/${id}`))) {
+    if (!entry?.ticketId || entry.invoiceId) continue;
+    const ticketFields = getTicketFields(await store.getExisting(`tickets/${entry.ticketId}`));
+    const rateFields = await getRateFields(store, { ...entry, ...ticketFields }, entry);
+    if (ticketFields.clientId !== entry.clientId || rateFields.rate !== entry.rate) {
+      store.update(`timeEntries/${entry.id}`, { ...ticketFields, ...rateFields });
+    }
+  }
+}
+
+/** Gives each uninvoiced entry of `query` its ticket's current client, and the rate that follows from it. */
+async function refreshMatchingEntries(scope, query, after) {
+  const entries = await scope.store.find(query, { after });
+  const ids = entries.map(({ id }) => id);
+  await scope.transact((context) => refreshEntries(context, ids));
+  if (entries.length === query.limit) await refreshMatchingEntries(scope, query, entries.at(-1));
+}
+
+async function remindMember(context, memberId) {
+  const { store, now } = context;
+  const { running, remindAt } = await store.get(getTimerPath(memberId));
+  if (remindAt === null || remindAt > now) return;
+  store.update(getTimerPath(memberId), { remindAt: null });
+  await createAlerts(context, {
+    type: 'timerReminder',
+    recipientIds: [memberId],
+    title: 'Your timer has run for over 4 hours',
+    body: `#${running.ticketNumber} ${running.ticketSubject}`,
+    ticketId: running.ticketId,
+  });
+}
+
+async function sendTimerReminders(scope) {
+  for (const { memberId } of await scope.store.find(queryTimersDueForReminder({ now: scope.now }))) {
+    await scope.transact((context) => remindMember(context, memberId));
+  }
+}
+
+export const timeJobs = {
+  handlers: {
+    'time.fillMissingRates': { run: (scope) => refreshMatchingEntries(scope, queryEntriesWithoutRate()) },
+    'time.moveTicketEntries': {
+      run: (scope, { ticketId }) => refreshMatchingEntries(scope, queryTicketEntries({ ticketId })),
+    },
+  },
+  sweepTasks: [sendTimerReminders],
+};

@@ -1,4 +1,4 @@
-export const RATES_PATH = 'settings/rates';
+import { findRate, RATES_PATH } from '../domain/rates.js';
 
 /**
  * Returns the `tier` and `rate` of `entry`; `rate` is `null` when none is set. The rate of `previous`, the
@@ -14,6 +14,5 @@ export async function getRateFields(store, entry, previous = null) {
   if (previous?.rate && previous.workType === entry.workType && hasSameTier) {
     return { tier: previous.tier, rate: previous.rate };
   }
-  const match = settings?.rates.find((row) => row.workType === entry.workType && row.tier === tier);
-  return { tier, rate: match?.rate ?? null };
+  return { tier, rate: findRate(settings, entry.workType, tier) };
 }

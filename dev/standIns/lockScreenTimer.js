@@ -1,3 +1,7 @@
+import { createLockScreenTimer } from '@rovedesk/frontend/src/services/timer/lockScreenTimer';
+import { Platform } from 'react-native';
+import { createLockScreenPanel } from './lockScreenPanel';
+
 export function createDevLockScreenTimer() {
-  return null;
+  return Platform.OS === 'web' ? createLockScreenPanel() : createLockScreenTimer();
 }

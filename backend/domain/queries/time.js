@@ -119,3 +119,9 @@ export const queryApprovedTimesheets = defineQuery({
     orderBy: [['weekStart', 'desc']],
   }),
 });
+
+export const queryClientInTiers = defineQuery({
+  permission: null,
+  samples: [{ tiers: ['Standard'] }],
+  build: ({ tiers }) => ({ collection: 'clients', where: [['tier', 'in', tiers]], limit: 1 }),
+});

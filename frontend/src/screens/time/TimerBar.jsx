@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text, Touchable } from '../../components';
 import { GUTTER, TOUCH_TARGET } from '../../config/theme';
 import { defineStyles } from '../../context/theme';
-import { usePermission } from '../../hooks/useMember';
 import { ElapsedTime } from './ElapsedTime';
 import { formatTicketTitle } from './timeFormat';
 import { useTimer } from './useTimer';
@@ -14,10 +13,9 @@ export function TimerBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { running, stop } = useTimer();
-  const canWork = usePermission('desk.work');
   // Every mounted screen has a bar, and only the one in front needs to tick.
   const isFocused = useIsFocused();
-  if (!running || !canWork) return null;
+  if (!running) return null;
 
   const title = formatTicketTitle(running);
   return (

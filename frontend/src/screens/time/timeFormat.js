@@ -2,10 +2,11 @@ import { addDays, countDaysBetween, getZonedParts } from '@rovedesk/backend/doma
 import { t } from 'i18next';
 import { formatDate, formatDuration, formatTime } from '../../utils/format';
 
+const padNumber = (value) => String(value).padStart(2, '0');
+
 /** Formats `elapsedMs` as `H:MM:SS`. */
 export function formatElapsed(elapsedMs) {
   const seconds = Math.floor(Math.max(0, elapsedMs) / 1000);
-  const padNumber = (value) => String(value).padStart(2, '0');
   return `${Math.floor(seconds / 3600)}:${padNumber(Math.floor(seconds / 60) % 60)}:${padNumber(seconds % 60)}`;
 }
 
@@ -33,4 +34,9 @@ export function formatWeek(weekStart) {
 
 export function formatTotals({ minutes, billableMinutes }) {
   return t('time.totals', { total: formatDuration(minutes), billable: formatDuration(billableMinutes) });
+}
+
+/** Formats `minutes` as `H:MM`, for columns that are too narrow for units. */
+export function formatHours(minutes) {
+  return minutes === 0 ? '–' : `${Math.floor(minutes / 60)}:${padNumber(minutes % 60)}`;
 }

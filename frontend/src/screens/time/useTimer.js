@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
 import { useDeviceValue } from '../../hooks/useDeviceValue';
+import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { startTimer, STOPPED_ENTRY_KEY, stopTimer } from '../../services/timer/timerActions';
 import { formatTicketTitle } from './timeFormat';
@@ -12,10 +13,10 @@ import { useDefaultWorkType } from './useDefaultWorkType';
 export function useTimer() {
   const session = useSession();
   const toaster = useToaster();
-  const { record, status } = useRecord(getTimerPath(session.memberId));
+  const { record } = useRecord(getTimerPath(session.memberId));
   const [workType] = useDefaultWorkType();
   const [, setStoppedEntryId] = useDeviceValue(STOPPED_ENTRY_KEY);
-  const running = record?.running ?? null;
+  const running = usePermission('desk.work') ? (record?.running ?? null) : null;
 
   async function switchTimer(ticketId) {
     const previous = await startTimer(session, { ticketId, workType });
@@ -29,7 +30,6 @@ export function useTimer() {
 
   return {
     running,
-    isKnown: ['ready', 'missing'].includes(status),
     start: (ticketId) => switchTimer(ticketId).catch(toaster.showError),
     stop: () =>
       stopTimer(session, { entryId: running.entryId, stoppedAt: Date.now() }).catch(toaster.showError),

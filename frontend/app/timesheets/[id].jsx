@@ -1,0 +1,1 @@
+export { TimesheetScreen as default } from '../../src/screens/time/timesheets/TimesheetScreen';

@@ -1,0 +1,53 @@
+import { timeEntryCommands } from '@rovedesk/backend/domain/commands/time.js';
+import { resolveTypedPeriod } from '@rovedesk/backend/domain/timePeriods.js';
+import { getTicketFields } from '@rovedesk/backend/domain/timeEntries.js';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button, ListRow, RowGroup } from '../../components';
+import { useToaster } from '../../context/ToastProvider';
+import { useCommands } from '../../hooks/useCommands';
+import { useWorkspace } from '../../hooks/useMember';
+import { createId } from '../../services/ids';
+import { formatDuration } from '../../utils/format';
+import { formatTicketTitle } from './timeFormat';
+import { useDefaultWorkType } from './useDefaultWorkType';
+
+const SUGGESTED_MINUTES = 15;
+
+/** Offers to log time on each of `tickets` in one tap. */
+export function Suggestions({ date, tickets }) {
+  const { t } = useTranslation();
+  const { timeZone } = useWorkspace();
+  const commands = useCommands();
+  const toaster = useToaster();
+  const [workType] = useDefaultWorkType();
+  const duration = formatDuration(SUGGESTED_MINUTES);
+
+  async function logTime(ticketId) {
+    const id = createId();
+    const period = resolveTypedPeriod({ date, minutes: SUGGESTED_MINUTES }, timeZone, Date.now());
+    const input = { id, ticketId, period, workType };
+    const { ok } = await commands.submit(timeEntryCommands.add, input, { summary: t('time.summaries.add') });
+    if (!ok) return;
+    toaster.show({
+      tone: 'green',
+      message: t('time.suggestions.logged', { duration }),
+      actions: [{ label: t('common.edit'), onPress: () => router.push(`/time-entries/${id}`) }],
+    });
+  }
+
+  function renderSuggestion(ticket) {
+    const title = formatTicketTitle(getTicketFields(ticket));
+    const logButton = (
+      <Button
+        variant="secondary"
+        label={t('time.suggestions.log', { duration })}
+        aria-label={t('time.suggestions.logOn', { duration, title })}
+        onPress={() => logTime(ticket.id)}
+      />
+    );
+    return <ListRow key={ticket.id} label={title} hint={ticket.clientName} trailing={logButton} />;
+  }
+
+  return <RowGroup title={t('time.suggestions.title')}>{tickets.map(renderSuggestion)}</RowGroup>;
+}

@@ -1,0 +1,121 @@
+import { addDays, getWeekStart } from '@rovedesk/backend/domain/dates.js';
+import {
+  queryApprovedTimesheets,
+  queryTimesheetsAwaitingApproval,
+} from '@rovedesk/backend/domain/queries/time.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Column,
+  IconButton,
+  RecordList,
+  RoleGate,
+  Row,
+  Screen,
+  Segments,
+  SplitView,
+  Text,
+  useSplitSelection,
+} from '../../../components';
+import { useColor } from '../../../context/theme';
+import { useQuery } from '../../../hooks/useQuery';
+import { useTeam } from '../../../hooks/useTeam';
+import { formatDuration } from '../../../utils/format';
+import { ExportSheet } from '../ExportSheet';
+import { formatWeek } from '../timeFormat';
+import { useToday } from '../useToday';
+import { TimesheetDetail } from './TimesheetScreen';
+
+const QUERIES_BY_TAB = { waiting: queryTimesheetsAwaitingApproval, approved: queryApprovedTimesheets };
+
+function TimesheetRow({ timesheet, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const name = useTeam().getMemberName(timesheet.memberId);
+  const selectedColor = useColor('primary');
+  return (
+    <Card onPress={onPress} style={isSelected && { borderColor: selectedColor }}>
+      <Row gap={12}>
+        <Avatar name={name} />
+        <Column grow gap={2} align="flex-start">
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {formatWeek(timesheet.weekStart)}
+          </Text>
+          {timesheet.hasLateEntries && <Badge tone="purple" label={t('time.timesheets.lateEntries')} />}
+        </Column>
+        <Column gap={2} align="flex-end">
+          <Text variant="bodyStrong" color="primary">
+            {formatDuration(timesheet.minutes)}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t('time.timesheets.billable', { duration: formatDuration(timesheet.billableMinutes) })}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+function TimesheetList() {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState('waiting');
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const result = useQuery(QUERIES_BY_TAB[tab]());
+  const { selectedId, openRecord } = useSplitSelection('/timesheets');
+  const lastWeekStart = addDays(getWeekStart(useToday()), -7);
+  const tabs = Object.keys(QUERIES_BY_TAB).map((value) => ({ value, label: t(`time.timesheets.${value}`) }));
+
+  return (
+    <SplitView
+      detail={selectedId && <TimesheetDetail key={selectedId} id={selectedId} />}
+      placeholder={{ icon: 'calendar-outline', title: t('time.timesheets.placeholder') }}
+    >
+      <Screen
+        isScrollable={false}
+        title={t('time.timesheets.title')}
+        actions={
+          <IconButton
+            icon="share-outline"
+            label={t('time.export.title')}
+            onPress={() => setIsExportOpen(true)}
+          />
+        }
+        toolbar={<Segments label={t('time.timesheets.title')} options={tabs} value={tab} onChange={setTab} />}
+      >
+        <RecordList
+          result={result}
+          renderRow={(timesheet) => (
+            <TimesheetRow
+              timesheet={timesheet}
+              isSelected={timesheet.id === selectedId}
+              onPress={() => openRecord(timesheet.id)}
+            />
+          )}
+          empty={{
+            icon: 'checkmark-done-outline',
+            tone: 'green',
+            title: t(`time.timesheets.empty.${tab}.title`),
+            message: t(`time.timesheets.empty.${tab}.message`),
+          }}
+        />
+        {isExportOpen && (
+          <ExportSheet includesTeam weekStart={lastWeekStart} onClose={() => setIsExportOpen(false)} />
+        )}
+      </Screen>
+    </SplitView>
+  );
+}
+
+export function TimesheetsScreen() {
+  const { t } = useTranslation();
+  return (
+    <RoleGate permission="time.readAll" title={t('time.timesheets.title')}>
+      <TimesheetList />
+    </RoleGate>
+  );
+}

@@ -1,3 +1,0 @@
-export function createLockScreenTimer() {
-  return null;
-}
