@@ -11,6 +11,9 @@ import { EmptyState, ResultState } from './States';
 const MIN_OPTIONS_FOR_SEARCH = 9;
 const MAX_SHOWN_OPTIONS = 40;
 
+// A hint can be an element, such as a live count.
+const getSearchableText = ({ label, hint }) => (typeof hint === 'string' ? `${label} ${hint}` : label);
+
 function OptionPanel({
   title,
   options,
@@ -27,7 +30,7 @@ function OptionPanel({
   const [selectedValues, setSelectedValues] = useState(isMultiple ? value : [value]);
   const matches = onSearch
     ? options
-    : options.filter(({ label, hint }) => matchesFilter(`${label} ${hint ?? ''}`, filter));
+    : options.filter((option) => matchesFilter(getSearchableText(option), filter));
 
   function handleFilter(text) {
     setFilter(text);
