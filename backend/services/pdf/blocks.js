@@ -16,9 +16,19 @@ function toPrintableText(value) {
     .replace(/(?!\n)\p{Cc}/gu, '');
 }
 
+// Inter's contextual alternates draw `3x9` as `3×9` and `->` as an arrow. Turning them off bypasses
+// pdfkit's layout cache, so it is done only for text that they could alter.
+function getFontFeatures(text) {
+  return /\d ?[x*] ?\d|[<>]/.test(text) ? { calt: false } : undefined;
+}
+
 function drawFlowingText(pdf, text, style, gapBelow) {
   const { left, width } = getContentBox(pdf);
-  setTextStyle(pdf, style).text(toPrintableText(text), left, pdf.y, { width, lineGap: 2 });
+  setTextStyle(pdf, style).text(toPrintableText(text), left, pdf.y, {
+    width,
+    lineGap: 2,
+    features: getFontFeatures(text),
+  });
   pdf.y += gapBelow;
 }
 
@@ -51,7 +61,7 @@ function layOutColumns({ left, width }, columns) {
 function measureCells(pdf, layout, cells, style) {
   setTextStyle(pdf, style);
   const heights = layout.map(({ width }, index) =>
-    pdf.heightOfString(toPrintableText(cells[index]), { width }),
+    pdf.heightOfString(toPrintableText(cells[index]), { width, features: getFontFeatures(cells[index]) }),
   );
   return Math.max(...heights);
 }
@@ -59,7 +69,7 @@ function measureCells(pdf, layout, cells, style) {
 function drawCells(pdf, layout, cells, style, top) {
   setTextStyle(pdf, style);
   layout.forEach(({ left, width, align }, index) => {
-    const options = { width, align, height: pdf.page.maxY() - top };
+    const options = { width, align, height: pdf.page.maxY() - top, features: getFontFeatures(cells[index]) };
     pdf.text(toPrintableText(cells[index]), left, top, options);
   });
 }
