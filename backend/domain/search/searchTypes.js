@@ -41,6 +41,11 @@ export const SEARCH_TYPES = {
       notes: WORDS,
     },
   },
+  vaultEntry: {
+    collection: 'vaultEntries',
+    permission: 'site.work',
+    fields: { title: PREFIXES, clientName: PREFIXES },
+  },
   quote: {
     collection: 'quotes',
     permission: 'sales.work',

@@ -4,6 +4,7 @@ import { buildPreview } from '../../domain/messages.js';
 import { alertTicketWatchers } from '../alerts.js';
 import { hashText } from '../secrets.js';
 import { changeTicket, openTicket } from '../tickets.js';
+import { applyBounce } from './applyBounce.js';
 import { buildInboundMessage } from './buildInboundMessage.js';
 import { findThreadTicketId, findTicketIdByDeskMessageId, registerMessageId } from './findThread.js';
 import { matchSender } from './matchSender.js';
@@ -55,7 +56,8 @@ function startThread(context, message, senderFields) {
   });
 }
 
-async function continueThread(context, ticket, message) {
+async function continueThread(context, ticket, message, bounce) {
+  if (bounce?.isPermanent) await applyBounce(context, ticket, bounce);
   if (message.automatic) return ticket;
   return changeTicket(context, ticket, getClientMailChanges(context, message, ticket.participants));
 }
@@ -71,7 +73,7 @@ async function saveMail(context, reader, mail, storedFiles) {
     sentAt: threadTicket ? Math.max(now, threadTicket.lastMessageAt + 1) : now,
   });
   const ticket = threadTicket
-    ? await continueThread(context, threadTicket, message)
+    ? await continueThread(context, threadTicket, message, mail.bounce)
     : await startThread(context, message, await matchSender(reader, message, workspace.deskAddress));
 
   const messageId = randomUUID();

@@ -1,3 +1,5 @@
+import { WORKSPACE_HEADER } from '../sendJobMail.js';
+
 /** Returns the trimmed value of the first header with the lower-case `key`, or ''. */
 export function getHeader(message, key) {
   return message.headers.find((header) => header.key === key)?.value.trim() ?? '';
@@ -36,6 +38,6 @@ export function readHeaders(message) {
     to: flattenAddresses(message.to),
     cc: flattenAddresses(message.cc),
     sentAt: Number.isNaN(sentAt) ? null : sentAt,
-    originWorkspaceId: getHeader(message, 'x-rovedesk-workspace') || null,
+    originWorkspaceId: getHeader(message, WORKSPACE_HEADER.toLowerCase()) || null,
   };
 }

@@ -1,0 +1,1 @@
+export { WholeMessageScreen as default } from '../../../../../src/screens/thread/WholeMessageScreen';

@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Column, EmptyState, Pill, ResultState } from '../../components';
+import { GUTTER, LIST_GAP, READABLE_WIDTH } from '../../config/theme';
+import { EventRow } from '../ticket/EventRow';
+import { MailHtmlProvider } from './html/MailHtmlProvider';
+import { BlockRow, QuoteToggleRow } from './MessageBodyRows';
+import { MessageFooterRow } from './MessageFooterRow';
+import { CollapsedMessageRow, MessageHeaderRow } from './MessageHeaderRows';
+import { useThreadRows } from './useThreadRows';
+import { useThreadScroll } from './useThreadScroll';
+
+const COMPONENTS_BY_ROW_TYPE = {
+  event: EventRow,
+  collapsed: CollapsedMessageRow,
+  header: MessageHeaderRow,
+  body: BlockRow,
+  quoteToggle: QuoteToggleRow,
+  quote: BlockRow,
+  footer: MessageFooterRow,
+};
+const SPACED_ROW_TYPES = ['event', 'collapsed', 'footer'];
+
+const getRowKey = (row) => row.id;
+const getRowType = (row) => row.rowType;
+
+/** A ticket's mail and events, oldest first, under `header`. `highlight` is from useTicketMatches. */
+export function Thread({ ticket, header, highlight }) {
+  const { t } = useTranslation();
+  const thread = useThreadRows(ticket.id, highlight);
+  const { listProps, hasUnseenMessage, showNewestMessage } = useThreadScroll(thread, highlight?.active);
+
+  function renderRow({ item: row }) {
+    const RowComponent = COMPONENTS_BY_ROW_TYPE[row.rowType];
+    return (
+      <View style={[styles.cell, SPACED_ROW_TYPES.includes(row.rowType) && styles.spaced]}>
+        <RowComponent
+          {...row}
+          ticket={ticket}
+          highlight={highlight}
+          onFoldChange={(changes) => thread.setFold(row.message.id, changes)}
+        />
+      </View>
+    );
+  }
+
+  const listHeader = (
+    <Column gap={LIST_GAP} style={[styles.cell, styles.header]}>
+      {header}
+      {thread.hasEarlier && (
+        <Button
+          variant="secondary"
+          icon="chevron-expand"
+          label={t('thread.showEarlier', { count: thread.earlierCount })}
+          onPress={thread.showEarlier}
+        />
+      )}
+    </Column>
+  );
+  const placeholder =
+    thread.status === 'ready' ? (
+      <EmptyState
+        icon="mail-open-outline"
+        title={t('thread.emptyTitle')}
+        message={t('thread.emptyMessage')}
+      />
+    ) : (
+      <ResultState status={thread.status} retry={thread.retry} />
+    );
+
+  return (
+    <MailHtmlProvider>
+      <View style={styles.fill}>
+        <FlashList
+          {...listProps}
+          data={thread.rows}
+          keyExtractor={getRowKey}
+          getItemType={getRowType}
+          renderItem={renderRow}
+          ListHeaderComponent={listHeader}
+          ListEmptyComponent={<View style={styles.cell}>{placeholder}</View>}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.spaced}
+        />
+        {hasUnseenMessage && (
+          <View style={styles.floating}>
+            <Pill isSelected icon="arrow-down" label={t('thread.newMessage')} onPress={showNewestMessage} />
+          </View>
+        )}
+      </View>
+    </MailHtmlProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  cell: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center', paddingHorizontal: GUTTER },
+  header: { paddingTop: 12, paddingBottom: LIST_GAP },
+  spaced: { paddingBottom: LIST_GAP },
+  floating: { position: 'absolute', bottom: 8, alignSelf: 'center' },
+});
