@@ -1,15 +1,13 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { defineStyles } from '../context/theme';
 
-/** A read-only view of the PDF in `base64` that fills its parent. `title` is its accessible name. */
-export function PdfView({ title, base64, onError }) {
+/** A read-only view of the PDF in `base64` or at `url`, which fills its parent. `title` is its accessible name. */
+export function PdfView({ title, base64, url = `data:application/pdf;base64,${base64}`, onError }) {
   const styles = useStyles();
-  const source = useMemo(() => ({ uri: `data:application/pdf;base64,${base64}` }), [base64]);
   return (
     <View role="document" aria-label={title} style={styles.fill}>
-      <Pdf source={source} trustAllCerts={false} onError={onError} style={styles.fill} />
+      <Pdf source={{ uri: url }} trustAllCerts={false} onError={onError} style={styles.fill} />
     </View>
   );
 }

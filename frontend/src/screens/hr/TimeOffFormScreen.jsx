@@ -44,6 +44,7 @@ export function TimeOffFormScreen() {
     await submit(timeOffCommands.request, input, {
       summary: t('hr.timeOff.request'),
       editPath: '/time-off/new',
+      sequence: item?.sequence,
     });
   }
 

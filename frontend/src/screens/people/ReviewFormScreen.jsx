@@ -19,7 +19,11 @@ function ReviewForm({ title, command, review, editPath }) {
 
   async function saveReview(input) {
     await withdrawItem();
-    await submit(command, input, { summary: t('hr.reviews.saveSummary', { name: subjectName }), editPath });
+    await submit(command, input, {
+      summary: t('hr.reviews.saveSummary', { name: subjectName }),
+      editPath,
+      sequence: item?.sequence,
+    });
   }
 
   return (

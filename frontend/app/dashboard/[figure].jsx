@@ -1,0 +1,1 @@
+export { FigureListScreen as default } from '../../src/screens/dashboards/FigureListScreen';

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, IconTile, Row, Text } from '../../components';
+import { LIST_GAP } from '../../config/theme';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { formatDuration, formatNumber } from '../../utils/format';
+import { formatMeanDuration, formatPercent } from './figureFormat';
+
+const TILES = [
+  { figure: 'opened', field: 'openedCount', format: formatNumber, icon: 'mail-unread', tone: 'blue' },
+  { figure: 'closed', field: 'closedCount', format: formatNumber, icon: 'checkmark-done', tone: 'green' },
+  {
+    figure: 'firstResponse',
+    field: 'firstResponseMinutes',
+    format: formatMeanDuration,
+    icon: 'flash',
+    tone: 'purple',
+  },
+  { figure: 'reopened', field: 'reopenedCount', format: formatNumber, icon: 'refresh', tone: 'amber' },
+  { figure: 'slaMet', field: 'slaMetPercent', format: formatPercent, icon: 'ribbon', tone: 'green' },
+  { figure: 'slaBreached', field: 'slaBreachedCount', format: formatNumber, icon: 'warning', tone: 'red' },
+  { figure: 'hours', field: 'minutes', format: formatDuration, icon: 'time', tone: 'blue' },
+  { figure: 'billable', field: 'billablePercent', format: formatPercent, icon: 'pie-chart', tone: 'amber' },
+];
+
+export function SummaryTiles({ dashboard: { summary }, getPressHandler }) {
+  const { t } = useTranslation();
+  const tileStyle = useIsTablet() ? styles.quarterWidth : styles.halfWidth;
+  return (
+    <Row wrap align="stretch" gap={LIST_GAP}>
+      {TILES.map(({ figure, field, format, icon, tone }) => (
+        <Card key={figure} gap={6} onPress={getPressHandler(figure)} style={tileStyle}>
+          <Row>
+            <IconTile size={26} name={icon} tone={tone} />
+            <Text variant="smallStrong" color="textSecondary" style={styles.label}>
+              {t(`dashboards.figures.${figure}`)}
+            </Text>
+          </Row>
+          <Text variant="figure">{format(summary[field])}</Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+  quarterWidth: { flexGrow: 1, flexBasis: '22%' },
+  label: { flex: 1 },
+});
