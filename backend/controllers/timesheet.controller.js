@@ -1,20 +1,14 @@
+import { canDecideFor } from '../domain/approvals.js';
 import { CommandError } from '../domain/errors.js';
 import { queryMemberWeekEntries } from '../domain/queries/time.js';
 import { MAX_ENTRY_MINUTES } from '../domain/time.js';
 import { sumEntries } from '../domain/timeEntries.js';
-import {
-  canApproveWeekOf,
-  getTimesheetPath,
-  getWeekStatus,
-  isWeekLocked,
-  MAX_WEEK_ENTRY_COUNT,
-} from '../domain/timesheets.js';
+import { getTimesheetPath, getWeekStatus, isWeekLocked, MAX_WEEK_ENTRY_COUNT } from '../domain/timesheets.js';
 import { alertRole, createAlerts } from '../services/alerts.js';
-
-const dateFormatter = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'long', timeZone: 'UTC' });
+import { formatLongDate } from '../services/formatLongDate.js';
 
 function describeWeek(weekStart) {
-  return `Week of ${dateFormatter.format(new Date(weekStart))}`;
+  return `Week of ${formatLongDate(weekStart)}`;
 }
 
 function findWeekEntries(store, week) {
@@ -93,7 +87,7 @@ export async function recallWeek(context, { weekStart }) {
 
 export async function approveWeek(context, { seenMinutes, ...week }) {
   const { store, member } = context;
-  if (!canApproveWeekOf(member, week.memberId)) {
+  if (!canDecideFor(member, week.memberId)) {
     throw new CommandError('own-request', 'Another admin or an owner must approve your own week.');
   }
   const timesheet = await store.get(getTimesheetPath(week.memberId, week.weekStart));

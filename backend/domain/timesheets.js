@@ -24,8 +24,3 @@ export function getLockReason(entry, timesheet) {
   if (entry.invoiceId) return 'invoiced';
   return isWeekLocked(timesheet) ? timesheet.status : null;
 }
-
-/** Only an owner approves their own week. */
-export function canApproveWeekOf(approver, memberId) {
-  return approver.id !== memberId || approver.role === 'owner';
-}

@@ -56,7 +56,7 @@ function EntryForm({ entry, draft = entry, ...screenProps }) {
 
   async function handleSubmit(fields) {
     await withdrawItem();
-    await saveEntry(fields);
+    await saveEntry(fields, item?.sequence);
   }
 
   return (

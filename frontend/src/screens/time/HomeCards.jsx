@@ -13,7 +13,7 @@ import { formatTicketTitle } from './timeFormat';
 import { useTimer } from './useTimer';
 import { useToday } from './useToday';
 
-function CardSummary({ icon, tone, label, hint, children }) {
+export function CardSummary({ icon, tone, label, hint, children }) {
   return (
     <Row gap={12} grow>
       <IconTile name={icon} tone={tone} size={44} />

@@ -1,6 +1,7 @@
 import { addDays, countDaysBetween, getZonedParts } from '@rovedesk/backend/domain/dates.js';
 import { t } from 'i18next';
 import { formatDate, formatDuration, formatTime } from '../../utils/format';
+import { formatSubject } from '../ticket/ticketLabels';
 
 const padNumber = (value) => String(value).padStart(2, '0');
 
@@ -13,7 +14,7 @@ export function formatElapsed(elapsedMs) {
 /** Names the ticket of an entry or a timer. A ticket that was created offline has no number yet. */
 export function formatTicketTitle({ ticketId, ticketNumber, ticketSubject }) {
   if (!ticketId) return t('time.noTicket');
-  const subject = ticketSubject || t('time.untitledTicket');
+  const subject = formatSubject({ subject: ticketSubject });
   return ticketNumber ? `#${ticketNumber} ${subject}` : subject;
 }
 

@@ -16,16 +16,16 @@ export function useEntryForm(entry, draft = entry) {
   const [original] = useState(entry);
   const form = useSchemaForm(createEntryFormSchema(timeZone, original), getEntryFormValues(draft, timeZone));
 
-  function addEntry(fields) {
-    const options = { summary: t('time.summaries.add'), editPath: '/time-entries/new' };
+  function addEntry(fields, sequence) {
+    const options = { summary: t('time.summaries.add'), editPath: '/time-entries/new', sequence };
     return session.submit(timeEntryCommands.add, { id: createId(), ...fields }, options);
   }
 
-  async function updateEntry(fields) {
+  async function updateEntry(fields, sequence) {
     const changes = getChangedFields(original, fields);
     if (Object.keys(changes).length === 0) return;
     const summary = t('time.summaries.update', { title: formatTicketTitle(original) });
-    const options = { summary, editPath: `/time-entries/${original.id}` };
+    const options = { summary, editPath: `/time-entries/${original.id}`, sequence };
     await session.submit(timeEntryCommands.update, { id: original.id, changes }, options);
   }
 

@@ -1,7 +1,8 @@
+import { canDecideFor } from '@rovedesk/backend/domain/approvals.js';
 import { timesheetCommands } from '@rovedesk/backend/domain/commands/timesheets.js';
 import { queryMemberWeekEntries } from '@rovedesk/backend/domain/queries/time.js';
 import { sumEntries } from '@rovedesk/backend/domain/timeEntries.js';
-import { canApproveWeekOf, isWeekLocked } from '@rovedesk/backend/domain/timesheets.js';
+import { isWeekLocked } from '@rovedesk/backend/domain/timesheets.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -69,7 +70,7 @@ function ReviewActions({ timesheet, entries }) {
   const [isApproving, setIsApproving] = useState(false);
   const [isReopening, setIsReopening] = useState(false);
   const { memberId, weekStart, awaitsApproval } = timesheet;
-  const canApprove = canApproveWeekOf(useMember(), memberId);
+  const canApprove = canDecideFor(useMember(), memberId);
 
   async function approveWeek() {
     setIsApproving(true);
@@ -140,3 +141,5 @@ export function TimesheetScreen() {
     </RoleGate>
   );
 }
+
+const styles = StyleSheet.create({ action: { flex: 1 } });
