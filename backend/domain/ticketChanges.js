@@ -28,8 +28,9 @@ function deriveStatusFields(ticket, { status = ticket.status }, now) {
   return { closedAt: null, archived: false, ...snoozeFields };
 }
 
+// A ticket that starts with the desk's own mail has no response time.
 function deriveFirstResponseFields(ticket, { firstResponseAt }, workspace) {
-  if (!firstResponseAt || ticket.firstResponseAt) return {};
+  if (!firstResponseAt || ticket.firstResponseAt || !ticket.lastInboundAt) return {};
   const businessMs = measureBusinessTime(ticket.createdAt, firstResponseAt, workspace);
   return { firstResponseMinutes: Math.round(businessMs / MINUTE_MS) };
 }

@@ -4,6 +4,7 @@ import { deriveTicketChanges } from '../domain/ticketChanges.js';
 import { buildTicket } from '../domain/tickets.js';
 import { createAlerts } from './alerts.js';
 import { allocateNumber } from './counters.js';
+import { enqueueJob } from './jobQueue.js';
 import { createToken } from './secrets.js';
 
 const MAX_SUBJECTS_IN_SUMMARY = 3;
@@ -62,6 +63,9 @@ function writeTicketChanges(context, ticket, changes) {
   const changedTicket = { ...ticket, ...fields };
   context.store.update(`tickets/${ticket.id}`, fields);
   for (const event of events) recordTicketEvent(context, changedTicket, event);
+  if (changedTicket.clientId !== ticket.clientId) {
+    enqueueJob(context.store, 'time.moveTicketEntries', { ticketId: ticket.id });
+  }
   return changedTicket;
 }
 

@@ -1,3 +1,58 @@
-export function InboxEffects() {
+import { queryMembers } from '@rovedesk/backend/domain/queries/members.js';
+import { queryTicketMessages } from '@rovedesk/backend/domain/queries/messages.js';
+import { queryTicketNotes } from '@rovedesk/backend/domain/queries/notes.js';
+import { queryReadMarks, queryViewTickets } from '@rovedesk/backend/domain/queries/tickets.js';
+import { t } from 'i18next';
+import { memo, useEffect } from 'react';
+import { useDialogs } from '../../context/DialogProvider';
+import { useSession } from '../../context/session';
+import { useListener } from '../../hooks/useListener';
+import { useQuery } from '../../hooks/useQuery';
+
+const PREFETCHED_TICKET_COUNT = 100;
+
+// Each thread takes two listeners, and Firestore advises at most 100 a client.
+const PREFETCHED_THREAD_COUNT = 20;
+
+const ThreadPrefetch = memo(function ThreadPrefetch({ ticketId }) {
+  useListener(queryTicketMessages({ ticketId }));
+  useListener(queryTicketNotes({ ticketId }));
   return null;
+});
+
+/** Names the tickets that the server left unchanged, which can be long after an offline action. */
+function useSkippedTicketsDialog() {
+  const { outbox } = useSession();
+  const dialogs = useDialogs();
+
+  useEffect(
+    () =>
+      outbox.addListener(({ item, result }) => {
+        if (!item.name?.startsWith('ticket.') || !result?.skipped?.length) return;
+        const lines = result.skipped.map(({ reason, number, subject }) =>
+          t(`inbox.skipped.${reason}`, { number, subject }),
+        );
+        dialogs.confirm({
+          title: t('inbox.skipped.title', { count: lines.length }),
+          message: lines.join('\n\n'),
+          cancelLabel: null,
+        });
+      }),
+    [outbox, dialogs],
+  );
+}
+
+/** Keeps the team, my read marks, my open tickets and their newest threads on the device. */
+export function InboxEffects() {
+  const { memberId } = useSession();
+  useSkippedTicketsDialog();
+  useListener(queryMembers());
+  useListener(queryReadMarks({ memberId }));
+  const { records, isSynced } = useQuery(
+    queryViewTickets({ view: 'mine', memberId, limit: PREFETCHED_TICKET_COUNT }),
+  );
+
+  // Threads wait for the list, so that they never delay the first rows.
+  if (!isSynced) return null;
+  return records.slice(0, PREFETCHED_THREAD_COUNT).map(({ id }) => <ThreadPrefetch key={id} ticketId={id} />);
 }

@@ -1,0 +1,96 @@
+import { useIsFocused } from '@react-navigation/native';
+import { getNextWorkingMorning } from '@rovedesk/backend/domain/businessHours.js';
+import { MAX_BULK_TICKET_COUNT } from '@rovedesk/backend/domain/tickets.js';
+import { parseView } from '@rovedesk/backend/domain/ticketViews.js';
+import { t } from 'i18next';
+import { useCallback } from 'react';
+import { RecordList, Screen } from '../../components';
+import { usePermission, useWorkspace } from '../../hooks/useMember';
+import { useTicketActions } from '../ticket/useTicketActions';
+import { useTicketEditor } from '../ticket/useTicketEditor';
+import { BulkBar } from './BulkBar';
+import { InboxActions, SelectionActions, ViewTabs, ViewTitle } from './InboxHeader';
+import { SwipeableTicketRow } from './SwipeableTicketRow';
+import { useInboxView } from './useInboxView';
+import { useTicketSelection } from './useTicketSelection';
+import { useViewTickets } from './useViewTickets';
+
+function getEmptyState({ view, tab, setView }, { deskAddress }) {
+  const describesView = view === 'archived' ? tab !== 'closed' : tab === 'open';
+  const messageKey = describesView ? `inbox.empty.${parseView(view).type}` : `inbox.emptyTab.${tab}`;
+  const showUnassigned = { label: t('inbox.showUnassigned'), onPress: () => setView('unassigned') };
+  return {
+    icon: 'file-tray-outline',
+    title: t('inbox.emptyTitle'),
+    message: t(messageKey, { deskAddress }),
+    action: view === 'mine' && tab === 'open' && showUnassigned,
+  };
+}
+
+/** The list pane of the Inbox. `activeTicketId` is the ticket that is open beside it. */
+export function InboxList({ activeTicketId, onOpenTicket }) {
+  const workspace = useWorkspace();
+  const canEdit = usePermission('desk.work');
+  const isFocused = useIsFocused();
+  const actions = useTicketActions();
+  const inboxView = useInboxView();
+  const { view, tab } = inboxView;
+  const listKey = `${view}/${tab}`;
+  const result = useViewTickets(view, tab);
+  const selection = useTicketSelection(result, listKey);
+  const { isSelecting, selectedIds, selectedTickets, stopSelecting } = selection;
+  const { openEditor, editorSheet } = useTicketEditor({ onSaved: stopSelecting });
+
+  const snoozeUntilMorning = useCallback(
+    (ticket) => {
+      const changeAction = {
+        label: t('ticket.actions.change'),
+        onPress: () => openEditor('snooze', [ticket]),
+      };
+      actions.snooze([ticket], getNextWorkingMorning(Date.now(), workspace), [changeAction]);
+    },
+    [actions, openEditor, workspace],
+  );
+
+  const browsingProps = {
+    title: <ViewTitle view={view} tab={tab} label={inboxView.label} onChange={inboxView.setView} />,
+    actions: canEdit && (
+      <InboxActions hasTickets={result.records.length > 0} onSelect={selection.startSelecting} />
+    ),
+  };
+  const selectingProps = {
+    title: t('inbox.selection.count', { count: selectedTickets.length }),
+    subtitle: selectedIds.size === MAX_BULK_TICKET_COUNT && t('inbox.selection.limit'),
+    actions: <SelectionActions onSelectAll={selection.selectAll} onClose={stopSelecting} />,
+    // The bar handles the back button, which it must not do from behind another screen.
+    footer: isFocused && <BulkBar tickets={selectedTickets} onEdit={openEditor} onClose={stopSelecting} />,
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      toolbar={<ViewTabs view={view} tab={tab} onChange={inboxView.setTab} />}
+      {...(isSelecting ? selectingProps : browsingProps)}
+    >
+      <RecordList
+        key={listKey}
+        result={result}
+        empty={getEmptyState(inboxView, workspace)}
+        renderRow={(ticket) => (
+          <SwipeableTicketRow
+            ticket={ticket}
+            canEdit={canEdit}
+            isActive={ticket.id === activeTicketId}
+            isSelecting={isSelecting}
+            isSelected={selectedIds.has(ticket.id)}
+            onOpen={onOpenTicket}
+            onToggle={selection.toggleTicket}
+            onTake={actions.take}
+            onSnooze={snoozeUntilMorning}
+          />
+        )}
+      />
+      {editorSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { selectionAsync } from 'expo-haptics';
+import { memo, useLayoutEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RectButton } from 'react-native-gesture-handler';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon, Row, Text } from '../../components';
+import { useSession } from '../../context/session';
+import { defineStyles, useAppTheme } from '../../context/theme';
+import { TicketSummary } from './TicketSummary';
+
+const SWIPE_THRESHOLD = 88;
+const LONG_PRESS_DELAY_MS = 400;
+
+function SwipeHint({ action, icon, tone, justify }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { fill } = useAppTheme().tones[tone];
+  return (
+    <Row aria-hidden justify={justify} style={[styles.hint, { backgroundColor: fill }]}>
+      <Icon name={icon} color={tone} />
+      <Text variant="bodyStrong" color={tone}>
+        {t(`ticket.actions.${action}`)}
+      </Text>
+    </Row>
+  );
+}
+
+const renderTakeHint = () => <SwipeHint action="take" icon="hand-right" tone="green" justify="flex-start" />;
+const renderSnoozeHint = () => <SwipeHint action="snooze" icon="moon" tone="amber" justify="flex-end" />;
+
+/**
+ * An Inbox row: swipe right takes, swipe left snoozes, and a long press selects. `isActive` marks the
+ * ticket that is open beside the list.
+ */
+export const SwipeableTicketRow = memo(function SwipeableTicketRow({
+  ticket,
+  canEdit,
+  isActive,
+  isSelecting,
+  isSelected,
+  onOpen,
+  onToggle,
+  onTake,
+  onSnooze,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useAppTheme();
+  const { memberId } = useSession();
+  const swipeableRef = useRef(null);
+  const canTake = ticket.assigneeId !== memberId;
+
+  // FlashList reuses this component for another ticket, which must not inherit the swipe offset.
+  useLayoutEffect(() => swipeableRef.current.reset(), [ticket.id]);
+
+  const handlers = {
+    activate: () => (isSelecting ? onToggle(ticket.id) : onOpen(ticket.id)),
+    select: () => onToggle(ticket.id),
+    take: () => onTake(ticket),
+    snooze: () => onSnooze(ticket),
+  };
+  const editActionNames = canTake ? ['take', 'snooze', 'select'] : ['snooze', 'select'];
+  const actionNames = ['activate', ...(canEdit ? editActionNames : [])];
+
+  function handleSwipe(direction) {
+    selectionAsync();
+    swipeableRef.current.close();
+    if (direction === 'right') handlers.take();
+    else handlers.snooze();
+  }
+
+  function handleLongPress() {
+    selectionAsync();
+    handlers.select();
+  }
+
+  const checkbox = (
+    <Row role="img" aria-label={t(isSelected ? 'inbox.selection.selected' : 'inbox.selection.unselected')}>
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isSelected ? 'primary' : 'textMuted'}
+      />
+    </Row>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      enabled={canEdit && !isSelecting}
+      leftThreshold={SWIPE_THRESHOLD}
+      rightThreshold={SWIPE_THRESHOLD}
+      renderLeftActions={canTake ? renderTakeHint : undefined}
+      renderRightActions={renderSnoozeHint}
+      onSwipeableWillOpen={handleSwipe}
+      containerStyle={styles.container}
+      childrenContainerStyle={[styles.card, (isSelected || (isActive && !isSelecting)) && styles.highlighted]}
+    >
+      <RectButton
+        accessible
+        accessibilityRole="button"
+        accessibilityActions={actionNames.map((name) => ({ name, label: t(`ticket.actions.${name}`) }))}
+        onAccessibilityAction={({ nativeEvent }) => handlers[nativeEvent.actionName]()}
+        tabIndex={0}
+        underlayColor={colors.text}
+        delayLongPress={LONG_PRESS_DELAY_MS}
+        onPress={handlers.activate}
+        onLongPress={canEdit ? handleLongPress : undefined}
+      >
+        <TicketSummary ticket={ticket} leading={isSelecting && checkbox} />
+      </RectButton>
+    </Swipeable>
+  );
+});
+
+const useStyles = defineStyles(({ colors }) => ({
+  container: { borderRadius: 16 },
+  card: {
+    borderRadius: 16,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  highlighted: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  hint: { flex: 1, paddingHorizontal: 18 },
+}));

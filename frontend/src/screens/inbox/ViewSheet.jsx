@@ -1,0 +1,119 @@
+import { matchesFilter } from '@rovedesk/backend/domain/text.js';
+import { getDefaultTab } from '@rovedesk/backend/domain/ticketViews.js';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Avatar,
+  EmptyState,
+  formatCount,
+  Icon,
+  ListRow,
+  Row,
+  SearchInput,
+  Sheet,
+  Text,
+  ToolbarItem,
+} from '../../components';
+import { GUTTER } from '../../config/theme';
+import { defineStyles } from '../../context/theme';
+import { useViewOptions } from './useViewOptions';
+import { useFetchedViewCount, useViewCount } from './useViewTickets';
+
+// Each row shown costs one count query.
+const MAX_SHOWN_VIEWS = 30;
+
+function CountText({ count }) {
+  if (!count) return null;
+  return (
+    <Text variant="bodyStrong" color="textSecondary">
+      {formatCount(count)}
+    </Text>
+  );
+}
+
+function SlaRiskCount() {
+  return <CountText count={useViewCount('slaRisk', 'open')} />;
+}
+
+function FetchedCount({ view }) {
+  const tab = getDefaultTab(view);
+  return <CountText count={useFetchedViewCount(view, tab, { isEnabled: tab !== 'closed' })} />;
+}
+
+function ViewRow({ option: { view, label, icon, tone, member }, isSelected, onSelect }) {
+  const styles = useStyles();
+  const trailing = (
+    <Row gap={10}>
+      {isSelected && <Icon name="checkmark-circle" size={22} color="primary" />}
+      {view === 'slaRisk' ? <SlaRiskCount /> : <FetchedCount view={view} />}
+    </Row>
+  );
+  return (
+    <View style={isSelected && styles.selected}>
+      <ListRow
+        role="radio"
+        aria-checked={isSelected}
+        label={label}
+        icon={icon}
+        tone={tone}
+        leading={member && <Avatar name={member.name} status={member.status} />}
+        trailing={trailing}
+        onPress={() => onSelect(view)}
+      />
+    </View>
+  );
+}
+
+function ViewList({ value, onSelect }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const options = useViewOptions();
+  const [filter, setFilter] = useState('');
+  const matches = options.filter(({ label }) => matchesFilter(label, filter));
+
+  return (
+    <>
+      {options.length > MAX_SHOWN_VIEWS && (
+        <ToolbarItem>
+          <SearchInput label={t('inbox.searchViews')} value={filter} onChangeText={setFilter} />
+        </ToolbarItem>
+      )}
+      {matches.slice(0, MAX_SHOWN_VIEWS).map((option, index) => (
+        <Fragment key={option.view}>
+          {option.group !== 'fixed' && option.group !== matches[index - 1]?.group && (
+            <Text role="heading" aria-level={2} variant="overline" color="textMuted" style={styles.caption}>
+              {t(`inbox.groups.${option.group}`)}
+            </Text>
+          )}
+          <ViewRow option={option} isSelected={option.view === value} onSelect={onSelect} />
+        </Fragment>
+      ))}
+      {matches.length > MAX_SHOWN_VIEWS && (
+        <ListRow icon="search" tone="grey" label={t('common.searchForMore')} />
+      )}
+      {matches.length === 0 && <EmptyState icon="search" title={t('common.noMatches')} />}
+    </>
+  );
+}
+
+/** The view picker, with each view's count. */
+export function ViewSheet({ value, onSelect, onClose }) {
+  const { t } = useTranslation();
+
+  function handleSelect(view) {
+    onClose();
+    onSelect(view);
+  }
+
+  return (
+    <Sheet title={t('inbox.chooseView')} isPadded={false} onClose={onClose}>
+      <ViewList value={value} onSelect={handleSelect} />
+    </Sheet>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  selected: { backgroundColor: colors.accentTint },
+  caption: { paddingHorizontal: GUTTER, paddingTop: 16, paddingBottom: 4 },
+}));

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, Segments, StateScreen, Text } from '../../components';
+import { useToaster } from '../../context/ToastProvider';
+import { usePermission } from '../../hooks/useMember';
+import { useRecord } from '../../hooks/useRecord';
+import { PresenceRow } from '../chat/PresenceRow';
+import { TeamChat } from '../chat/TeamChat';
+import { useUnreadNoteCount } from '../chat/useUnreadNoteCount';
+import { ReplyBar } from '../composer/ReplyBar';
+import { HighlightedText } from '../search/HighlightedText';
+import { MatchBar } from '../search/MatchBar';
+import { useTicketMatches } from '../search/useTicketMatches';
+import { Thread } from '../thread/Thread';
+import { TimerButton } from '../time/TimerButton';
+import { TicketChips } from './TicketChips';
+import { formatClientName, formatSubject, formatTicketNumber } from './ticketLabels';
+import { TicketMenu } from './TicketMenu';
+import { TicketProperties } from './TicketProperties';
+import { useReadMark } from './useReadMark';
+import { useTicketEditor } from './useTicketEditor';
+
+function TicketSegments({ ticketId, value, onChange }) {
+  const { t } = useTranslation();
+  const options = [
+    { value: 'mail', label: t('ticket.segments.mail') },
+    { value: 'team', label: t('ticket.segments.team'), count: useUnreadNoteCount(ticketId) },
+    { value: 'details', label: t('ticket.segments.details') },
+  ];
+  return <Segments label={t('ticket.segmentsLabel')} options={options} value={value} onChange={onChange} />;
+}
+
+function LoadedTicket({ ticket, highlightText, initialSegment = 'mail', onLeave }) {
+  const { t } = useTranslation();
+  const toaster = useToaster();
+  const canEdit = usePermission('desk.work');
+  const [segment, setSegment] = useState(initialSegment);
+  const highlight = useTicketMatches({ ticket, text: highlightText, onSegmentChange: setSegment });
+  const setMarkedUnread = useReadMark(ticket);
+  const { openEditor, editorSheet } = useTicketEditor();
+  const onEdit = canEdit ? (name) => openEditor(name, [ticket]) : undefined;
+
+  function markUnread() {
+    setMarkedUnread(true);
+    toaster.show({
+      message: t('ticket.done.markUnread', { target: formatTicketNumber(ticket) }),
+      actions: [{ label: t('common.undo'), onPress: () => setMarkedUnread(false) }],
+    });
+    onLeave?.();
+  }
+
+  return (
+    <Screen
+      isScrollable={segment === 'details'}
+      title={
+        <Text role="heading" variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <HighlightedText text={formatSubject(ticket)} sourceId={ticket.id} highlight={highlight} />
+        </Text>
+      }
+      subtitle={`${formatTicketNumber(ticket)} · ${formatClientName(ticket)}`}
+      actions={
+        <>
+          {canEdit && <TimerButton ticket={ticket} />}
+          <TicketMenu ticket={ticket} onEdit={onEdit} onMarkUnread={markUnread} />
+        </>
+      }
+      toolbar={
+        <>
+          <TicketChips ticket={ticket} onEdit={onEdit} />
+          <PresenceRow ticketId={ticket.id} />
+          <TicketSegments ticketId={ticket.id} value={segment} onChange={setSegment} />
+          {highlight && <MatchBar highlight={highlight} />}
+          {editorSheet}
+        </>
+      }
+      footer={canEdit && segment === 'mail' && <ReplyBar ticket={ticket} />}
+    >
+      {segment === 'mail' && <Thread ticket={ticket} highlight={highlight} />}
+      {segment === 'team' && <TeamChat ticket={ticket} highlight={highlight} />}
+      {segment === 'details' && <TicketProperties ticket={ticket} onEdit={onEdit} />}
+    </Screen>
+  );
+}
+
+/** A ticket, as a page or beside a list. `onLeave` is called after the member marks it unread. */
+export function TicketDetail({ ticketId, ...props }) {
+  const { t } = useTranslation();
+  const result = useRecord(`tickets/${ticketId}`);
+  if (!result.record) return <StateScreen title={t('ticket.title')} result={result} />;
+  return <LoadedTicket {...props} ticket={result.record} />;
+}
