@@ -36,7 +36,10 @@ export default defineConfig([
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
     },
     settings: {
-      'import/resolver': { node: { extensions: ['.js', '.jsx'], preserveSymlinks: false }, typescript: true },
+      'import/resolver': {
+        node: { extensions: ['.js', '.jsx', '.ios.js'], preserveSymlinks: false },
+        typescript: true,
+      },
     },
   },
   {

@@ -1,6 +1,7 @@
 import { BRAND_COLORS } from '@rovedesk/backend/domain/brand.js';
 
 const APPLICATION_ID = 'app.rovedesk.mobile';
+const IOS_DEPLOYMENT_TARGET = '16.4'; // The minimum for the Live Activity library.
 
 /** `projectPath` leads from the Expo project that uses this config to the frontend directory. */
 export function buildAppConfig(projectPath) {
@@ -41,12 +42,16 @@ export function buildAppConfig(projectPath) {
       'expo-font',
       'expo-localization',
       'expo-quick-actions',
+      [
+        '@use-voltra/ios-client',
+        { groupIdentifier: `group.${APPLICATION_ID}`, deploymentTarget: IOS_DEPLOYMENT_TARGET },
+      ],
       ['react-native-notify-kit', { android: { foregroundService: { types: ['shortService'] } } }],
       [
         'expo-splash-screen',
         { image: getAssetPath('mark'), imageWidth: 140, backgroundColor: BRAND_COLORS.primary },
       ],
-      ['expo-build-properties', { ios: { deploymentTarget: '16.4' } }],
+      ['expo-build-properties', { ios: { deploymentTarget: IOS_DEPLOYMENT_TARGET } }],
       ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
       [
         'expo-image-picker',

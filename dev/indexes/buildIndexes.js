@@ -16,6 +16,7 @@ const UNINDEXED_FIELDS = {
   receipts: ['response'],
   savedReplies: ['body'],
   searchEntries: ['passages'],
+  tickets: ['preview', 'slaClock'],
   vaultSecrets: ['secretCipher'],
 };
 

@@ -5,6 +5,7 @@ import { ServicesContext } from './context/services';
 import './locales/i18n';
 import { CrashScreen } from './screens/shell/CrashScreen';
 import { startAuth } from './services/authState';
+import { connectLockScreenTimer } from './services/timer/connectLockScreenTimer';
 import { assertVendorInterfaces } from './services/vendorInterfaces';
 
 const routes = require.context('../app', true, /\.jsx?$/);
@@ -19,6 +20,7 @@ export function startApp(createServices) {
     const services = createServices();
     assertVendorInterfaces(services);
     startAuth(services);
+    connectLockScreenTimer(services.lockScreenTimer);
     registerRootComponent(() => (
       <ServicesContext value={services}>
         <ExpoRoot context={routes} />
