@@ -11,11 +11,11 @@ import {
 } from '@rovedesk/backend/domain/dates.js';
 import { buildMessage } from '@rovedesk/backend/domain/messages.js';
 import { WORKSPACE_PATH } from '@rovedesk/backend/domain/paths.js';
+import { RATES_PATH } from '@rovedesk/backend/domain/rates.js';
 import { listReportMonths } from '@rovedesk/backend/domain/reports.js';
 import { deriveTicketChanges } from '@rovedesk/backend/domain/ticketChanges.js';
 import { buildTicket } from '@rovedesk/backend/domain/tickets.js';
 import { buildTimeEntry, getTicketFields } from '@rovedesk/backend/domain/timeEntries.js';
-import { RATES_PATH } from '@rovedesk/backend/services/rates.js';
 import { indexRecordsById } from '@rovedesk/backend/services/search/indexRecords.js';
 import { createToken } from '@rovedesk/backend/services/secrets.js';
 import { createHash } from 'node:crypto';
