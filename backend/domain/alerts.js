@@ -1,6 +1,7 @@
 import { getWeekday, getZonedParts, isValidTimeZone } from './dates.js';
 import { getPrefs } from './members.js';
 import { updateRecord } from './patches.js';
+import { hasPermission } from './roles.js';
 
 /** `permission` is what a recipient needs. `group` orders the switches in Settings. */
 export const ALERT_TYPES = {
@@ -20,6 +21,32 @@ export const ALERT_TYPES = {
   invoiceOverdue: { group: 'sales', permission: 'sales.work', icon: 'receipt', tone: 'red' },
   renewalDue: { group: 'sales', permission: 'sales.work', icon: 'refresh-circle', tone: 'amber' },
 };
+
+/** The buttons of each notification category. A mention is answered with a team note, never with mail. */
+export const ACTIONS_BY_CATEGORY = {
+  ticket: ['reply', 'take', 'snooze'],
+  ownTicket: ['reply', 'snooze'],
+  mention: ['note'],
+};
+
+export const TEXT_INPUT_ACTIONS = ['reply', 'note'];
+
+const WATCHER_ALERT_TYPES = ['clientReplied', 'slaAtRisk', 'slaBreached', 'snoozeEnded'];
+
+/** Returns a key of ACTIONS_BY_CATEGORY, or `null` when `member` cannot act on `alert`. */
+export function getAlertCategory(member, { type, ticketId, assigneeId }) {
+  if (!ticketId || !hasPermission(member.role, 'desk.work')) return null;
+  if (type === 'mentioned') return 'mention';
+  if (type === 'assigned') return 'ownTicket';
+  if (!WATCHER_ALERT_TYPES.includes(type)) return null;
+  return assigneeId === member.id ? 'ownTicket' : 'ticket';
+}
+
+/** Returns what a push carries. The device drops one whose `memberId` is not the signed-in member's. */
+export function buildPushPayload(memberId, alert) {
+  const { id, type, title, body, path, ticketId, assigneeId, urgent, createdAt } = alert;
+  return { id, memberId, type, title, body, path, ticketId, assigneeId, urgent, createdAt };
+}
 
 export function isAlertTypeEnabled({ alertTypes }, type) {
   return alertTypes === null || alertTypes.includes(type);

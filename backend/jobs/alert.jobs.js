@@ -1,5 +1,6 @@
-import { getAlertPath, mayDeliver } from '../domain/alerts.js';
+import { buildPushPayload, getAlertPath, mayDeliver } from '../domain/alerts.js';
 import { queryMemberDevices } from '../domain/queries/alerts.js';
+import { markAlertsRead } from '../services/markAlertsRead.js';
 
 async function pushAlert({ store, services, now }, memberId, alertId) {
   const [member, alert] = await store.getMany([`members/${memberId}`, getAlertPath(memberId, alertId)]);
@@ -7,33 +8,35 @@ async function pushAlert({ store, services, now }, memberId, alertId) {
   // Both instants count: a late job must neither replay a suppressed push nor interrupt quiet hours.
   if (!mayDeliver(member, alert, alert.createdAt) || !mayDeliver(member, alert, now)) return;
 
-  const devices = await store.find(queryMemberDevices({ memberId }));
-  const { id, type, title, body, path, ticketId, urgent, createdAt } = alert;
-  await services.push.send(
-    memberId,
-    { id, memberId, type, title, body, path, ticketId, urgent, createdAt },
-    devices.map((device) => device.token),
-  );
+  const deviceTokens = (await store.find(queryMemberDevices({ memberId }))).map((device) => device.token);
+  await services.push.send(memberId, buildPushPayload(memberId, alert), deviceTokens);
 }
 
 async function pushAlerts(scope, { deliveries }) {
   if (!scope.services.push) return;
   const failures = [];
   for (const { alertId, memberIds } of deliveries) {
-    const results = await Promise.allSettled(
-      memberIds.map((memberId) => pushAlert(scope, memberId, alertId)),
+    const attempts = memberIds.map((memberId) =>
+      pushAlert(scope, memberId, alertId).catch((error) => failures.push({ error, alertId, memberId })),
     );
-    results.forEach(({ status, reason }, index) => {
-      if (status === 'rejected')
-        failures.push({ reason, delivery: { alertId, memberIds: [memberIds[index]] } });
-    });
+    await Promise.all(attempts);
   }
   if (failures.length === 0) return;
 
   // The retry must repeat only the deliveries that failed.
-  const payload = { deliveries: failures.map(({ delivery }) => delivery) };
+  const payload = {
+    deliveries: failures.map(({ alertId, memberId }) => ({ alertId, memberIds: [memberId] })),
+  };
   await scope.transact(({ store }) => store.update(`jobs/${scope.job.id}`, { payload }));
-  throw failures[0].reason;
+  throw failures[0].error;
 }
 
-export const alertJobs = { handlers: { 'alert.push': { run: pushAlerts } }, sweepTasks: [] };
+export const alertJobs = {
+  handlers: {
+    'alert.push': { run: pushAlerts },
+    'alert.markRead': {
+      run: (scope, payload) => scope.transact((context) => markAlertsRead(context, payload)),
+    },
+  },
+  sweepTasks: [],
+};

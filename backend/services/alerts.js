@@ -49,7 +49,7 @@ function truncateText(text, maxLength) {
 }
 
 function saveAlerts({ store, member: actor, now }, members, alert) {
-  const { type, title, body = '', ticketId = null, urgent = false } = alert;
+  const { type, title, body, ticketId = null, assigneeId = null, urgent = false } = alert;
   if (!ALERT_TYPES[type]) throw new Error(`Unknown alert type: ${type}`);
   const recipients = members.filter(
     (member) => member.id !== actor?.id && hasPermission(member.role, ALERT_TYPES[type].permission),
@@ -61,9 +61,10 @@ function saveAlerts({ store, member: actor, now }, members, alert) {
   const fields = {
     type,
     title: truncateText(title, MAX_TITLE_LENGTH),
-    body: truncateText(body, MAX_BODY_LENGTH),
+    body: truncateText(body ?? '', MAX_BODY_LENGTH),
     path: alert.path ?? (ticketId ? `/tickets/${ticketId}` : '/alerts'),
     ticketId,
+    assigneeId,
     urgent,
     createdAt: now,
     readAt: null,
@@ -93,6 +94,7 @@ export async function alertTicketWatchers(context, ticket, type, { body } = {}) 
     title: `#${ticket.number} ${ticket.subject}`,
     body,
     ticketId: ticket.id,
+    assigneeId: ticket.assigneeId,
     urgent: ticket.priority === 'urgent' || type === 'slaBreached',
   });
 }
