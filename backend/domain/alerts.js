@@ -48,6 +48,11 @@ export function buildPushPayload(memberId, alert) {
   return { id, memberId, type, title, body, path, ticketId, assigneeId, urgent, createdAt };
 }
 
+/** Returns the alert types that a member with `role` can receive. */
+export function listAlertTypes(role) {
+  return Object.keys(ALERT_TYPES).filter((type) => hasPermission(role, ALERT_TYPES[type].permission));
+}
+
 export function isAlertTypeEnabled({ alertTypes }, type) {
   return alertTypes === null || alertTypes.includes(type);
 }

@@ -3,7 +3,7 @@ import { getAlertReadPatches } from '../alerts.js';
 import { idSchema, instantSchema } from '../schemas.js';
 import { defineCommand } from './defineCommand.js';
 
-const MAX_PATCHED_ALERT_COUNT = 100;
+export const MAX_PATCHED_ALERT_COUNT = 100;
 
 const deviceSchema = z.object({ token: z.string().min(1).max(4096) });
 

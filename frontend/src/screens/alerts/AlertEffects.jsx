@@ -1,3 +1,117 @@
+import { buildPushPayload, mayDeliver } from '@rovedesk/backend/domain/alerts.js';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useServices } from '../../context/services';
+import { useSession } from '../../context/session';
+import { useToaster } from '../../context/ToastProvider';
+import { useHasStartScreenOpened } from '../../hooks/useHasStartScreenOpened';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMember } from '../../hooks/useMember';
+import { markAlertsRead } from '../../services/alerts/alertActions';
+import { alertResponseStore, presentAlert } from '../../services/alerts/alertDelivery';
+import { registerDevice } from '../../services/alerts/deviceRegistration';
+import { useNotificationPermission } from './useNotificationPermission';
+import { useUnreadAlerts } from './useUnreadAlerts';
+
+/** Registers at start and on every reconnect, which also retries a failure and follows a changed token. */
+function useDeviceRegistration() {
+  const session = useSession();
+  const { push } = useServices();
+  const { permission } = useNotificationPermission();
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    if (push && permission === 'granted' && !isOffline) registerDevice(session, push).catch(console.warn);
+  }, [session, push, permission, isOffline]);
+}
+
+/** With no PushService, raises a notification for each alert that arrives while the app runs. */
+function useLocalNotifications({ records, isSynced }) {
+  const { push, notifications } = useServices();
+  const member = useMember();
+  const knownIds = useRef(null);
+
+  const raiseAlert = useEffectEvent((alert) => {
+    if ([alert.createdAt, Date.now()].every((instant) => mayDeliver(member, alert, instant)))
+      presentAlert(notifications, buildPushPayload(member.id, alert)).catch(console.warn);
+  });
+
+  useEffect(() => {
+    if (push || !isSynced) return;
+    knownIds.current ??= new Set(records.map(({ id }) => id));
+    for (const alert of records.filter(({ id }) => !knownIds.current.has(id))) {
+      knownIds.current.add(alert.id);
+      raiseAlert(alert);
+    }
+  }, [push, records, isSynced]);
+}
+
+/** Keeps the icon's badge right, and removes the notification of an alert read here or elsewhere. */
+function useNotificationCleanup({ records }) {
+  const { notifications } = useServices();
+  const previousIds = useRef([]);
+
+  useEffect(() => {
+    const ids = records.map(({ id }) => id);
+    const readIds = previousIds.current.filter((id) => !ids.includes(id));
+    previousIds.current = ids;
+    for (const id of readIds) notifications.dismiss(id).catch(console.warn);
+    notifications.setBadgeCount(ids.length).catch(console.warn);
+  }, [notifications, records]);
+}
+
+/** Opening a record by any route reads the alerts that point at it. */
+function useReadOnVisit({ records }) {
+  const session = useSession();
+  const pathname = usePathname();
+
+  const readAlertsOfPath = useEffectEvent((path) => {
+    const alerts = records.filter((alert) => alert.path === path);
+    if (alerts.length > 0 && path !== '/alerts') markAlertsRead(session, alerts);
+  });
+
+  useEffect(() => readAlertsOfPath(pathname), [pathname]);
+}
+
+function useResponseOutcome() {
+  const { t } = useTranslation();
+  const { connection, liveQueries } = useSession();
+  const toaster = useToaster();
+  const { outcome } = useStore(alertResponseStore);
+  const canNavigate = useHasStartScreenOpened();
+
+  const showOutcome = useEffectEvent(({ alert, action, error }) => {
+    const openAlert = () => router.navigate(alert.path);
+    if (error) {
+      toaster.showError(error);
+    } else if (action === 'open') {
+      // The push may be newer than anything that a dropped listener has delivered.
+      if (connection.isOffline()) connection.reconnect();
+      liveQueries.restartAll();
+      openAlert();
+    } else {
+      toaster.show({
+        message: t(`alerts.outcomes.${action}`),
+        actions: [{ label: t('alerts.openTicket'), onPress: openAlert }],
+      });
+    }
+  });
+
+  useEffect(() => {
+    if (!outcome || !canNavigate) return;
+    alertResponseStore.setState({ outcome: null });
+    showOutcome(outcome);
+  }, [outcome, canNavigate]);
+}
+
 export function AlertEffects() {
+  const unreadAlerts = useUnreadAlerts();
+  useDeviceRegistration();
+  useLocalNotifications(unreadAlerts);
+  useNotificationCleanup(unreadAlerts);
+  useReadOnVisit(unreadAlerts);
+  useResponseOutcome();
   return null;
 }

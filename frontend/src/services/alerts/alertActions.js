@@ -10,7 +10,7 @@ import { t } from 'i18next';
 const REQUEST_BUILDERS_BY_ACTION = {
   reply: ({ alert, id, text }) => [
     messageCommands.send,
-    { id, ticketId: alert.ticketId, inReplyToId: null, text },
+    { id, ticketId: alert.ticketId, text, seenInboundAt: alert.createdAt },
   ],
   note: ({ alert, id, text }) => [noteCommands.add, { id, ticketId: alert.ticketId, text }],
   take: ({ alert }) => [
@@ -27,9 +27,10 @@ const REQUEST_BUILDERS_BY_ACTION = {
   ],
 };
 
+/** Never rejects: a read mark is bookkeeping that the user cannot act on. */
 export function markAlertsRead(session, alerts) {
   const alertIds = alerts.map((alert) => alert.id);
-  return session.writeOwn(getAlertReadPatches(session.memberId, alertIds, Date.now()));
+  return session.writeOwn(getAlertReadPatches(session.memberId, alertIds, Date.now())).catch(console.warn);
 }
 
 /**

@@ -9,6 +9,10 @@ import { unregisterDevice } from './deviceRegistration';
 /** `outcome` is the last `{ alert, action, error }` that the app has yet to show. */
 export const alertResponseStore = createStore(() => ({ outcome: null }));
 
+export function getAlertTypeLabel(type) {
+  return t(type in ALERT_TYPES ? `alerts.types.${type}` : 'common.appName');
+}
+
 function waitForProfile({ recordCache, memberId }) {
   const isLoaded = () => [`members/${memberId}`, WORKSPACE_PATH].every((path) => recordCache.getRecord(path));
   if (isLoaded()) return Promise.resolve();
@@ -37,7 +41,7 @@ export async function presentAlert(notifications, alert) {
   await notifications.present({
     alert,
     category: getAlertCategory(member, alert),
-    subtitle: t([`alerts.types.${alert.type}`, 'common.appName']),
+    subtitle: getAlertTypeLabel(alert.type),
   });
 }
 

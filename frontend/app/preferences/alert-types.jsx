@@ -1,0 +1,1 @@
+export { AlertTypesScreen as default } from '../../src/screens/settings/AlertTypesScreen';

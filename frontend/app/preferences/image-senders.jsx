@@ -1,0 +1,1 @@
+export { ImageSendersScreen as default } from '../../src/screens/settings/ImageSendersScreen';

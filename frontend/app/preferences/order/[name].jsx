@@ -1,0 +1,1 @@
+export { OrderedPrefScreen as default } from '../../../src/screens/settings/OrderedPrefScreen';

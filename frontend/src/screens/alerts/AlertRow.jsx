@@ -1,0 +1,51 @@
+import { ALERT_TYPES } from '@rovedesk/backend/domain/alerts.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, Column, IconTile, Row, Text } from '../../components';
+import { defineStyles } from '../../context/theme';
+import { getAlertTypeLabel } from '../../services/alerts/alertDelivery';
+import { formatListTime } from '../../utils/format';
+
+// A newer server can send a type that this version of the app does not know.
+const UNKNOWN_TYPE = { icon: 'notifications', tone: 'primary' };
+
+export const AlertRow = memo(function AlertRow({ alert, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { icon, tone } = ALERT_TYPES[alert.type] ?? UNKNOWN_TYPE;
+  const isUnread = alert.readAt === null;
+
+  return (
+    <Card gap={12} onPress={() => onPress(alert)} style={styles.card}>
+      <IconTile name={icon} tone={isUnread ? tone : 'grey'} size={40} />
+      <Column grow gap={2}>
+        <Row gap={6}>
+          <Row grow wrap gap={6}>
+            <Text variant="captionStrong" color={isUnread ? tone : 'textMuted'}>
+              {getAlertTypeLabel(alert.type)}
+            </Text>
+            {alert.urgent && <Badge tone="red" label={t('alerts.urgent')} />}
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {formatListTime(alert.createdAt)}
+          </Text>
+          {isUnread && <View role="img" aria-label={t('alerts.unread')} style={styles.dot} />}
+        </Row>
+        <Text variant={isUnread ? 'bodyStrong' : 'body'} numberOfLines={2}>
+          {alert.title}
+        </Text>
+        {Boolean(alert.body) && (
+          <Text variant="small" color="textSecondary" numberOfLines={2}>
+            {alert.body}
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+});
+
+const useStyles = defineStyles(({ tones }) => ({
+  card: { flexDirection: 'row' },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: tones.blue.text },
+}));

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { createStore, useStore } from 'zustand';
+import { useServices } from '../../context/services';
+
+const permissionStore = createStore(() => ({ permission: null }));
+
+async function refreshPermission(notifications) {
+  permissionStore.setState({ permission: await notifications.getPermission() });
+}
+
+/** `permission` is `null` until it has been read, and is read again on return from the system settings. */
+export function useNotificationPermission() {
+  const { notifications } = useServices();
+  const { permission } = useStore(permissionStore);
+
+  useEffect(() => {
+    refreshPermission(notifications);
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') refreshPermission(notifications);
+    });
+    return () => subscription.remove();
+  }, [notifications]);
+
+  async function requestPermission() {
+    await notifications.requestPermission();
+    await refreshPermission(notifications);
+  }
+
+  return { permission, requestPermission };
+}

@@ -1,0 +1,76 @@
+import { MINUTE_MS } from '@rovedesk/backend/domain/dates.js';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Column, Icon, Pill, Row, Screen, Text } from '../../components';
+import { LIST_GAP } from '../../config/theme';
+import { useMember } from '../../hooks/useMember';
+import { useNow } from '../../hooks/useNow';
+import { formatDate } from '../../utils/format';
+import { SuppressionNotice } from '../alerts/SuppressionNotice';
+import { AVAILABILITY_ICONS, AvailabilitySheet } from '../settings/AvailabilitySheet';
+import { getHomeCards } from './homeCards';
+import { HomeHeader } from './HomeHeader';
+
+function Greeting() {
+  const { t } = useTranslation();
+  const member = useMember();
+  const now = useNow(MINUTE_MS);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const statusLabel = t(`availability.${member.status}`);
+
+  return (
+    <Row>
+      <Column grow>
+        <Text variant="title" numberOfLines={2}>
+          {t('home.greeting', { name: member.name.split(' ')[0] })}
+        </Text>
+        <Text variant="small" color="textMuted">
+          {formatDate(now, 'day')}
+        </Text>
+      </Column>
+      <Pill
+        icon={AVAILABILITY_ICONS[member.status]}
+        label={statusLabel}
+        aria-label={`${t('settings.availability')}: ${statusLabel}`}
+        trailingIcon="chevron-down"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <AvailabilitySheet onClose={() => setIsSheetOpen(false)} />}
+    </Row>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const cards = getHomeCards(useMember());
+  return (
+    <Screen header={<HomeHeader />}>
+      <Greeting />
+      <Column gap={LIST_GAP}>
+        <Card gap={10} onPress={() => router.navigate('/search')} style={styles.searchBar}>
+          <Icon name="search" color="textMuted" />
+          <Text color="textMuted" numberOfLines={1} style={styles.searchLabel}>
+            {t('home.search')}
+          </Text>
+        </Card>
+        <SuppressionNotice />
+        {cards.map(({ id, Component }) => (
+          <Component key={id} />
+        ))}
+        <Button
+          variant="text"
+          icon="swap-vertical"
+          label={t('home.arrange')}
+          onPress={() => router.push('/preferences/order/homeOrder')}
+        />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchBar: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12, borderRadius: 12 },
+  searchLabel: { flex: 1 },
+});
