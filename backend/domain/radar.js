@@ -1,5 +1,6 @@
 import { HOUR_MS } from './dates.js';
 import { CommandError } from './errors.js';
+import { buildPreview } from './messages.js';
 
 export const RADAR_SEVERITIES = ['info', 'warning', 'critical'];
 export const RADAR_STATUSES = ['open', 'acknowledged', 'muted', 'resolved'];
@@ -38,6 +39,11 @@ export function buildRadarItem(fields, now) {
 
 export function getAutomaticStatusFields(status, now) {
   return { status, statusChangedAt: now, statusChangedBy: null };
+}
+
+/** True when the condition itself has ended, as opposed to a member resolving the item. */
+export function hasRecovered(item) {
+  return item.status === 'resolved' && item.statusChangedBy === null;
 }
 
 function applyRecovery(item, { seriesKey }, now) {
@@ -95,8 +101,7 @@ export function shouldAlertForRadarItem(previousItem, item, now) {
 export function getRadarStatusFields(item, input, { member, now }) {
   if (item.firstSeenAt !== input.firstSeenAt)
     throw new CommandError('radar-recurred', 'This alert has come back since you saw it.');
-  const hasRecovered = item.status === 'resolved' && item.statusChangedBy === null;
-  if (hasRecovered) return {};
+  if (hasRecovered(item)) return {};
   return {
     status: input.status,
     mutedUntil: input.status === 'muted' ? input.mutedUntil : null,
@@ -110,8 +115,8 @@ export function planRadarTicket(item, ticketId, { member, now }) {
   const acknowledgement = { status: 'acknowledged', statusChangedAt: now, statusChangedBy: member.id };
   return {
     ticketFields: {
-      subject: getRadarTitle(item),
-      preview: item.summary.slice(0, 140),
+      subject: buildPreview(getRadarTitle(item)),
+      preview: buildPreview(item.summary),
       clientId: item.clientId,
       clientName: item.clientId ? item.clientName : null,
       assetIds: item.assetId ? [item.assetId] : [],

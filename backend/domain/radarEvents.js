@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { parseInput } from './commands/defineCommand.js';
+import { truncateText } from './messages.js';
 import { RADAR_SEVERITIES } from './radar.js';
 
 export const MAX_RADAR_EVENT_COUNT = 1000;
@@ -16,7 +17,7 @@ function createTruncatingSchema(maxLength) {
   return z
     .string()
     .nullish()
-    .transform((text) => [...(text ?? '').trim().slice(0, 2 * maxLength)].slice(0, maxLength).join(''));
+    .transform((text) => truncateText((text ?? '').trim(), maxLength));
 }
 
 const nameSchema = createTruncatingSchema(MAX_NAME_LENGTH);

@@ -2,18 +2,21 @@ import { addDays, getZonedDate, HOUR_MS } from '../domain/dates.js';
 import { queryWarrantiesEnding } from '../domain/queries/assets.js';
 import { queryRenewals } from '../domain/queries/contracts.js';
 import { queryExpiredMutes, queryTicketsAtRisk, queryUnresolvedRadarItems } from '../domain/queries/radar.js';
-import { buildRadarItem, getAutomaticStatusFields, shouldAlertForRadarItem } from '../domain/radar.js';
+import {
+  buildRadarItem,
+  getAutomaticStatusFields,
+  hasRecovered,
+  shouldAlertForRadarItem,
+} from '../domain/radar.js';
+import { formatLongDate } from '../services/formatLongDate.js';
 import { alertCriticalItems, getRadarItemPath } from '../services/radar.js';
 
 const NOTICE_DAY_COUNT = 30;
 const DATE_CHECK_PATH = 'sweeps/radarDates';
 
-const dateFormatter = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
-
 // A member's Resolve stands while the finding stays the same.
 function isFindingRecorded(item, finding) {
-  if (item?.condition !== finding.condition) return false;
-  return item.status !== 'resolved' || item.statusChangedBy !== null;
+  return item?.condition === finding.condition && !hasRecovered(item);
 }
 
 /** Makes the items of `source` match `findings`: `{ key, ...fields }` for each condition that holds now. */
@@ -56,7 +59,7 @@ function describeWarranty({ id, name, warrantyEnd, clientId, clientName }) {
   return {
     key: [id, warrantyEnd],
     condition: 'Warranty ending',
-    summary: `The warranty ends on ${dateFormatter.format(new Date(warrantyEnd))}.`,
+    summary: `The warranty ends on ${formatLongDate(warrantyEnd)}.`,
     severity: 'info',
     assetId: id,
     assetName: name,
@@ -69,7 +72,7 @@ function describeRenewal({ contractId, title, date, clientId, clientName }) {
   return {
     key: [contractId, date],
     condition: `Renewal due: ${title}`,
-    summary: `The contract renews on ${dateFormatter.format(new Date(date))}.`,
+    summary: `The contract renews on ${formatLongDate(date)}.`,
     severity: 'info',
     clientId,
     clientName,

@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { ALERT_TYPES, getAlertPath } from '../domain/alerts.js';
 import { DAY_MS } from '../domain/dates.js';
+import { buildPreview } from '../domain/messages.js';
 import { queryActiveMembers } from '../domain/queries/members.js';
 import { hasPermission, ROLES } from '../domain/roles.js';
 import { enqueueJob } from './jobQueue.js';
 import { createReader } from './reader.js';
 
 const ALERT_TTL_MS = 90 * DAY_MS;
-const MAX_TITLE_LENGTH = 120;
-const MAX_BODY_LENGTH = 240;
 
 const pushPayloadsByStore = new WeakMap();
 
@@ -41,13 +40,6 @@ function enqueuePush(store, delivery) {
   pushPayloadsByStore.get(store).deliveries.push(delivery);
 }
 
-function truncateText(text, maxLength) {
-  const characters = [...text.replace(/\s+/g, ' ').trim()];
-  return characters.length > maxLength
-    ? `${characters.slice(0, maxLength - 1).join('')}…`
-    : characters.join('');
-}
-
 function saveAlerts({ store, member: actor, now }, members, alert) {
   const { type, title, body, ticketId = null, assigneeId = null, urgent = false } = alert;
   if (!ALERT_TYPES[type]) throw new Error(`Unknown alert type: ${type}`);
@@ -60,8 +52,8 @@ function saveAlerts({ store, member: actor, now }, members, alert) {
   const alertId = randomUUID();
   const fields = {
     type,
-    title: truncateText(title, MAX_TITLE_LENGTH),
-    body: truncateText(body ?? '', MAX_BODY_LENGTH),
+    title: buildPreview(title),
+    body: buildPreview(body ?? ''),
     path: alert.path ?? (ticketId ? `/tickets/${ticketId}` : '/alerts'),
     ticketId,
     assigneeId,

@@ -1,0 +1,1 @@
+export { EditProcessScreen as default } from '../../../src/screens/processes/ProcessFormScreen';

@@ -1,0 +1,1 @@
+export { RadarItemScreen as default } from '../../src/screens/radar/RadarItemScreen';

@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, IconTile, Row, Text } from '../../components';
+import { defineStyles } from '../../context/theme';
+import { formatListTime } from '../../utils/format';
+import { ChecklistProgress } from './ChecklistProgress';
+
+function SummaryCard({ icon, tone, title, hint, isSelected, onPress, children }) {
+  const styles = useStyles();
+  return (
+    <Card gap={10} onPress={onPress} style={isSelected && styles.selected}>
+      <Row gap={12}>
+        <IconTile name={icon} tone={tone} size={40} />
+        <Column grow>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color="textMuted" numberOfLines={2}>
+            {hint}
+          </Text>
+        </Column>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+/** Calls `onPress(checklistId)`. */
+export const ChecklistCard = memo(function ChecklistCard({ record: checklist, isSelected, onPress }) {
+  const { id, title, status, ticketNumber, clientName, createdAt } = checklist;
+  return (
+    <SummaryCard
+      icon={status === 'complete' ? 'checkmark-done' : 'checkbox'}
+      tone={status === 'complete' ? 'green' : 'purple'}
+      title={title}
+      hint={[ticketNumber && `#${ticketNumber}`, clientName, formatListTime(createdAt)]
+        .filter(Boolean)
+        .join(' · ')}
+      isSelected={isSelected}
+      onPress={() => onPress(id)}
+    >
+      <ChecklistProgress checklist={checklist} />
+    </SummaryCard>
+  );
+});
+
+/** Calls `onPress(processId)`. */
+export const ProcessCard = memo(function ProcessCard({ record: template, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const stepCount = t('operations.processes.stepCount', { count: template.steps.length });
+  return (
+    <SummaryCard
+      icon="list"
+      tone="blue"
+      title={template.title}
+      hint={[stepCount, template.description].filter(Boolean).join(' · ')}
+      isSelected={isSelected}
+      onPress={() => onPress(template.id)}
+    />
+  );
+});
+
+const useStyles = defineStyles(({ colors }) => ({ selected: { borderColor: colors.primary } }));

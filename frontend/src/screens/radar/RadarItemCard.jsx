@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { Badge, Card, Column, IconTile, Row, Text } from '../../components';
+import { defineStyles } from '../../context/theme';
+import { formatListTime } from '../../utils/format';
+import { listRadarBadges, SEVERITY_TONES, SOURCE_ICONS } from './radarLabels';
+
+/** A list row that calls `onPress(itemId)`. Without `onPress` it shows the item's text in full. */
+export const RadarItemCard = memo(function RadarItemCard({ item, isSelected, onPress }) {
+  const styles = useStyles();
+  const lineLimit = onPress ? 2 : undefined;
+  const location = [item.assetName, item.clientName].filter(Boolean).join(' · ');
+  const description = onPress ? location || item.summary : item.summary;
+
+  return (
+    <Card
+      gap={12}
+      onPress={onPress && (() => onPress(item.id))}
+      style={[styles.card, isSelected && styles.selected]}
+    >
+      <IconTile
+        name={SOURCE_ICONS[item.source]}
+        tone={item.status === 'open' ? SEVERITY_TONES[item.severity] : 'grey'}
+        size={40}
+      />
+      <Column grow gap={4}>
+        <Row align="flex-start">
+          <Text variant="bodyStrong" numberOfLines={lineLimit} style={styles.title}>
+            {item.condition}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {formatListTime(item.firstSeenAt)}
+          </Text>
+        </Row>
+        {Boolean(description) && (
+          <Text variant="small" color="textSecondary" selectable={!onPress} numberOfLines={lineLimit}>
+            {description}
+          </Text>
+        )}
+        <Row wrap gap={6}>
+          {listRadarBadges(item).map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </Row>
+      </Column>
+    </Card>
+  );
+});
+
+const useStyles = defineStyles(({ colors }) => ({
+  card: { flexDirection: 'row' },
+  selected: { borderColor: colors.primary },
+  title: { flex: 1 },
+}));
