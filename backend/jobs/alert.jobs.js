@@ -13,7 +13,6 @@ async function pushAlert({ store, services, now }, memberId, alertId) {
 }
 
 async function pushAlerts(scope, { deliveries }) {
-  if (!scope.services.push) return;
   const failures = [];
   for (const { alertId, memberIds } of deliveries) {
     const attempts = memberIds.map((memberId) =>

@@ -40,7 +40,7 @@ function enqueuePush(store, delivery) {
   pushPayloadsByStore.get(store).deliveries.push(delivery);
 }
 
-function saveAlerts({ store, member: actor, now }, members, alert) {
+function saveAlerts({ store, services, member: actor, now }, members, alert) {
   const { type, title, body, ticketId = null, assigneeId = null, urgent = false } = alert;
   if (!ALERT_TYPES[type]) throw new Error(`Unknown alert type: ${type}`);
   const recipients = members.filter(
@@ -63,7 +63,7 @@ function saveAlerts({ store, member: actor, now }, members, alert) {
     expiresAt: new Date(now + ALERT_TTL_MS),
   };
   for (const memberId of memberIds) store.create(getAlertPath(memberId, alertId), fields);
-  enqueuePush(store, { alertId, memberIds });
+  if (services.push) enqueuePush(store, { alertId, memberIds });
 }
 
 /**

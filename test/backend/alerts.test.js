@@ -1,0 +1,184 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import { alertCommands } from '../../backend/domain/commands/alerts.js';
+import { DAY_MS, HOUR_MS } from '../../backend/domain/dates.js';
+import { buildTicket } from '../../backend/domain/tickets.js';
+import { alertRole, alertTicketWatchers, createAlerts } from '../../backend/services/alerts.js';
+import { receiveMail } from '../../backend/services/inbound/receiveMail.js';
+import { startTestBackend } from '../support/backend.js';
+import { buildRawMail } from '../support/buildMail.js';
+
+const backend = await startTestBackend();
+let workspace;
+
+beforeEach(async () => {
+  workspace = await backend.createWorkspace();
+});
+
+const getMemberId = (memberKey) => workspace.members[memberKey].id;
+const listAlerts = (memberKey) => workspace.list(`members/${getMemberId(memberKey)}/alerts`);
+const updateRecord = (path, fields) => workspace.transact(({ store }) => store.update(path, fields));
+const updateMember = (memberKey, fields) => updateRecord(`members/${getMemberId(memberKey)}`, fields);
+
+async function listAlertedMemberKeys() {
+  const memberKeys = Object.keys(workspace.members);
+  const alertLists = await Promise.all(memberKeys.map(listAlerts));
+  return memberKeys.filter((_, index) => alertLists[index].length > 0);
+}
+
+function raiseAlerts(memberKeys, alerts, options) {
+  const defaults = { type: 'clientReplied', title: 'Printer', recipientIds: memberKeys.map(getMemberId) };
+  return workspace.transact(
+    (context) => Promise.all(alerts.map((alert) => createAlerts(context, { ...defaults, ...alert }))),
+    options,
+  );
+}
+
+function alertWatchers(ticketFields, { type = 'clientReplied', actor = null } = {}) {
+  const ticket = { ...buildTicket({ number: 1001, subject: 'Printer', ...ticketFields }, 0), id: 't1' };
+  return workspace.transact((context) => alertTicketWatchers({ ...context, member: actor }, ticket, type));
+}
+
+test('a ticket alert goes to the assignee and followers', async () => {
+  await alertWatchers({ assigneeId: getMemberId('tech'), followerIds: [getMemberId('sales')] });
+  assert.deepEqual(await listAlertedMemberKeys(), ['tech', 'sales']);
+});
+
+test('an unassigned ticket alerts the leads', async () => {
+  await alertWatchers({});
+  assert.deepEqual(await listAlertedMemberKeys(), ['lead']);
+});
+
+test('with no active lead, an unassigned ticket alerts owners and admins', async () => {
+  await updateMember('lead', { active: false });
+  await alertWatchers({});
+  assert.deepEqual(await listAlertedMemberKeys(), ['owner', 'admin']);
+});
+
+test('nobody is alerted of their own action', async () => {
+  await alertWatchers({ assigneeId: getMemberId('tech') }, { actor: workspace.members.tech });
+  assert.deepEqual(await listAlertedMemberKeys(), []);
+});
+
+for (const [priority, type, expected] of [
+  ['urgent', 'clientReplied', true],
+  ['low', 'slaBreached', true],
+  ['high', 'slaAtRisk', false],
+]) {
+  test(`${type} at priority ${priority} has urgent ${expected}`, async () => {
+    await alertWatchers({ priority }, { type });
+    assert.equal((await listAlerts('lead'))[0].urgent, expected);
+  });
+}
+
+test('a role alert reaches every role with the permission', async () => {
+  await workspace.transact((context) =>
+    alertRole(context, 'sales.work', { type: 'renewalDue', title: 'Care' }),
+  );
+  assert.deepEqual(await listAlertedMemberKeys(), ['owner', 'admin', 'sales']);
+});
+
+test('a sales alert skips a recipient whose role cannot see sales', async () => {
+  await raiseAlerts(['tech', 'sales'], [{ type: 'quoteDecided' }]);
+  assert.deepEqual(await listAlertedMemberKeys(), ['sales']);
+});
+
+test('the alerts of one transaction share one push job', async () => {
+  await raiseAlerts(['tech', 'lead'], [{}, {}, {}]);
+  assert.equal((await workspace.list('jobs')).filter(({ type }) => type === 'alert.push').length, 1);
+  await workspace.drainJobs();
+  assert.equal(backend.pushes.length, 6);
+});
+
+test('quiet hours in Auckland push 1 urgent alert, list all 31 and replay none', async () => {
+  const now = Date.parse('2030-03-09T02:00+13:00');
+  const quietHours = { quietDays: [5], quietStart: '22:00', quietEnd: '07:00', timeZone: 'Pacific/Auckland' };
+  await updateMember('tech', { prefs: { ...quietHours, urgentBypass: true } });
+
+  await raiseAlerts(['tech'], [...Array(30).fill({}), { title: 'Outage', urgent: true }], { now });
+  await workspace.drainJobs(now);
+  await workspace.sweep(now + 8 * HOUR_MS);
+
+  assert.deepEqual(
+    backend.pushes.map(({ alert }) => alert.title),
+    ['Outage'],
+  );
+  assert.equal((await listAlerts('tech')).length, 31);
+});
+
+test('a job that runs after quiet hours does not push what they held', async () => {
+  const now = Date.parse('2030-03-09T02:00Z');
+  await updateMember('tech', { 'prefs.quietDays': [5] });
+  await raiseAlerts(['tech'], [{}], { now });
+  await workspace.drainJobs(now + 8 * HOUR_MS);
+  assert.deepEqual(backend.pushes, []);
+});
+
+test('mail on the closed ticket of an absent assignee reopens it and alerts a lead', async () => {
+  const deliverMail = async (fields) => receiveMail(await workspace.openScope(), await buildRawMail(fields));
+  const { ticketId } = await deliverMail({ messageId: '<first@alder.example>', text: 'It is broken.' });
+  await updateRecord(`tickets/${ticketId}`, { status: 'closed', assigneeId: getMemberId('tech') });
+  await updateMember('tech', { status: 'ooo' });
+  await workspace.drainJobs();
+
+  await deliverMail({ inReplyTo: '<first@alder.example>', text: 'Broken again.' });
+  await workspace.drainJobs();
+
+  const pushes = backend.pushes.filter(({ alert }) => alert.body.includes('Broken again.'));
+  assert.equal((await workspace.get(`tickets/${ticketId}`)).status, 'open');
+  assert.deepEqual(
+    pushes.map(({ memberId }) => memberId),
+    [getMemberId('lead')],
+  );
+});
+
+test('a retry repeats only the push that failed', async (context) => {
+  const send = context.mock.fn(async () => {});
+  send.mock.mockImplementationOnce(() => Promise.reject(new Error('Vendor unavailable')));
+  workspace = await backend.createWorkspace({}, { push: { send } });
+  await raiseAlerts(['tech', 'lead'], [{}]);
+
+  await workspace.drainJobs();
+  await workspace.drainJobs(Date.now() + HOUR_MS);
+
+  const [failedId, , ...retriedIds] = send.mock.calls.map((call) => call.arguments[0]);
+  assert.deepEqual(retriedIds, [failedId]);
+});
+
+test('with no PushService an alert is listed and no job is enqueued', async () => {
+  workspace = await backend.createWorkspace({}, { push: null });
+  await workspace.drainJobs();
+  await raiseAlerts(['tech'], [{}]);
+  assert.equal((await listAlerts('tech')).length, 1);
+  assert.deepEqual(await workspace.list('jobs'), []);
+});
+
+test('mark all read covers several pages and spares newer alerts', async () => {
+  const now = Date.now();
+  await raiseAlerts(['tech'], Array(120).fill({}), { now: now - DAY_MS });
+  await raiseAlerts(['tech'], [{ title: 'Newer' }], { now });
+
+  await workspace.run('tech', alertCommands.markAllRead, { createdUntil: now - DAY_MS });
+  await workspace.drainJobs();
+
+  const unreadAlerts = (await listAlerts('tech')).filter(({ readAt }) => readAt === null);
+  assert.deepEqual(
+    unreadAlerts.map(({ title }) => title),
+    ['Newer'],
+  );
+});
+
+test('a device belongs to the member who registered it last', async () => {
+  await workspace.run('tech', alertCommands.registerDevice, { token: 'phone/1' });
+  await workspace.run('viewer', alertCommands.registerDevice, { token: 'phone/1' });
+  assert.deepEqual(
+    (await workspace.list('devices')).map(({ memberId }) => memberId),
+    [getMemberId('viewer')],
+  );
+});
+
+test("a member cannot unregister a colleague's device", async () => {
+  await workspace.run('tech', alertCommands.registerDevice, { token: 'phone/1' });
+  await workspace.run('tech2', alertCommands.unregisterDevice, { token: 'phone/1' });
+  assert.equal((await workspace.list('devices')).length, 1);
+});
