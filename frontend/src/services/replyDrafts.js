@@ -27,13 +27,15 @@ export function joinAddresses(addresses, partialAddress = '') {
 }
 
 /** Converts the input of `message.send` to a draft. */
-export function toDraft({ kind, to, cc, ...fields }) {
+export function toDraft({ kind, to, cc, time, ...fields }) {
   const replyMode = cc.length > 0 ? 'replyAll' : 'reply';
   return {
     ...fields,
     mode: kind === 'forward' ? kind : replyMode,
     to: joinAddresses(to ?? []),
     cc: joinAddresses(cc),
+    // A timer keeps running until the draft is sent again.
+    time: time?.isTimer ? { ...time, endedAt: undefined } : time,
   };
 }
 
@@ -46,11 +48,10 @@ export function toSendInput({ mode, to, cc, ...fields }) {
   };
 }
 
-/** Returns the input that would send a stored outbound `message` again under `id`, without its logged time. */
-export function toResendInput(message, id) {
+/** Returns the input that would send a stored outbound `message` again, without its logged time. */
+export function toResendInput(message) {
   const ownAttachments = message.attachments.filter(({ isForwarded }) => !isForwarded);
   return {
-    id,
     ticketId: message.ticketId,
     kind: message.kind,
     inReplyToId: message.inReplyToId,
@@ -66,8 +67,8 @@ export function toResendInput(message, id) {
   };
 }
 
-export function hasDraftContent({ text, attachments, time }) {
-  return Boolean(text.trim() || time) || attachments.length > 0;
+export function hasDraftContent({ mode, to, text, attachments, time }) {
+  return Boolean(text.trim() || time || (mode === 'forward' && to)) || attachments.length > 0;
 }
 
 /** Makes the `input` of `message.send` its ticket's draft, ahead of anything drafted there since. */

@@ -3,13 +3,13 @@ import { Button } from '../../components';
 import { useDeviceValue } from '../../hooks/useDeviceValue';
 import { getDraftKey } from '../../services/replyDrafts';
 import { ICONS_BY_MODE, openComposer } from './composerModes';
-import { useDefaultReply } from './useDefaultReply';
+import { useReplyContext } from './useReplyContext';
 
 /** A ticket's main button, for a role that can work tickets. */
 export function ReplyBar({ ticket }) {
   const { t } = useTranslation();
   const [draft] = useDeviceValue(getDraftKey(ticket.id), null);
-  const { mode } = useDefaultReply(ticket);
+  const { defaultMode: mode } = useReplyContext(ticket);
   return (
     <Button
       icon={draft ? 'create-outline' : ICONS_BY_MODE[mode]}

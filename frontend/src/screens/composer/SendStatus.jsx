@@ -7,7 +7,6 @@ import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
 import { useCommands } from '../../hooks/useCommands';
 import { usePermission } from '../../hooks/useMember';
-import { createId } from '../../services/ids';
 import { restoreDraft, toResendInput } from '../../services/replyDrafts';
 import { openComposer } from './composerModes';
 import { FailedItemNotice } from './FailedItemNotice';
@@ -52,9 +51,8 @@ function DeliveryNotice({ message, state }) {
   }
 
   function handleEdit() {
-    const draftId = createId();
-    restoreDraft(deviceValues, toResendInput(message, draftId)).catch(toaster.showError);
-    openComposer(ticketId, { draftId });
+    restoreDraft(deviceValues, toResendInput(message)).catch(toaster.showError);
+    openComposer(ticketId);
   }
 
   const actions = [

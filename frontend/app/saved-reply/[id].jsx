@@ -1,0 +1,1 @@
+export { SavedReplyEditorScreen as default } from '../../src/screens/savedReplies/SavedReplyEditorScreen';

@@ -1,0 +1,26 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { FieldFrame, Pill, Row } from '../../components';
+
+/** A single choice that takes one tap. `options` are `{ value, label }`. */
+export function PillField({ form, name, label, options }) {
+  const { field } = useController({ control: form.control, name });
+  return (
+    <FieldFrame label={label}>
+      <Row wrap gap={0} role="radiogroup" aria-label={label} style={styles.options}>
+        {options.map((option) => (
+          <Pill
+            key={option.label}
+            role="radio"
+            aria-checked={option.value === field.value}
+            isSelected={option.value === field.value}
+            label={option.label}
+            onPress={() => field.onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ options: { columnGap: 8 } });
