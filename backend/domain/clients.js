@@ -33,3 +33,19 @@ export function getClientKey({ name }) {
 export function getContactKey({ clientId, email, name }) {
   return `${clientId}/${email ?? foldText(name)}`;
 }
+
+/** Returns the `call`, `text` and `email` URLs of a contact, leaving out those that it has no value for. */
+export function buildContactLinks({ phone, email }) {
+  const links = {};
+  if (phone) {
+    // The "(0)" of "+44 (0)20 ..." is dialled only without the country code.
+    const [number, extension] = phone
+      .replace(/^(\+\d+\s*)\(0\)/, '$1')
+      .split(/[x,]/i)
+      .map((part) => part.replace(/[^\d+]/g, ''));
+    links.call = extension ? `tel:${number},${extension}` : `tel:${number}`;
+    links.text = `sms:${number}`;
+  }
+  if (email) links.email = `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+  return links;
+}

@@ -1,0 +1,1 @@
+export { LabelsScreen as default } from '../../src/screens/assets/LabelsScreen';

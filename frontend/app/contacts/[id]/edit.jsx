@@ -1,0 +1,1 @@
+export { ContactFormScreen as default } from '../../../src/screens/clients/ContactFormScreen';

@@ -1,0 +1,1 @@
+export { LabelScreen as default } from '../../src/screens/assets/LabelScreen';

@@ -1,0 +1,1 @@
+export { VaultEntryScreen as default } from '../../../src/screens/vault/VaultEntryScreen';

@@ -1,0 +1,1 @@
+export { EncryptionKeysScreen as default } from '../../src/screens/vault/EncryptionKeysScreen';

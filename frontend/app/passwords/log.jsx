@@ -1,0 +1,1 @@
+export { AccessLogScreen as default } from '../../src/screens/vault/AccessLogScreen';

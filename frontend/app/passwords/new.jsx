@@ -1,0 +1,1 @@
+export { VaultEntryFormScreen as default } from '../../src/screens/vault/VaultEntryFormScreen';

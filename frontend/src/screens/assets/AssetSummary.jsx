@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Badge, ListRow, RowGroup } from '../../components';
+import { useRecord } from '../../hooks/useRecord';
+import { formatDate } from '../../utils/format';
+import { ContactRow } from '../clients/ContactRow';
+import { FactRow } from '../clients/FactRow';
+import { PlaceholderRow } from '../clients/QueryGroup';
+import { useWarranty } from './AssetRow';
+
+function UserRow({ contactId }) {
+  const { t } = useTranslation();
+  const { record: contact, status } = useRecord(contactId && `contacts/${contactId}`);
+  if (!contactId)
+    return <ListRow icon="person" tone="grey" label={t('assets.noUser')} hint={t('assets.user')} />;
+  return contact ? (
+    <ContactRow contact={contact} hint={t('assets.user')} />
+  ) : (
+    <PlaceholderRow status={status} />
+  );
+}
+
+/** What a technician checks first: the warranty and the user. */
+export function AssetSummary({ asset }) {
+  const { t } = useTranslation();
+  const { status, tone, label } = useWarranty(asset);
+  return (
+    <RowGroup>
+      <ListRow
+        icon="shield-half"
+        tone={tone}
+        label={t(`assets.warrantyLines.${status}`, {
+          date: asset.warrantyEnd && formatDate(asset.warrantyEnd),
+        })}
+        hint={t('assets.warranty')}
+        trailing={status !== 'unknown' && <Badge tone={tone} label={label} />}
+      />
+      <UserRow contactId={asset.userContactId} />
+    </RowGroup>
+  );
+}
+
+export function AssetFacts({ asset }) {
+  const { t } = useTranslation();
+  return (
+    <RowGroup title={t('clients.details')}>
+      <ListRow
+        icon="business"
+        tone="blue"
+        label={asset.clientName}
+        hint={t('clients.client')}
+        onPress={() => router.push(`/client/${asset.clientId}`)}
+      />
+      {asset.model && <FactRow label={t('assets.model')} value={asset.model} />}
+      {asset.serial && <FactRow label={t('assets.serial')} value={asset.serial} />}
+      <FactRow label={t('assets.label')} value={asset.label ?? t('assets.labelPending')} />
+      {asset.purchasedOn && <FactRow label={t('assets.purchasedOn')} value={formatDate(asset.purchasedOn)} />}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,148 @@
+import { getWarrantyRanges } from '@rovedesk/backend/domain/assets.js';
+import { queryClientAssets, queryWarrantiesEnding } from '@rovedesk/backend/domain/queries/assets.js';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Column,
+  FilterPills,
+  IconButton,
+  RecordList,
+  Row,
+  Screen,
+  SearchInput,
+  SplitView,
+  ToolbarItem,
+  useSplitSelection,
+} from '../../components';
+import { usePermission } from '../../hooks/useMember';
+import { useRecord } from '../../hooks/useRecord';
+import { ClientSheet } from '../clients/ClientField';
+import { formatResultCount } from '../clients/formatResultCount';
+import { ListCard } from '../clients/ListCard';
+import { useFilteredQuery } from '../clients/useFilteredQuery';
+import { AssetRow } from './AssetRow';
+import { AssetDetail } from './AssetScreen';
+import { PrintLabelsSheet } from './PrintLabelsSheet';
+import { useToday } from '../time/useToday';
+
+const VIEWS = ['all', 'ending', 'expired', 'covered', 'retired'];
+
+function useAssets({ view, clientId, filter }) {
+  const range = getWarrantyRanges(useToday())[view];
+  const parameters = range
+    ? { ...range, clientId, direction: view === 'expired' ? 'desc' : 'asc' }
+    : { clientId, retired: view === 'retired' };
+  return useFilteredQuery(range ? queryWarrantiesEnding : queryClientAssets, parameters, filter);
+}
+
+export function AssetsScreen() {
+  const { t } = useTranslation();
+  const canEdit = usePermission('site.work');
+  const [view, setView] = useState('all');
+  const [filter, setFilter] = useState('');
+  const [clientId, setClientId] = useState(null);
+  const [openSheet, setOpenSheet] = useState(null);
+  const { record: client } = useRecord(clientId && `clients/${clientId}`);
+  const { selectedId, openRecord } = useSplitSelection('/asset');
+  const result = useAssets({ view, clientId, filter });
+
+  const closeSheet = () => setOpenSheet(null);
+  const clientName = client?.name ?? t('assets.allClients');
+  const addAction = canEdit && {
+    label: t('assets.newAsset'),
+    onPress: () => router.push(clientId ? `/asset/new?clientId=${clientId}` : '/asset/new'),
+  };
+  const empty = {
+    icon: 'hardware-chip-outline',
+    title: t(`assets.empty.${view}`),
+    message: t(view === 'all' ? 'assets.emptyMessage' : 'assets.emptyFilterMessage'),
+    action: view === 'all' && addAction,
+  };
+
+  function renderRow(asset) {
+    return (
+      <ListCard isSelected={asset.id === selectedId}>
+        <AssetRow
+          asset={asset}
+          detailField={clientId ? 'model' : 'clientName'}
+          onPress={() => openRecord(asset.id)}
+        />
+      </ListCard>
+    );
+  }
+
+  return (
+    <SplitView
+      detail={selectedId && <AssetDetail key={selectedId} assetId={selectedId} />}
+      placeholder={{
+        icon: empty.icon,
+        title: t('clients.placeholderTitle'),
+        message: t('assets.placeholderMessage'),
+      }}
+    >
+      <Screen
+        isScrollable={false}
+        title={t('sections.assets')}
+        subtitle={[formatResultCount('assets.count', result), client?.name].filter(Boolean).join(' · ')}
+        actions={
+          <>
+            <IconButton
+              icon="print-outline"
+              label={t('assets.printLabels')}
+              onPress={() => setOpenSheet('print')}
+            />
+            {addAction && <IconButton icon="add" {...addAction} />}
+            <IconButton
+              variant="primary"
+              icon="scan"
+              label={t('assets.scan.title')}
+              onPress={() => router.push('/scan')}
+            />
+          </>
+        }
+        toolbar={
+          <>
+            <ToolbarItem>
+              <Row>
+                <Column grow>
+                  <SearchInput label={t('assets.search')} value={filter} onChangeText={setFilter} />
+                </Column>
+                <IconButton
+                  icon="business-outline"
+                  count={clientId ? 1 : 0}
+                  label={t('assets.clientFilter', { clientName })}
+                  onPress={() => setOpenSheet('client')}
+                />
+              </Row>
+            </ToolbarItem>
+            <FilterPills
+              label={t('assets.warranty')}
+              options={VIEWS.map((value) => ({ value, label: t(`assets.filters.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+          </>
+        }
+      >
+        <RecordList
+          key={`${view}/${clientId}`}
+          result={result}
+          renderRow={renderRow}
+          empty={result.noMatches ?? empty}
+        />
+        {openSheet === 'client' && (
+          <ClientSheet
+            noneLabel={t('assets.allClients')}
+            value={clientId}
+            onSelect={setClientId}
+            onClose={closeSheet}
+          />
+        )}
+        {openSheet === 'print' && (
+          <PrintLabelsSheet clientId={clientId} subject={clientName} onClose={closeSheet} />
+        )}
+      </Screen>
+    </SplitView>
+  );
+}

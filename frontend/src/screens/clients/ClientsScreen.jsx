@@ -1,0 +1,118 @@
+import { queryClients, queryContactSuggestions } from '@rovedesk/backend/domain/queries/clients.js';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Badge,
+  FilterPills,
+  IconButton,
+  ListRow,
+  RecordList,
+  Screen,
+  SearchInput,
+  SplitView,
+  ToolbarItem,
+  useSplitSelection,
+} from '../../components';
+import { usePermission, useWorkspace } from '../../hooks/useMember';
+import { ClientDetail } from './ClientScreen';
+import { ContactRow } from './ContactRow';
+import { ContactDetail } from './ContactScreen';
+import { formatResultCount } from './formatResultCount';
+import { ListCard } from './ListCard';
+import { useFilteredQuery } from './useFilteredQuery';
+
+const VIEWS = ['clients', 'contacts', 'archived'];
+
+function ClientRow({ client, onPress }) {
+  const [defaultTier] = useWorkspace().tiers;
+  return (
+    <ListRow
+      leading={<Avatar name={client.name} size={40} />}
+      label={client.name}
+      hint={client.domains?.[0]}
+      trailing={
+        client.tier && <Badge label={client.tier} tone={client.tier === defaultTier ? 'grey' : 'purple'} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function ClientsScreen() {
+  const { t } = useTranslation();
+  const canEdit = usePermission('desk.work');
+  const [view, setView] = useState('clients');
+  const [filter, setFilter] = useState('');
+  const showsContacts = view === 'contacts';
+  const basePath = showsContacts ? '/contacts' : '/client';
+  const Detail = showsContacts ? ContactDetail : ClientDetail;
+  const { selectedId, openRecord, clearSelection } = useSplitSelection(basePath);
+  const result = useFilteredQuery(
+    showsContacts ? queryContactSuggestions : queryClients,
+    { archived: view === 'archived' },
+    filter,
+  );
+  const addAction = canEdit && {
+    label: t(showsContacts ? 'clients.newContact' : 'clients.newClient'),
+    onPress: () => router.push(`${basePath}/new`),
+  };
+  const empty = {
+    icon: showsContacts ? 'people-outline' : 'business-outline',
+    title: t(`clients.empty.${view}.title`),
+    message: t(`clients.empty.${view}.message`),
+    action: view !== 'archived' && addAction,
+  };
+
+  function changeView(nextView) {
+    clearSelection();
+    setView(nextView);
+  }
+
+  function renderRow(record) {
+    const onPress = () => openRecord(record.id);
+    return (
+      <ListCard isSelected={record.id === selectedId}>
+        {showsContacts ? (
+          <ContactRow contact={record} hint={record.clientName} onPress={onPress} />
+        ) : (
+          <ClientRow client={record} onPress={onPress} />
+        )}
+      </ListCard>
+    );
+  }
+
+  return (
+    <SplitView
+      detail={selectedId && <Detail key={selectedId} id={selectedId} />}
+      placeholder={{
+        icon: empty.icon,
+        title: t('clients.placeholderTitle'),
+        message: t('clients.placeholderMessage'),
+      }}
+    >
+      <Screen
+        isScrollable={false}
+        title={t('sections.clients')}
+        subtitle={formatResultCount(`clients.counts.${view}`, result)}
+        actions={addAction && <IconButton variant="primary" icon="add" {...addAction} />}
+        toolbar={
+          <>
+            <ToolbarItem>
+              <SearchInput label={t(`clients.search.${view}`)} value={filter} onChangeText={setFilter} />
+            </ToolbarItem>
+            <FilterPills
+              label={t('clients.views.label')}
+              options={VIEWS.map((value) => ({ value, label: t(`clients.views.${value}`) }))}
+              value={view}
+              onChange={changeView}
+            />
+          </>
+        }
+      >
+        <RecordList key={view} result={result} renderRow={renderRow} empty={result.noMatches ?? empty} />
+      </Screen>
+    </SplitView>
+  );
+}

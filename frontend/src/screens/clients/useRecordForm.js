@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../context/session';
+import { useEditedOutboxItem } from '../../hooks/useEditedOutboxItem';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { createId } from '../../services/ids';
+import { navigateBack } from '../../utils/navigation';
+
+/**
+ * Returns the FormScreen props for a client, contact or asset. Saving queues `commands.create` and opens
+ * the new record when `record` is `null`, or else queues `commands.update` with the changed fields.
+ */
+export function useRecordForm({ record, schema, blankValues, commands, basePath }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { item, withdrawItem } = useEditedOutboxItem();
+  const queuedValues = item?.input.changes ?? item?.input ?? {};
+  const [initialValues] = useState(() => ({ id: createId(), ...blankValues, ...record, ...queuedValues }));
+  const form = useSchemaForm(schema, initialValues);
+  const { id } = initialValues;
+
+  function pickChanges(values) {
+    const isChanged = ([field, value]) => field in queuedValues || !isEqual(value, initialValues[field]);
+    return Object.fromEntries(Object.entries(values).filter(isChanged));
+  }
+
+  async function saveRecord(values) {
+    const { name } = values;
+    await withdrawItem();
+    if (record) {
+      const options = { summary: t('clients.editSummary', { name }), editPath: `${basePath}/${id}/edit` };
+      await session.submit(
+        commands.update,
+        { id, changes: pickChanges(values) },
+        { ...options, sequence: item?.sequence },
+      );
+    } else {
+      const options = { summary: t('clients.addSummary', { name }), editPath: `${basePath}/new` };
+      await session.submit(commands.create, { ...values, id }, { ...options, sequence: item?.sequence });
+    }
+  }
+
+  return {
+    form,
+    onSubmit: saveRecord,
+    onSaved: record || item ? navigateBack : () => router.replace(`${basePath}/${id}`),
+  };
+}

@@ -1,0 +1,126 @@
+import { queryVaultEntries } from '@rovedesk/backend/domain/queries/vault.js';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  IconButton,
+  RecordList,
+  Screen,
+  SearchInput,
+  SplitView,
+  Text,
+  ToolbarItem,
+  useSplitSelection,
+} from '../../components';
+import { usePermission } from '../../hooks/useMember';
+import { ActionRow } from '../clients/ActionRow';
+import { ListCard } from '../clients/ListCard';
+import { MenuButton } from '../clients/MenuButton';
+import { useFilteredQuery } from '../clients/useFilteredQuery';
+import { CopySecretButton } from './CopySecretButton';
+import { DeviceLockGate } from './DeviceLockGate';
+import { VaultEntryDetail } from './VaultEntryScreen';
+
+/** Puts a heading row before each client's entries. `entries` is ordered by client. */
+function buildRows(entries) {
+  return entries.flatMap((entry, index) => {
+    const startsGroup = index === 0 || entries[index - 1].clientId !== entry.clientId;
+    return startsGroup
+      ? [{ id: `heading-${entry.id}`, rowType: 'heading', title: entry.clientName }, entry]
+      : [entry];
+  });
+}
+
+export function VaultScreen() {
+  const { t } = useTranslation();
+  const canManage = usePermission('workspace.manage');
+  const [filter, setFilter] = useState('');
+  const result = useFilteredQuery(queryVaultEntries, {}, filter);
+  const { selectedId, openRecord, clearSelection } = useSplitSelection('/passwords');
+  const addAction = { label: t('vault.newEntry'), onPress: () => router.push('/passwords/new') };
+  const adminActions = [
+    {
+      icon: 'list',
+      label: t('vault.log.title'),
+      hint: t('vault.log.hint'),
+      onPress: () => router.push('/passwords/log'),
+    },
+    {
+      icon: 'shield-checkmark',
+      label: t('vault.keys.title'),
+      hint: t('vault.keys.hint'),
+      onPress: () => router.push('/passwords/keys'),
+    },
+  ];
+
+  function renderRow(row) {
+    if (row.rowType === 'heading') {
+      return (
+        <Text role="heading" aria-level={2} variant="overline" color="textMuted" style={styles.heading}>
+          {row.title ?? t('vault.internal')}
+        </Text>
+      );
+    }
+    return (
+      <ListCard isSelected={row.id === selectedId}>
+        <ActionRow
+          icon="key"
+          tone="amber"
+          label={row.title}
+          buttons={<CopySecretButton key={row.id} entry={row} />}
+          onPress={() => openRecord(row.id)}
+        />
+      </ListCard>
+    );
+  }
+
+  return (
+    <DeviceLockGate>
+      <SplitView
+        detail={
+          selectedId && <VaultEntryDetail key={selectedId} entryId={selectedId} onDeleted={clearSelection} />
+        }
+        placeholder={{
+          icon: 'key-outline',
+          title: t('clients.placeholderTitle'),
+          message: t('vault.placeholderMessage'),
+        }}
+      >
+        <Screen
+          isScrollable={false}
+          title={t('sections.vault')}
+          subtitle={t('vault.subtitle')}
+          actions={
+            <>
+              {canManage && <MenuButton title={t('sections.vault')} actions={adminActions} />}
+              <IconButton variant="primary" icon="add" {...addAction} />
+            </>
+          }
+          toolbar={
+            <ToolbarItem>
+              <SearchInput label={t('vault.search')} value={filter} onChangeText={setFilter} />
+            </ToolbarItem>
+          }
+        >
+          <RecordList
+            result={result}
+            rows={buildRows(result.records)}
+            renderRow={renderRow}
+            empty={
+              result.noMatches ?? {
+                icon: 'key-outline',
+                tone: 'amber',
+                title: t('vault.emptyTitle'),
+                message: t('vault.emptyMessage'),
+                action: addAction,
+              }
+            }
+          />
+        </Screen>
+      </SplitView>
+    </DeviceLockGate>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingHorizontal: 4, paddingTop: 6 } });

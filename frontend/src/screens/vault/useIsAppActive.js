@@ -1,0 +1,11 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribe(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+export function useIsAppActive() {
+  return useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
+}

@@ -1,0 +1,60 @@
+import { t } from 'i18next';
+import notifee, { AndroidImportance } from 'react-native-notify-kit';
+
+// Android freezes a cached app and denies exact alarms by default. A short foreground service keeps the
+// process and its JS timers running, with or without the notification permission.
+
+const NOTIFICATION_ID = 'clipboard';
+const DEADLINE_CHECK_INTERVAL_MS = 1000;
+
+let pendingClear = null;
+
+// The deadline is compared with the wall clock, because a timeout does not count time spent in deep sleep.
+async function runService() {
+  while (pendingClear) {
+    const { clearAt, onClear } = pendingClear;
+    const delayMs = Math.min(clearAt - Date.now(), DEADLINE_CHECK_INTERVAL_MS);
+    if (delayMs > 0) {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+    } else {
+      pendingClear = null;
+      await onClear();
+    }
+  }
+  await notifee.stopForegroundService();
+}
+
+async function startService(clearAt) {
+  notifee.registerForegroundService(runService);
+  const channelId = await notifee.createChannel({
+    id: NOTIFICATION_ID,
+    name: t('vault.clipboardChannel'),
+    importance: AndroidImportance.LOW,
+  });
+  await notifee.displayNotification({
+    id: NOTIFICATION_ID,
+    title: t('vault.clipboardTitle'),
+    body: t('vault.clipboardBody'),
+    android: {
+      channelId,
+      asForegroundService: true,
+      smallIcon: 'notification_icon',
+      timestamp: clearAt,
+      showChronometer: true,
+      chronometerDirection: 'down',
+    },
+  });
+}
+
+export async function canReadClipboard() {
+  return true;
+}
+
+/** Calls `onClear` at `clearAt`, also in the background. Returns a cancel function. */
+export function scheduleBackgroundClear(clearAt, onClear) {
+  pendingClear = { clearAt, onClear };
+  startService(clearAt).catch((error) => console.warn('Clipboard foreground service did not start', error));
+  return function cancel() {
+    pendingClear = null;
+  };
+}

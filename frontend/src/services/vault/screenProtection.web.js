@@ -1,0 +1,4 @@
+/** A page cannot block screenshots, so there is nothing to release. */
+export function protectScreen() {
+  return undefined;
+}
