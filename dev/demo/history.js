@@ -11,7 +11,7 @@ import {
 } from '@rovedesk/backend/domain/dates.js';
 import { buildMessage } from '@rovedesk/backend/domain/messages.js';
 import { WORKSPACE_PATH } from '@rovedesk/backend/domain/paths.js';
-import { RATES_PATH } from '@rovedesk/backend/domain/rates.js';
+import { findRate, RATES_PATH } from '@rovedesk/backend/domain/rates.js';
 import { listReportMonths } from '@rovedesk/backend/domain/reports.js';
 import { deriveTicketChanges } from '@rovedesk/backend/domain/ticketChanges.js';
 import { buildTicket } from '@rovedesk/backend/domain/tickets.js';
@@ -161,13 +161,14 @@ function buildMessages(
 
 /** Returns the `[path, fields]` entries of one ticket: itself, its messages, its events and its time. */
 function buildTicketEntries(plan, context) {
-  const { ticketId, client, rates, today } = context;
+  const { ticketId, client, rateSettings, today } = context;
   const { workType, billable, minutes, repliedAt } = plan;
   const { ticket, events } = replayTicket(plan, context);
   const timeFields = { period: { start: repliedAt, minutes }, workType, billable, note: '' };
   const timeEntry = {
     ...buildTimeEntry(timeFields, getTicketFields({ ...ticket, id: ticketId }), context),
-    ...rates.find((rate) => rate.workType === workType && rate.tier === client.tier),
+    tier: client.tier,
+    rate: findRate(rateSettings, workType, client.tier),
   };
   const isRecent = timeEntry.date >= addDays(getWeekStart(today), -RECENT_TIME_DAY_COUNT);
 
@@ -187,7 +188,7 @@ function buildTicketEntries(plan, context) {
 
 export async function seedHistory(demo) {
   const workspace = await demo.get(WORKSPACE_PATH);
-  const { rates } = await demo.get(RATES_PATH);
+  const rateSettings = await demo.get(RATES_PATH);
   const clients = await demo.list('clients');
   const contacts = await Promise.all(CONTACT_IDS.map((contactId) => demo.get(`contacts/${contactId}`)));
   const today = getZonedDate(Date.now(), workspace.timeZone);
@@ -203,7 +204,7 @@ export async function seedHistory(demo) {
       client: clients.find(({ id }) => id === contact.clientId),
       member: demo.members[pickItem(ASSIGNEE_KEYS, `${plan.key}/assignee`)],
       workspace,
-      rates,
+      rateSettings,
       today,
     });
   });
