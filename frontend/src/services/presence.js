@@ -5,9 +5,9 @@ import { serverTimestamp } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 import { createFirestoreSource } from './firestoreSource.js';
 
-export const BEAT_INTERVAL_MS = 10_000;
-export const PRESENCE_TTL_MS = 30_000;
-export const TYPING_TIMEOUT_MS = 5000;
+const BEAT_INTERVAL_MS = 10_000;
+const PRESENCE_TTL_MS = 30_000;
+const TYPING_TIMEOUT_MS = 5000;
 
 // Moving between a ticket and its composer must not look like leaving.
 export const LEAVE_DELAY_MS = 500;
