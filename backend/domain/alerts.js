@@ -80,6 +80,11 @@ export function mayDeliver(member, alert, nowMs) {
   return !isSuppressed || Boolean(alert.urgent && prefs.urgentBypass);
 }
 
+/** A late push must neither replay one that was held back nor interrupt quiet hours that have since begun. */
+export function mayPushNow(member, alert, nowMs) {
+  return mayDeliver(member, alert, alert.createdAt) && mayDeliver(member, alert, nowMs);
+}
+
 export function getAlertPath(memberId, alertId) {
   return `members/${memberId}/alerts/${alertId}`;
 }

@@ -6,7 +6,7 @@ export const RADAR_SEVERITIES = ['info', 'warning', 'critical'];
 export const RADAR_STATUSES = ['open', 'acknowledged', 'muted', 'resolved'];
 
 // A condition that flaps alerts at most once in this interval.
-export const RADAR_ALERT_COOLDOWN_MS = HOUR_MS;
+const RADAR_ALERT_COOLDOWN_MS = HOUR_MS;
 const MAX_SERIES_COUNT = 100;
 const PRIORITIES_BY_SEVERITY = { info: 'normal', warning: 'high', critical: 'urgent' };
 

@@ -1,12 +1,11 @@
-import { buildPushPayload, getAlertPath, mayDeliver } from '../domain/alerts.js';
+import { buildPushPayload, getAlertPath, mayPushNow } from '../domain/alerts.js';
 import { queryMemberDevices } from '../domain/queries/alerts.js';
 import { markAlertsRead } from '../services/markAlertsRead.js';
 
 async function pushAlert({ store, services, now }, memberId, alertId) {
   const [member, alert] = await store.getMany([`members/${memberId}`, getAlertPath(memberId, alertId)]);
   if (!member?.active || !alert || alert.readAt !== null) return;
-  // Both instants count: a late job must neither replay a suppressed push nor interrupt quiet hours.
-  if (!mayDeliver(member, alert, alert.createdAt) || !mayDeliver(member, alert, now)) return;
+  if (!mayPushNow(member, alert, now)) return;
 
   const deviceTokens = (await store.find(queryMemberDevices({ memberId }))).map((device) => device.token);
   await services.push.send(memberId, buildPushPayload(memberId, alert), deviceTokens);

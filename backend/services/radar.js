@@ -54,7 +54,7 @@ async function findIncidentLinks(store, { clientName, assetName, ticketId }) {
     assetName &&
     (await findUniqueRecord(store, [
       queryAssetsByName({ sortName: foldText(assetName), clientId: client?.id }),
-      queryAssetsByLabel({ label: assetName.toUpperCase() }),
+      queryAssetsByLabel({ labels: [assetName.toUpperCase()] }),
     ]));
   const ticket = ticketId && (await store.get(`tickets/${ticketId}`));
 

@@ -19,6 +19,10 @@ export function createDevNotifications() {
     const container = document.body.appendChild(document.createElement('div'));
     const props = { store, onResponse: handleResponse, onDismiss: dismiss };
     createRoot(container).render(createElement(NotificationTray, props));
+
+    // `#launchAlert=JSON` stands for a tap on a notification that starts a closed app.
+    const launchAlert = new URLSearchParams(window.location.hash.slice(1)).get('launchAlert');
+    if (launchAlert) handleResponse({ alert: JSON.parse(launchAlert), action: 'open' });
   }
 
   return {

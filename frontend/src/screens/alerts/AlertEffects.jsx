@@ -1,4 +1,3 @@
-import { buildPushPayload, mayDeliver } from '@rovedesk/backend/domain/alerts.js';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +7,10 @@ import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
 import { useHasStartScreenOpened } from '../../hooks/useHasStartScreenOpened';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useMember } from '../../hooks/useMember';
 import { markAlertsRead } from '../../services/alerts/alertActions';
-import { alertResponseStore, presentAlert } from '../../services/alerts/alertDelivery';
+import { alertResponseStore } from '../../services/alerts/alertDelivery';
 import { registerDevice } from '../../services/alerts/deviceRegistration';
+import { useLocalNotifications } from './useLocalNotifications';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useUnreadAlerts } from './useUnreadAlerts';
 
@@ -25,27 +24,6 @@ function useDeviceRegistration() {
   useEffect(() => {
     if (push && permission === 'granted' && !isOffline) registerDevice(session, push).catch(console.warn);
   }, [session, push, permission, isOffline]);
-}
-
-/** With no PushService, raises a notification for each alert that arrives while the app runs. */
-function useLocalNotifications({ records, isSynced }) {
-  const { push, notifications } = useServices();
-  const member = useMember();
-  const knownIds = useRef(null);
-
-  const raiseAlert = useEffectEvent((alert) => {
-    if ([alert.createdAt, Date.now()].every((instant) => mayDeliver(member, alert, instant)))
-      presentAlert(notifications, buildPushPayload(member.id, alert)).catch(console.warn);
-  });
-
-  useEffect(() => {
-    if (push || !isSynced) return;
-    knownIds.current ??= new Set(records.map(({ id }) => id));
-    for (const alert of records.filter(({ id }) => !knownIds.current.has(id))) {
-      knownIds.current.add(alert.id);
-      raiseAlert(alert);
-    }
-  }, [push, records, isSynced]);
 }
 
 /** Keeps the icon's badge right, and removes the notification of an alert read here or elsewhere. */
