@@ -7,7 +7,11 @@ import { PORTS, PROJECT_ID } from './project.js';
 import { FUNCTION_PARAMETERS, FUNCTION_SECRETS, HOST } from './settings.js';
 
 const localSettings = {
-  getSmtp: () => ({ host: HOST, port: PORTS.smtp }),
+  getSmtp: () => ({
+    host: HOST,
+    port: PORTS.smtp,
+    timeoutMs: FUNCTION_PARAMETERS.SMTP_TIMEOUT_SECONDS * 1000,
+  }),
   getClientPagesUrl: () => FUNCTION_PARAMETERS.CLIENT_PAGES_URL,
   getVaultKeyRing: () => JSON.parse(FUNCTION_SECRETS.VAULT_KEY_RING),
 };

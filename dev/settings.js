@@ -12,6 +12,7 @@ export const DEMO_ENDPOINT_SECRET = 'local-endpoint-secret';
 export const FUNCTION_PARAMETERS = {
   SMTP_HOST: HOST,
   SMTP_PORT: String(PORTS.smtp),
+  SMTP_TIMEOUT_SECONDS: '24',
   CLIENT_PAGES_URL: `${FUNCTIONS_URL}/clientPages`,
 };
 

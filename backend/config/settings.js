@@ -2,6 +2,10 @@ import { defineInt, defineSecret, defineString } from 'firebase-functions/params
 
 const smtpHost = defineString('SMTP_HOST', { description: 'Host name of the SMTP server' });
 const smtpPort = defineInt('SMTP_PORT', { description: '587 for STARTTLS, 465 for TLS', default: 587 });
+const smtpTimeoutSeconds = defineInt('SMTP_TIMEOUT_SECONDS', {
+  description: 'How long a silent SMTP server is waited for, at most 120',
+  default: 60,
+});
 const clientPagesUrl = defineString('CLIENT_PAGES_URL', {
   description: 'Public URL of the clientPages function, used in mailed links',
 });
@@ -30,6 +34,7 @@ export const settings = {
   getSmtp: () => ({
     host: getRequiredValue(smtpHost),
     port: getRequiredValue(smtpPort),
+    timeoutMs: Math.min(getRequiredValue(smtpTimeoutSeconds), 120) * 1000,
     auth: getJsonSecret(smtpCredentials),
   }),
   getClientPagesUrl: () => getRequiredValue(clientPagesUrl),

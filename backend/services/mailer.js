@@ -2,13 +2,12 @@ import { Readable } from 'node:stream';
 
 const IMPLICIT_TLS_PORT = 465;
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
-const DEFAULT_TIMEOUT_MS = 60_000;
 
 /** `getSmtpSettings()` returns `{ host, port, auth, timeoutMs }`; it is called late because `auth` is a secret. */
 export function createMailer(getSmtpSettings) {
   /** Sends a nodemailer message. `beforeBody` completes after DATA is accepted and before any content. */
   async function send(message, beforeBody) {
-    const { host, port, auth, timeoutMs = DEFAULT_TIMEOUT_MS } = getSmtpSettings();
+    const { host, port, auth, timeoutMs } = getSmtpSettings();
     const { createTransport } = await import('nodemailer');
     const transport = createTransport({
       host,

@@ -5,6 +5,7 @@ import { createFileServerApp } from '../servers/fileServer.js';
 import { startHttpServer } from '../servers/listen.js';
 import { createMailboxApp } from '../servers/mailbox.js';
 import { createPushRelay } from '../servers/pushRelay.js';
+import { enableFaultAddresses } from '../servers/smtpFaults.js';
 import { startSmtpServer } from '../servers/smtpServer.js';
 import { startEmulators } from './emulators.js';
 import { addCleanup } from './lifecycle.js';
@@ -12,6 +13,7 @@ import { addCleanup } from './lifecycle.js';
 /** Starts the SMTP server, its mailbox page, and the server for files and pushes. */
 export async function startLocalServers(dataDirectory) {
   const smtp = await startSmtpServer(PORTS.smtp);
+  enableFaultAddresses(smtp);
   const mailbox = await startHttpServer(createMailboxApp(smtp.mails), PORTS.mailbox);
   const fileApp = createFileServerApp(path.join(dataDirectory, 'files')).use('/push', createPushRelay());
   const files = await startHttpServer(fileApp, PORTS.files);

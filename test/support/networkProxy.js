@@ -15,7 +15,7 @@ const LOOPBACK_HOSTS = ['localhost', HOST];
 export async function startNetworkProxy() {
   const externalUrls = [];
   const backendResponses = new Set();
-  const conditions = { isCut: false, roundTripMs: 0, blockedPorts: [] };
+  const conditions = { isCut: false, roundTripMs: 0, blockedPorts: [], onResponseChunk: null };
 
   function forwardRequest(request, response) {
     const url = new URL(request.url);
@@ -46,6 +46,7 @@ export async function startNetworkProxy() {
     upstream.on('response', (answer) => {
       runDelayed(() => response.writeHead(answer.statusCode, answer.headers).flushHeaders());
       answer.on('data', (chunk) => runDelayed(() => response.write(chunk)));
+      if (isBackend) answer.on('data', (chunk) => conditions.onResponseChunk?.(chunk));
       answer.on('end', () => runDelayed(() => response.end()));
       answer.on('error', () => response.destroy());
     });
