@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { ServicesContext } from './context/services';
 import './locales/i18n';
 import { CrashScreen } from './screens/shell/CrashScreen';
+import { startAlertDelivery } from './services/alerts/alertDelivery';
 import { startAuth } from './services/authState';
 import { connectLockScreenTimer } from './services/timer/connectLockScreenTimer';
 import { assertVendorInterfaces } from './services/vendorInterfaces';
@@ -20,6 +21,8 @@ export function startApp(createServices) {
     const services = createServices();
     assertVendorInterfaces(services);
     startAuth(services);
+    // These two must not wait for a render: a lock-screen action can start the app with no screen.
+    startAlertDelivery(services);
     connectLockScreenTimer(services.lockScreenTimer);
     registerRootComponent(() => (
       <ServicesContext value={services}>
