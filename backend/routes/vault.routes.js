@@ -1,3 +1,4 @@
+import { importPasswords } from '../controllers/import.controller.js';
 import {
   createEntry,
   decryptField,
@@ -6,6 +7,7 @@ import {
   reencryptEntries,
   updateEntry,
 } from '../controllers/vault.controller.js';
+import { importBatchCommands } from '../domain/commands/imports.js';
 import { vaultCommands } from '../domain/commands/vault.js';
 import { defineRoute } from './defineRoute.js';
 
@@ -16,4 +18,5 @@ export const vaultRoutes = [
   defineRoute(vaultCommands.decrypt, 'site.work', decryptField, { hasSecretResult: true }),
   defineRoute(vaultCommands.getKeyUsage, 'workspace.manage', getKeyUsage),
   defineRoute(vaultCommands.reencrypt, 'workspace.manage', reencryptEntries),
+  defineRoute(importBatchCommands.passwords, 'workspace.manage', importPasswords),
 ];

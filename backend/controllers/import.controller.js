@@ -1,0 +1,97 @@
+import { buildAsset } from '../domain/assets.js';
+import { buildContact } from '../domain/clients.js';
+import { CommandError } from '../domain/errors.js';
+import { IMPORT_TYPES } from '../domain/imports/importTypes.js';
+import { queryAllRecords, queryAssetsInLabelRange } from '../domain/queries/imports.js';
+import { allocateLabels } from '../services/assetLabels.js';
+import { getClient, getContact } from '../services/clients.js';
+import { findAllRecords } from '../services/findAllRecords.js';
+import { addVaultEntry } from '../services/vault/entries.js';
+import { createClient } from './client.controller.js';
+
+/** Returns one page of the stored fields from which the app tells new rows from those that exist. */
+export async function listImportKeys({ store }, { type, afterId }) {
+  const { collection, keyFields } = IMPORT_TYPES[type];
+  const query = queryAllRecords({ collection });
+  const records = await store.find(query, { select: keyFields, after: afterId && { id: afterId } });
+  return { records, nextAfterId: records.length === query.limit ? records.at(-1).id : null };
+}
+
+/** Drops the records that an interrupted run has saved, and reads what the others refer to in one request. */
+async function findUnsavedRecords(store, type, records) {
+  const recordPaths = records.map(({ id }) => `${IMPORT_TYPES[type].collection}/${id}`);
+  const referencePaths = records
+    .flatMap(({ clientId, userContactId }) => [
+      clientId && `clients/${clientId}`,
+      userContactId && `contacts/${userContactId}`,
+    ])
+    .filter(Boolean);
+  const storedRecords = await store.getMany([...recordPaths, ...referencePaths]);
+  return records.filter((record, index) => !storedRecords[index]);
+}
+
+/** A record that `createRecord` refuses becomes a failure, and does not stop the rest of its batch. */
+async function createEach(records, createRecord) {
+  const outcomes = await Promise.allSettled(records.map(createRecord));
+  const failures = outcomes.flatMap(({ reason: error }, index) => {
+    if (!error) return [];
+    if (!(error instanceof CommandError)) throw error;
+    return [{ id: records[index].id, field: error.field, message: error.message }];
+  });
+  return { failures };
+}
+
+export async function importClients(context, { records }) {
+  const clients = await findUnsavedRecords(context.store, 'clients', records);
+  return createEach(clients, (client) => createClient(context, client));
+}
+
+export async function importContacts({ store }, { records }) {
+  return createEach(await findUnsavedRecords(store, 'contacts', records), async (contact) => {
+    store.create(`contacts/${contact.id}`, buildContact(contact, await getClient(store, contact.clientId)));
+  });
+}
+
+// The app sends assets in label order, so one range query covers a batch and little else.
+async function findTakenLabels(store, labels) {
+  if (labels.length === 0) return new Set();
+  const sortedLabels = labels.toSorted();
+  const query = queryAssetsInLabelRange({ firstLabel: sortedLabels[0], lastLabel: sortedLabels.at(-1) });
+  return new Set((await findAllRecords(store, query, { select: ['label'] })).map(({ label }) => label));
+}
+
+async function allocateLabelsExcept(store, count, excludedLabels) {
+  if (count === 0) return [];
+  const labels = (await allocateLabels(store, count)).filter((label) => !excludedLabels.includes(label));
+  return [...labels, ...(await allocateLabelsExcept(store, count - labels.length, excludedLabels))];
+}
+
+export async function importAssets({ store }, { records }) {
+  const assets = await findUnsavedRecords(store, 'assets', records);
+  const givenLabels = assets.map(({ label }) => label).filter(Boolean);
+  const takenLabels = await findTakenLabels(store, givenLabels);
+  const newLabels = await allocateLabelsExcept(store, assets.length - givenLabels.length, givenLabels);
+  const labelledAssets = assets.map((asset) => ({ ...asset, label: asset.label ?? newLabels.shift() }));
+
+  return createEach(labelledAssets, async (asset) => {
+    if (takenLabels.has(asset.label))
+      throw new CommandError('exists', 'Another asset has this label.', 'label');
+    takenLabels.add(asset.label);
+    if (asset.userContactId && (await getContact(store, asset.userContactId)).clientId !== asset.clientId) {
+      throw new CommandError('invalid', 'This contact belongs to another client.', 'userContactId');
+    }
+    store.create(`assets/${asset.id}`, buildAsset(asset, await getClient(store, asset.clientId)));
+  });
+}
+
+export async function importPasswords(context, { records }) {
+  const { store } = context;
+  return createEach(await findUnsavedRecords(store, 'passwords', records), async ({ id, ...fields }) => {
+    await addVaultEntry(
+      context,
+      id,
+      fields,
+      fields.clientId ? await getClient(store, fields.clientId) : null,
+    );
+  });
+}

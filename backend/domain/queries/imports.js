@@ -1,0 +1,24 @@
+import { defineQuery } from './defineQuery.js';
+
+const PAGE_SIZE = 5000;
+
+/** Every record of `collection`, in id order. */
+export const queryAllRecords = defineQuery({
+  permission: null,
+  samples: [{ collection: 'assets' }],
+  build: ({ collection }) => ({ collection, limit: PAGE_SIZE }),
+});
+
+export const queryAssetsInLabelRange = defineQuery({
+  permission: null,
+  samples: [{ firstLabel: 'A', lastLabel: 'B' }],
+  build: ({ firstLabel, lastLabel }) => ({
+    collection: 'assets',
+    where: [
+      ['label', '>=', firstLabel],
+      ['label', '<=', lastLabel],
+    ],
+    orderBy: [['label', 'asc']],
+    limit: PAGE_SIZE,
+  }),
+});

@@ -1,0 +1,160 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { durationSchema } from '../../backend/domain/commands/time.js';
+import { DAY_MS, getZonedDate, HOUR_MS, MINUTE_MS } from '../../backend/domain/dates.js';
+import { parseDuration, roundedMinutes, TIME_INCREMENTS } from '../../backend/domain/time.js';
+import { findOverlappingEntry, sumEntries } from '../../backend/domain/timeEntries.js';
+import { resolveRangePeriod, resolveTypedPeriod } from '../../backend/domain/timePeriods.js';
+
+const PROPERTY_OPTIONS = { seed: 4102, numRuns: 500 };
+const NEW_YORK = 'America/New_York';
+
+// A midnight in UTC, then the spring and autumn clock changes of New York.
+const BOUNDARIES = ['2026-06-01T00:00Z', '2026-03-08T07:00Z', '2026-11-01T06:00Z'].map(Date.parse);
+const incrementArbitrary = fc.constantFrom(...TIME_INCREMENTS);
+const offsetArbitrary = fc.integer({ min: 1, max: 12 * HOUR_MS });
+const toClockTime = (minutes) => new Date(minutes * MINUTE_MS).toISOString().slice(11, 16);
+
+describe('roundedMinutes', () => {
+  for (const [elapsedMs, expected] of [
+    [0, 0],
+    [1, 6],
+    [6 * MINUTE_MS, 6],
+    [6 * MINUTE_MS + 1, 12],
+    [40 * MINUTE_MS, 42],
+  ]) {
+    test(`${elapsedMs} ms is ${expected} minutes at an increment of 6`, () => {
+      assert.equal(roundedMinutes(1000, 1000 + elapsedMs, 6), expected);
+    });
+  }
+
+  test('gives the smallest multiple of the increment that covers a period across midnight or a clock change', () => {
+    const property = fc.property(
+      fc.constantFrom(...BOUNDARIES),
+      offsetArbitrary,
+      offsetArbitrary,
+      incrementArbitrary,
+      (boundary, beforeMs, afterMs, increment) => {
+        const minutes = roundedMinutes(boundary - beforeMs, boundary + afterMs, increment);
+        assert.equal(minutes % increment, 0);
+        assert.ok(minutes * MINUTE_MS >= beforeMs + afterMs);
+        assert.ok((minutes - increment) * MINUTE_MS < beforeMs + afterMs);
+      },
+    );
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+});
+
+describe('periods from pickers', () => {
+  test('an overnight range counts elapsed time, not clock time, across a clock change', () => {
+    const nightArbitrary = fc.constantFrom(['2026-06-01', 0], ['2026-03-07', -60], ['2026-10-31', 60]);
+    const eveningArbitrary = fc.integer({ min: 18 * 60, max: 24 * 60 - 1 });
+    const morningArbitrary = fc.integer({ min: 3 * 60, max: 9 * 60 });
+    const property = fc.property(
+      nightArbitrary,
+      eveningArbitrary,
+      morningArbitrary,
+      ([date, shiftMinutes], startMinute, endMinute) => {
+        const range = { date, startTime: toClockTime(startMinute), endTime: toClockTime(endMinute) };
+        const { start, end } = resolveRangePeriod(range, NEW_YORK);
+        assert.equal(getZonedDate(start, NEW_YORK), date);
+        assert.equal(roundedMinutes(start, end, 1), 24 * 60 - startMinute + endMinute + shiftMinutes);
+      },
+    );
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test('a start that was not changed keeps its seconds', () => {
+    const entry = { start: Date.parse('2026-06-01T09:00:42Z'), end: Date.parse('2026-06-01T11:00:07Z') };
+    const period = resolveRangePeriod(
+      { date: '2026-06-01', startTime: '09:00', endTime: '09:40' },
+      'UTC',
+      entry,
+    );
+    assert.deepEqual(period, { start: entry.start, end: Date.parse('2026-06-01T09:40Z') });
+  });
+
+  test('a typed duration lands on the picked date in every zone', () => {
+    const zoneArbitrary = fc.constantFrom(
+      'America/Los_Angeles',
+      'Pacific/Auckland',
+      'America/Santiago',
+      'UTC',
+    );
+    const property = fc.property(
+      zoneArbitrary,
+      fc.integer({ min: -3 * DAY_MS, max: 3 * DAY_MS }),
+      (timeZone, offsetMs) => {
+        const now = Date.parse('2026-03-10') + offsetMs;
+        const { start } = resolveTypedPeriod({ date: '2026-03-10', minutes: 30 }, timeZone, now);
+        assert.equal(getZonedDate(start, timeZone), '2026-03-10');
+      },
+    );
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+});
+
+describe('durations', () => {
+  for (const text of ['90', '1:30', '1.5h', '1h 30m', '1,5 h', '1H30', ' 90 min ', '1 hour 30 minutes']) {
+    test(`"${text}" is 90 minutes`, () => assert.equal(parseDuration(text), 90));
+  }
+
+  for (const text of ['', 'soon', '1.5', '-5', '1:75', '1:5', '1h 90m', '1.5h 10m', '1e3', '1 30']) {
+    test(`"${text}" is not a duration`, () => assert.equal(parseDuration(text), null));
+  }
+
+  test('every spelling of a duration reads back as that duration', () => {
+    const property = fc.property(fc.integer({ min: 1, max: 1440 }), (total) => {
+      const [hours, minutes] = [Math.floor(total / 60), total % 60];
+      const spellings = [
+        `${total}`,
+        `${hours}:${String(minutes).padStart(2, '0')}`,
+        `${hours}h ${minutes}m`,
+        `${(total / 60).toFixed(3)}h`,
+      ];
+      for (const text of spellings) assert.equal(parseDuration(text), total);
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test('arbitrary text is either refused or from 1 minute to 24 hours', () => {
+    const textArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[\d:.,hm -]{0,8}$/));
+    const property = fc.property(textArbitrary, (text) => {
+      const { success, data } = durationSchema.safeParse(text);
+      assert.ok(!success || (Number.isInteger(data) && data >= 1 && data <= 1440));
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test('zero and anything over 24 hours are refused', () => {
+    const results = ['0', '24h', '24h 1m'].map((text) => durationSchema.safeParse(text).success);
+    assert.deepEqual(results, [false, true, false]);
+  });
+});
+
+describe('overlaps', () => {
+  const buildEntry = (id, startMinute, endMinute) => ({
+    id,
+    start: startMinute * MINUTE_MS,
+    end: endMinute && endMinute * MINUTE_MS,
+  });
+  const first = buildEntry('first', 10, 60);
+
+  test('entries that share a minute overlap', () => {
+    assert.equal(findOverlappingEntry(buildEntry('second', 59, 90), [first]), first);
+  });
+
+  test('an entry that starts as another ends does not overlap it', () => {
+    assert.equal(findOverlappingEntry(buildEntry('second', 59.5, 90), [first]), null);
+  });
+
+  test('a typed duration overlaps nothing', () => {
+    assert.equal(findOverlappingEntry(buildEntry('typed', 20, null), [first]), null);
+  });
+});
+
+test('the value of entries is summed exactly and rounded once', () => {
+  const entry = { minutes: 1, billableMinutes: 1, rate: '100.00' };
+  assert.equal(sumEntries([entry, entry, entry]).amount, '5.00');
+});
