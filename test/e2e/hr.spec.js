@@ -1,0 +1,82 @@
+import { timeOffCommands } from '../../backend/domain/commands/timeOff.js';
+import { addDays, getZonedDate } from '../../backend/domain/dates.js';
+import { expect, getVisibleText, test } from './fixtures.js';
+
+const getButton = (page, name) => page.getByRole('button', { name });
+
+test('leave picked as 10 March in Los Angeles is approved as 10 March in Auckland', async ({
+  workspace,
+  openApp,
+}) => {
+  const year = new Date().getFullYear() + 1;
+  await workspace.seed({
+    'absences/a1': { memberId: workspace.members.tech2.id, from: `${year}-03-09`, to: `${year}-03-11` },
+  });
+  const { page } = await openApp('tech', '/hr?tab=timeOff', { timezoneId: 'America/Los_Angeles' });
+  await getButton(page, 'Request time off').click();
+  await getButton(page, /^First day/).click();
+  await getButton(page, 'Type in date').click();
+  await page.getByRole('dialog').getByRole('textbox').fill(`03/10/${year}`);
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Send request').click();
+  await expect(getButton(page, `Mar 10, ${year} Requested`)).toBeVisible();
+
+  const { page: adminPage } = await openApp('admin', '/hr?tab=approvals', { timezoneId: 'Pacific/Auckland' });
+  await getButton(adminPage, `Tess Turner Mar 10, ${year}`).click();
+  await expect(getVisibleText(adminPage, 'Tom Tanaka')).toBeVisible();
+  await getButton(adminPage, /^Approve$/).click();
+  await getButton(adminPage, 'Approve time off').click();
+
+  await expect(getButton(page, `Mar 10, ${year} Approved`)).toBeVisible();
+  expect(await workspace.list('timeOff')).toMatchObject([{ from: `${year}-03-10`, to: `${year}-03-10` }]);
+});
+
+test('the directory shows a member as Out of office once their leave is approved', async ({
+  workspace,
+  openApp,
+}) => {
+  const today = getZonedDate(Date.now(), 'UTC');
+  await workspace.run('tech', timeOffCommands.request, {
+    requestId: 'r1',
+    type: 'sick',
+    from: today,
+    to: addDays(today, 1),
+  });
+  const { page } = await openApp('viewer', '/people');
+  await expect(getButton(page, 'Tess Turner Available')).toBeVisible();
+
+  await workspace.run('admin', timeOffCommands.decide, { requestId: 'r1', status: 'approved' });
+
+  await expect(getButton(page, /^Tess Turner Out of office.*Away through/)).toBeVisible();
+});
+
+test('a shift clocked with no connection is saved on reconnecting', async ({ workspace, openApp }) => {
+  const { page, goOffline, goOnline } = await openApp('tech', '/hr');
+  await expect(page.getByText('No shifts yet')).toBeVisible();
+  await goOffline();
+
+  await getButton(page, 'Clock in').click();
+  await getButton(page, 'Clock out').click();
+  await expect(page.getByText('You are clocked out')).toBeVisible();
+  await goOnline();
+
+  await expect
+    .poll(() => workspace.list('shifts'))
+    .toMatchObject([{ memberId: workspace.members.tech.id, end: expect.any(Number) }]);
+});
+
+test('a review is readable by its subject and not by a lead', async ({ workspace, openApp }) => {
+  const { page: adminPage } = await openApp('admin', `/person/${workspace.members.tech.id}`);
+  await getButton(adminPage, 'Write review').click();
+  await adminPage.getByLabel('Period').fill('Annual review');
+  await adminPage.getByLabel('Summary').fill('Ready to lead projects.');
+  await getButton(adminPage, 'Save').click();
+  await expect.poll(() => workspace.list('reviews')).toHaveLength(1);
+  const [review] = await workspace.list('reviews');
+
+  const subject = await openApp('tech', `/reviews/${review.id}`);
+  const lead = await openApp('lead', `/reviews/${review.id}`);
+
+  await expect(subject.page.getByText('Ready to lead projects.')).toBeVisible();
+  await expect(lead.page.getByText('Not available for your role')).toBeVisible();
+});
