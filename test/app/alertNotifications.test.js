@@ -15,6 +15,8 @@ jest.mock('../../frontend/src/services/authState', () => ({
   addSignOutHandler: jest.fn(),
   waitForSession: jest.fn(),
 }));
+// jest-expo poses as Expo Go, in which expo-notifications refuses to load.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
 
 const ALERT = {
