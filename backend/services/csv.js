@@ -1,8 +1,7 @@
+import { FORMULA_PATTERN } from '../domain/csv.js';
+
 // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
 const BYTE_ORDER_MARK = '\uFEFF';
-
-/** Matches a cell that a spreadsheet would evaluate. Such a cell is exported after an apostrophe. */
-export const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 /** Returns the text of a CSV file. `header` is an array of names and each of `rows` is an array of cells. */
 export async function formatCsv(header, rows) {

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { createLocalServices } from '../../dev/localServices.js';
 import { runFaults } from './runFaults.js';
 
-const commandCount = Number(process.env.FAULT_COMMAND_COUNT ?? 75);
+const commandCount = Number(process.env.FAULT_COMMAND_COUNT ?? 90);
 const seed = process.env.FAULT_SEED ?? '1';
 
 const services = createLocalServices();
