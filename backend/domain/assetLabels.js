@@ -1,8 +1,8 @@
 const LABEL_LINK_PREFIX = 'rovedesk://label/';
 const LABEL_LINK_PATTERN = /^rovedesk:\/\/\/?label\/([^?#]+?)\/?$/i;
 
-/** Matches an upper-case label. It admits no colon, so a URL is never a label. */
-export const LABEL_PATTERN = /^[A-Z0-9]([A-Z0-9 ._/-]{0,38}[A-Z0-9])?$/;
+/** Matches an upper-case label. It admits no colon and no `..`, so it is never a URL or a relative path. */
+export const LABEL_PATTERN = /^(?!.*[./]{2})[A-Z0-9]([A-Z0-9 ._/-]{0,38}[A-Z0-9])?$/;
 
 // A multiple of the label count of both sheet formats, so that only the last file has a partial sheet.
 export const LABELS_PER_FILE = 240;

@@ -9,6 +9,7 @@ import { RowGroup, StateScreen } from '../../components';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { AssetGroup } from '../assets/AssetGroup';
+import { ChecklistGroup } from '../processes/ChecklistGroup';
 import { PasswordRow } from '../vault/PasswordRow';
 import { ArchivableScreen } from './ArchivableScreen';
 import { ContactRow } from './ContactRow';
@@ -80,6 +81,7 @@ export function ClientDetail({ id: clientId }) {
           action={buildAddAction('vault.newEntry', '/passwords/new')}
         />
       )}
+      <ChecklistGroup clientId={clientId} />
       <QueryGroup
         title={t('clients.archivedContacts')}
         query={queryClientContacts({ clientId, archived: true })}
