@@ -3,6 +3,7 @@ import { messageCommands } from '@rovedesk/backend/domain/commands/messages.js';
 import { ticketCommands } from '@rovedesk/backend/domain/commands/tickets.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rovedesk/backend/domain/dates.js';
 import { WORKSPACE_PATH } from '@rovedesk/backend/domain/paths.js';
+import { getReadMarkPath } from '@rovedesk/backend/domain/tickets.js';
 import { receiveMail } from '@rovedesk/backend/services/inbound/receiveMail.js';
 import { changeTicket } from '@rovedesk/backend/services/tickets.js';
 import { randomUUID } from 'node:crypto';
@@ -76,6 +77,8 @@ async function playScenario(demo, scenario, { workspace, now }) {
         seenInboundAt: step.instant,
       };
       await demo.run(assignee, messageCommands.send, input, { now: step.instant });
+      const readMark = { readAt: step.instant, markedUnread: false, updatedAt: step.instant };
+      await demo.seed({ [getReadMarkPath(demo.members[assignee].id, ticketId)]: readMark });
     } else {
       const text = `${step.mail}\n\n${quoteReply(steps[previousIndex], workspace)}`;
       await deliverMail(step, { subject: `Re: ${subject}`, text, references: [firstMessageId] });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Badge, Column, Icon, Row, Text } from '../../components';
 import { useSession } from '../../context/session';
-import { defineStyles, useAppTheme } from '../../context/theme';
+import { defineStyles, useColor } from '../../context/theme';
 import { useCachedRecord } from '../../hooks/useRecord';
 import { formatDateTime, formatListTime } from '../../utils/format';
 import { SlaBadge } from '../ticket/SlaBadge';
@@ -15,6 +15,8 @@ import {
   PRIORITY_APPEARANCE,
   STATUS_APPEARANCE,
 } from '../ticket/ticketLabels';
+
+const STRIPE_COLORS_BY_PRIORITY = { low: 'border', normal: 'primary', high: 'accent', urgent: 'red' };
 
 function StatusBadge({ ticket }) {
   const { t } = useTranslation();
@@ -29,15 +31,15 @@ function StatusBadge({ ticket }) {
 export function TicketSummary({ ticket, leading }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { tones } = useAppTheme();
   const { memberId } = useSession();
   const assignee = useCachedRecord(ticket.assigneeId && `members/${ticket.assigneeId}`);
   const isUnread = isTicketUnread(ticket, useCachedRecord(getReadMarkPath(memberId, ticket.id)), memberId);
   const { tone } = PRIORITY_APPEARANCE[ticket.priority];
+  const stripeColor = useColor(STRIPE_COLORS_BY_PRIORITY[ticket.priority]);
 
   return (
     <Row gap={10} style={styles.summary}>
-      <View style={[styles.stripe, { backgroundColor: tones[tone].text }]} />
+      <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
       {leading}
       <Column grow gap={2}>
         <Row gap={6}>

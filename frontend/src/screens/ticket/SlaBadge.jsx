@@ -3,15 +3,26 @@ import { getSlaState } from '@rovedesk/backend/domain/sla.js';
 import { t } from 'i18next';
 import { Badge } from '../../components';
 import { useNow } from '../../hooks/useNow';
-import { formatDuration } from '../../utils/format';
+import { formatDate, formatDuration, formatTime } from '../../utils/format';
 
 const REFRESH_INTERVAL_MS = 20_000;
+const COUNTDOWN_WINDOW_MS = 12 * HOUR_MS;
 const TONES_BY_STATE = { onTrack: 'grey', atRisk: 'amber', breached: 'red' };
 
 function formatCountdown(durationMs) {
   if (durationMs >= 2 * DAY_MS) return t('ticket.sla.days', { count: Math.floor(durationMs / DAY_MS) });
-  if (durationMs >= 3 * HOUR_MS) return formatDuration(Math.floor(durationMs / HOUR_MS) * 60);
+  if (durationMs >= COUNTDOWN_WINDOW_MS) return formatDuration(Math.floor(durationMs / HOUR_MS) * 60);
   return formatDuration(Math.ceil(durationMs / MINUTE_MS));
+}
+
+// A distant deadline shows its time: "in 2d" over a weekend can be ten minutes of business time.
+function formatDeadline(dueAt, now) {
+  const remainingMs = dueAt - now;
+  if (remainingMs <= 0) return t('ticket.sla.overdue', { duration: formatCountdown(-remainingMs) });
+  if (remainingMs < COUNTDOWN_WINDOW_MS)
+    return t('ticket.sla.due', { duration: formatCountdown(remainingMs) });
+  const day = formatDate(dueAt, remainingMs < 6 * DAY_MS ? 'weekday' : 'short');
+  return t('ticket.sla.dueAt', { day, time: formatTime(dueAt) });
 }
 
 /** Counts down to the ticket's reply deadline. Renders nothing when it has none. */
@@ -19,7 +30,7 @@ export function SlaBadge({ ticket }) {
   const now = useNow(REFRESH_INTERVAL_MS);
   const state = getSlaState(ticket, now);
   if (!state) return null;
-  const duration = formatCountdown(Math.abs(ticket.slaDueAt - now));
-  const label = t(state === 'breached' ? 'ticket.sla.overdue' : 'ticket.sla.due', { duration });
-  return <Badge icon="timer-outline" tone={TONES_BY_STATE[state]} label={label} />;
+  return (
+    <Badge icon="timer-outline" tone={TONES_BY_STATE[state]} label={formatDeadline(ticket.slaDueAt, now)} />
+  );
 }

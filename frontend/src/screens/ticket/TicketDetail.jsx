@@ -7,6 +7,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { PresenceRow } from '../chat/PresenceRow';
 import { TeamChat } from '../chat/TeamChat';
 import { useUnreadNoteCount } from '../chat/useUnreadNoteCount';
+import { FileSenderNotice } from '../clients/FileSenderNotice';
 import { ReplyBar } from '../composer/ReplyBar';
 import { HighlightedText } from '../search/HighlightedText';
 import { MatchBar } from '../search/MatchBar';
@@ -75,7 +76,9 @@ function LoadedTicket({ ticket, highlightText, initialSegment = 'mail', onLeave 
       }
       footer={canEdit && segment === 'mail' && <ReplyBar ticket={ticket} />}
     >
-      {segment === 'mail' && <Thread ticket={ticket} highlight={highlight} />}
+      {segment === 'mail' && (
+        <Thread ticket={ticket} header={<FileSenderNotice ticket={ticket} />} highlight={highlight} />
+      )}
       {segment === 'team' && <TeamChat ticket={ticket} highlight={highlight} />}
       {segment === 'details' && <TicketProperties ticket={ticket} onEdit={onEdit} />}
     </Screen>

@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
 import { t } from 'i18next';
-import { Avatar, ListRow, RowGroup } from '../../components';
+import { ListRow, RowGroup } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDateTime } from '../../utils/format';
+import { TicketAssets } from '../assets/TicketAssets';
+import { ContactRow } from '../clients/ContactRow';
+import { ChecklistGroup } from '../processes/ChecklistGroup';
 import { formatSubject, getTicketTags } from './ticketLabels';
 
 function formatReplyDue({ needsReply, status, slaDueAt }) {
@@ -23,16 +26,12 @@ function PropertyRow({ field, value, onEdit, ...props }) {
   );
 }
 
-function ContactRow({ contactId }) {
+function LinkedContactRow({ contactId }) {
   const { record: contact } = useRecord(`contacts/${contactId}`);
-  const name = contact?.name ?? t('clients.contact');
-  return (
-    <ListRow
-      leading={<Avatar name={name} />}
-      label={name}
-      hint={contact?.email}
-      onPress={() => router.push(`/contacts/${contactId}`)}
-    />
+  return contact ? (
+    <ContactRow contact={contact} />
+  ) : (
+    <ListRow icon="person" tone="grey" label={t('clients.contact')} />
   );
 }
 
@@ -94,10 +93,12 @@ export function TicketProperties({ ticket, onEdit }) {
             />
           )}
           {contactIds.map((contactId) => (
-            <ContactRow key={contactId} contactId={contactId} />
+            <LinkedContactRow key={contactId} contactId={contactId} />
           ))}
         </RowGroup>
       )}
+      <TicketAssets ticket={ticket} />
+      <ChecklistGroup ticketId={ticket.id} />
       <RowGroup title={t('ticket.groups.dates')}>
         <PropertyRow field="opened" icon="calendar" tone="grey" value={formatDateTime(ticket.createdAt)} />
         <PropertyRow field="replyDue" icon="timer" tone="red" value={formatReplyDue(ticket)} />

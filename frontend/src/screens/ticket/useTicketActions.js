@@ -26,12 +26,17 @@ function formatSummary(key, tickets, values) {
 }
 
 function createTicketActions(session, toaster) {
-  async function undoRequest(itemId, { undo }, summary) {
+  const { outbox, recordCache } = session;
+
+  async function undoRequest({ undo }, { itemId, summary, changedTickets }) {
     // An unsent item is withdrawn instead, so that it leaves no event and sends no alert.
-    if (session.outbox.getItem(itemId)?.wasSent === false) {
-      await session.outbox.withdraw(itemId);
+    if (outbox.getItem(itemId)?.wasSent === false) {
+      await outbox.withdraw(itemId);
       return;
     }
+    // A ticket that has left every open list is evicted, and the undo needs it cached to show at once.
+    const evictedTickets = changedTickets.filter(({ id }) => !recordCache.getRecord(`tickets/${id}`));
+    recordCache.updateServerRecords('tickets', evictedTickets);
     for (const { command, input } of undo) {
       await session.submit(command, input, { summary: t('ticket.undoSummary', { summary }) });
     }
@@ -39,7 +44,11 @@ function createTicketActions(session, toaster) {
 
   async function submitRequest(request, summary, toastActions = []) {
     const itemId = await session.submit(request.command, request.input, { summary });
-    const onUndo = () => undoRequest(itemId, request, summary).catch(toaster.showError);
+    const changedTickets = outbox
+      .getItem(itemId)
+      .patches.map(({ path }) => recordCache.getRecord(path))
+      .filter(Boolean);
+    const onUndo = () => undoRequest(request, { itemId, summary, changedTickets }).catch(toaster.showError);
     toaster.show({
       message: summary,
       actions: [...toastActions, { label: t('common.undo'), onPress: onUndo }],
