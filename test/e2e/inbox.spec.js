@@ -62,6 +62,25 @@ test('acceptance 02: swiping right moves an unassigned ticket to Mine', async ({
   await expectTicket(workspace, ticketId, { assigneeId: workspace.members.tech.id });
 });
 
+test('a take that a colleague won says who, and leaves nothing in the outbox', async ({
+  workspace,
+  openApp,
+}) => {
+  const [ticketId] = await seedTickets(workspace, [{ subject: 'Printer jam' }]);
+  const { page, goOffline, goOnline } = await openApp('tech', '/inbox?view=all');
+  await expect(getRow(page, 'Printer jam')).toBeVisible();
+
+  await goOffline();
+  await swipeRow(page, 'Printer jam', 'right');
+  await expect(page.getByLabel('Assigned to Tess Turner')).toBeVisible();
+  await workspace.run('tech2', ticketCommands.take, { ticketId, seenAssigneeId: null });
+  await goOnline();
+
+  await expect(page.getByText('Tom Tanaka already has #1001.')).toBeVisible();
+  await expect(page.getByLabel('Assigned to Tom Tanaka')).toBeVisible();
+  await expect(page.getByText('1 change needs your attention.')).toBeHidden();
+});
+
 test("a dispatcher clears the morning's queue", async ({ workspace, openApp }) => {
   const subjects = ['Server down', 'New starter', 'New leaver', 'Newsletter', 'Order toner'];
   await seedTickets(

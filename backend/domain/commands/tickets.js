@@ -30,6 +30,10 @@ function mergeIds(ids, addedIds, removedIds) {
   return subtractIds([...new Set([...ids, ...addedIds])], removedIds);
 }
 
+export function getInputTicketIds({ ticketId, ticketIds }) {
+  return ticketIds ?? [ticketId];
+}
+
 /** Returns the input fields that `setStatus`, `snooze` and `archive` need for `tickets` as displayed. */
 export function describeSeenTickets(tickets) {
   return {
@@ -45,7 +49,7 @@ export function describeSeenTickets(tickets) {
 function defineTicketCommand(name, schema, getChanges) {
   function getPatches(input, { member, getRecord }) {
     const client = input.clientId ? getRecord(`clients/${input.clientId}`) : null;
-    return (input.ticketIds ?? [input.ticketId]).flatMap((ticketId) => {
+    return getInputTicketIds(input).flatMap((ticketId) => {
       const ticket = getRecord(`tickets/${ticketId}`);
       const changes = ticket && getChanges(ticket, input, { member, client });
       return changes ? [updateRecord(`tickets/${ticketId}`, changes)] : [];

@@ -2,12 +2,11 @@ import { queryMembers } from '@rovedesk/backend/domain/queries/members.js';
 import { queryTicketMessages } from '@rovedesk/backend/domain/queries/messages.js';
 import { queryTicketNotes } from '@rovedesk/backend/domain/queries/notes.js';
 import { queryReadMarks, queryViewTickets } from '@rovedesk/backend/domain/queries/tickets.js';
-import { t } from 'i18next';
-import { memo, useEffect } from 'react';
-import { useDialogs } from '../../context/DialogProvider';
+import { memo } from 'react';
 import { useSession } from '../../context/session';
 import { useListener } from '../../hooks/useListener';
 import { useQuery } from '../../hooks/useQuery';
+import { useTicketConflicts } from './useTicketConflicts';
 
 const PREFETCHED_TICKET_COUNT = 100;
 
@@ -20,32 +19,10 @@ const ThreadPrefetch = memo(function ThreadPrefetch({ ticketId }) {
   return null;
 });
 
-/** Names the tickets that the server left unchanged, which can be long after an offline action. */
-function useSkippedTicketsDialog() {
-  const { outbox } = useSession();
-  const dialogs = useDialogs();
-
-  useEffect(
-    () =>
-      outbox.addListener(({ item, result }) => {
-        if (!item.name?.startsWith('ticket.') || !result?.skipped?.length) return;
-        const lines = result.skipped.map(({ reason, number, subject }) =>
-          t(`inbox.skipped.${reason}`, { number, subject }),
-        );
-        dialogs.confirm({
-          title: t('inbox.skipped.title', { count: lines.length }),
-          message: lines.join('\n\n'),
-          cancelLabel: null,
-        });
-      }),
-    [outbox, dialogs],
-  );
-}
-
 /** Keeps the team, my read marks, my open tickets and their newest threads on the device. */
 export function InboxEffects() {
   const { memberId } = useSession();
-  useSkippedTicketsDialog();
+  useTicketConflicts();
   useListener(queryMembers());
   useListener(queryReadMarks({ memberId }));
   const { records, isSynced } = useQuery(

@@ -23,6 +23,9 @@ import { useFetchedViewCount, useViewCount } from './useViewTickets';
 // Each row shown costs one count query.
 const MAX_SHOWN_VIEWS = 30;
 
+// My tickets are on the device anyway, and no count query can express `slaRisk`.
+const LIVE_COUNT_VIEWS = ['mine', 'slaRisk'];
+
 function CountText({ count }) {
   if (!count) return null;
   return (
@@ -32,13 +35,19 @@ function CountText({ count }) {
   );
 }
 
-function SlaRiskCount() {
-  return <CountText count={useViewCount('slaRisk', 'open')} />;
+function LiveCount({ view, tab }) {
+  return <CountText count={useViewCount(view, tab)} />;
 }
 
-function FetchedCount({ view }) {
+function FetchedCount({ view, tab }) {
+  return <CountText count={useFetchedViewCount(view, tab)} />;
+}
+
+function ViewCount({ view, isSelected }) {
   const tab = getDefaultTab(view);
-  return <CountText count={useFetchedViewCount(view, tab, { isEnabled: tab !== 'closed' })} />;
+  if (tab === 'closed') return null;
+  const Count = isSelected || LIVE_COUNT_VIEWS.includes(view) ? LiveCount : FetchedCount;
+  return <Count view={view} tab={tab} />;
 }
 
 function ViewRow({ option: { view, label, icon, tone, member }, isSelected, onSelect }) {
@@ -46,7 +55,7 @@ function ViewRow({ option: { view, label, icon, tone, member }, isSelected, onSe
   const trailing = (
     <Row gap={10}>
       {isSelected && <Icon name="checkmark-circle" size={22} color="primary" />}
-      {view === 'slaRisk' ? <SlaRiskCount /> : <FetchedCount view={view} />}
+      <ViewCount view={view} isSelected={isSelected} />
     </Row>
   );
   return (

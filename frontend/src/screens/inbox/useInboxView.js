@@ -1,10 +1,12 @@
 import { getDefaultTab, parseView } from '@rovedesk/backend/domain/ticketViews.js';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useDeviceValue } from '../../hooks/useDeviceValue';
 import { usePermission } from '../../hooks/useMember';
 import { useTeam } from '../../hooks/useTeam';
 import { useViewOptions } from './useViewOptions';
+
+const toSelection = (view) => ({ view, tab: getDefaultTab(view) });
 
 /** The Inbox's `view` and `tab`: those of the `view` route parameter, or else the last used on this device. */
 export function useInboxView() {
@@ -12,15 +14,17 @@ export function useInboxView() {
   const linkedView = useLocalSearchParams().view?.toString();
   const options = useViewOptions();
   const { getMemberName } = useTeam();
-  const fallback = { view: usePermission('desk.work') ? 'mine' : 'all', tab: 'open' };
+  const fallback = toSelection(usePermission('desk.work') ? 'mine' : 'all');
   const [saved, setSaved] = useDeviceValue('inboxView', fallback);
-  const setView = useCallback((view) => setSaved({ view, tab: getDefaultTab(view) }), [setSaved]);
 
   useEffect(() => {
-    if (!linkedView) return;
-    setView(linkedView);
-    navigation.setParams({ view: undefined });
-  }, [linkedView, navigation, setView]);
+    if (linkedView) setSaved(toSelection(linkedView));
+  }, [linkedView, setSaved]);
+
+  function saveSelection(selection) {
+    setSaved(selection);
+    if (linkedView) navigation.setParams({ view: undefined });
+  }
 
   function findLabel(view) {
     const { type, id } = parseView(view);
@@ -29,14 +33,14 @@ export function useInboxView() {
       : options.find((option) => option.view === view)?.label;
   }
 
-  const requested = linkedView ? { view: linkedView, tab: getDefaultTab(linkedView) } : saved;
+  const requested = linkedView ? toSelection(linkedView) : saved;
   // The view's board or tag may have been deleted since.
   const { view, tab } = findLabel(requested.view) ? requested : fallback;
   return {
     view,
     tab,
     label: findLabel(view),
-    setView,
-    setTab: (nextTab) => setSaved({ view, tab: nextTab }),
+    setView: (nextView) => saveSelection(toSelection(nextView)),
+    setTab: (nextTab) => saveSelection({ view, tab: nextTab }),
   };
 }

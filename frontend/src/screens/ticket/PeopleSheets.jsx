@@ -55,13 +55,10 @@ export function FollowersSheet(props) {
 /** Offers the ticket's contacts, then its client's, or every client's when it has none. */
 export function ContactsSheet({ clientId, value, ...props }) {
   const { t } = useTranslation();
-  const { recordCache } = useSession();
   const [filter, setFilter] = useState('');
   const buildQuery = clientId ? queryClientContacts : queryContactSuggestions;
   const { records, status } = useFilteredQuery(buildQuery, { clientId }, filter);
-  const currentContacts = filter
-    ? []
-    : value.map((id) => recordCache.getRecord(`contacts/${id}`)).filter(Boolean);
+  const { records: currentContacts } = useRecords('contacts', filter ? [] : value);
   const options = [...new Set([...currentContacts, ...records])].map(({ id, name, email }) => ({
     value: id,
     label: name,

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import { ListRow, RowGroup } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
-import { useRecord } from '../../hooks/useRecord';
+import { useRecords } from '../../hooks/useRecords';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDateTime } from '../../utils/format';
 import { TicketAssets } from '../assets/TicketAssets';
@@ -26,20 +26,12 @@ function PropertyRow({ field, value, onEdit, ...props }) {
   );
 }
 
-function LinkedContactRow({ contactId }) {
-  const { record: contact } = useRecord(`contacts/${contactId}`);
-  return contact ? (
-    <ContactRow contact={contact} />
-  ) : (
-    <ListRow icon="person" tone="grey" label={t('clients.contact')} />
-  );
-}
-
 /** The Details segment. Without `onEdit(field)` it is read-only. */
 export function TicketProperties({ ticket, onEdit }) {
   const workspace = useWorkspace();
   const { getMemberName } = useTeam();
   const { clientId, contactIds, requester } = ticket;
+  const { records: contacts } = useRecords('contacts', contactIds);
   const boardName = workspace.boards.find(({ id }) => id === ticket.boardId)?.name;
   const tagNames = getTicketTags(ticket, workspace).map(({ name }) => name);
   const followerNames = ticket.followerIds.map(getMemberName).join(', ');
@@ -81,7 +73,7 @@ export function TicketProperties({ ticket, onEdit }) {
           onEdit={onEdit}
         />
       </RowGroup>
-      {Boolean(clientId || contactIds.length) && (
+      {Boolean(clientId || contacts.length) && (
         <RowGroup title={t('ticket.groups.client')}>
           {clientId && (
             <ListRow
@@ -92,8 +84,8 @@ export function TicketProperties({ ticket, onEdit }) {
               onPress={() => router.push(`/client/${clientId}`)}
             />
           )}
-          {contactIds.map((contactId) => (
-            <LinkedContactRow key={contactId} contactId={contactId} />
+          {contacts.map((contact) => (
+            <ContactRow key={contact.id} contact={contact} />
           ))}
         </RowGroup>
       )}
