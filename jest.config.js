@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@use-voltra',
   '@shopify',
   '@native-html',
+  'color',
 ];
 
 // Files named *.ios.test.js or *.android.test.js run on that platform only; the rest run on both.
