@@ -1,0 +1,1 @@
+export { DocumentPdfScreen as default } from '../../../src/screens/sales/document/DocumentPdfScreen';

@@ -1,0 +1,1 @@
+export { AgreementEditorScreen as default } from '../../src/screens/sales/agreements/AgreementEditorScreen';

@@ -1,0 +1,1 @@
+export { ContractEditorScreen as default } from '../../../src/screens/sales/contracts/ContractEditorScreen';

@@ -1,0 +1,1 @@
+export { SalesRecordScreen as default } from '../../../src/screens/sales/SalesRecordScreen';

@@ -1,0 +1,1 @@
+export { RenewContractScreen as default } from '../../../src/screens/sales/contracts/RenewContractScreen';

@@ -1,0 +1,1 @@
+export { InvoiceEditorScreen as default } from '../../../src/screens/sales/invoices/InvoiceEditorScreen';

@@ -1,0 +1,1 @@
+export { QuoteEditorScreen as default } from '../../src/screens/sales/quotes/QuoteEditorScreen';

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components';
+
+const TONES_BY_STATUS = {
+  sent: 'blue',
+  out: 'blue',
+  viewed: 'purple',
+  pending: 'amber',
+  expired: 'amber',
+  accepted: 'green',
+  active: 'green',
+  complete: 'green',
+  paid: 'green',
+  signed: 'green',
+  declined: 'red',
+  overdue: 'red',
+};
+
+/** Shows the status of a sales record or of a signer. */
+export function StatusBadge({ status }) {
+  const { t } = useTranslation();
+  return <Badge tone={TONES_BY_STATUS[status]} label={t(`sales.statuses.${status}`)} />;
+}

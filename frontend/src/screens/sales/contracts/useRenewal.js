@@ -1,0 +1,35 @@
+import { quoteCommands } from '@rovedesk/backend/domain/commands/quotes.js';
+import { countDaysBetween } from '@rovedesk/backend/domain/dates.js';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { createId } from '../../../services/ids';
+import { useOnlineAction } from '../useOnlineAction';
+import { useToday } from '../../time/useToday';
+
+function getUrgencyTone(dayCount) {
+  if (dayCount <= 7) return 'red';
+  return dayCount <= 30 ? 'amber' : 'blue';
+}
+
+/** Returns the `countdown` (`{ label, tone }`) to a contract's renewal, and the props of its `quoteButton`. */
+export function useRenewal({ id: contractId, renewalDate, renewalQuoteId }) {
+  const { t } = useTranslation();
+  const { isRunning, run } = useOnlineAction();
+  const dayCount = countDaysBetween(useToday(), renewalDate);
+  const labelKey = dayCount < 0 ? 'sales.contract.renewalOverdue' : 'sales.contract.renewsIn';
+  const openQuote = ({ id }) => router.push(`/quotes/${id}`);
+
+  function openOrCreateQuote() {
+    if (renewalQuoteId) openQuote({ id: renewalQuoteId });
+    else run(quoteCommands.createRenewal, { id: createId(), contractId }, { onSuccess: openQuote });
+  }
+
+  return {
+    countdown: { label: t(labelKey, { count: Math.abs(dayCount) }), tone: getUrgencyTone(dayCount) },
+    quoteButton: {
+      label: t(renewalQuoteId ? 'sales.contract.openQuote' : 'sales.contract.quoteRenewal'),
+      isLoading: isRunning,
+      onPress: openOrCreateQuote,
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { useFormState } from 'react-hook-form';
+import { Button, Column, FieldFrame } from '../../../components';
+import { LIST_GAP } from '../../../config/theme';
+
+/** Frames the items of the array field `name` with its label, its own error and a button that adds one. */
+export function FieldArrayFrame({ form, name, label, addLabel, maxCount, limitMessage, onAdd, children }) {
+  const error = useFormState({ control: form.control, name }).errors[name];
+
+  function handleAdd() {
+    if (form.getValues(name).length < maxCount) onAdd();
+    else form.setError(`${name}.root`, { message: limitMessage });
+  }
+
+  return (
+    <FieldFrame label={label} error={error?.root?.message ?? error?.message}>
+      <Column gap={LIST_GAP}>
+        {children}
+        <Button variant="secondary" icon="add" label={addLabel} onPress={handleAdd} />
+      </Column>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,51 @@
+import { getReference } from '@rovedesk/backend/domain/salesDocuments.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, Column, Row, Text } from '../../../components';
+import { defineStyles } from '../../../context/theme';
+import { useWorkspace } from '../../../hooks/useMember';
+import { describeRecord } from '../describeRecord';
+import { listUnfinishedDeliveries } from '../document/DeliveryNotices';
+import { StatusBadge } from '../StatusBadge';
+
+export function RowHeading({ record, figure }) {
+  return (
+    <Row align="flex-start" gap={12}>
+      <Column grow>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {record.title}
+        </Text>
+        <Text variant="small" color="textSecondary" numberOfLines={1}>
+          {record.clientName}
+        </Text>
+      </Column>
+      <Text variant="bodyStrong" style={useRowStyles().figure}>
+        {figure}
+      </Text>
+    </Row>
+  );
+}
+
+export const SalesRow = memo(function SalesRow({ type, record, isSelected, onOpen }) {
+  const { t } = useTranslation();
+  const styles = useRowStyles();
+  const { figure, caption } = describeRecord(type, record, useWorkspace());
+  const hasFailedDelivery = listUnfinishedDeliveries(record).some(({ state }) => state === 'failed');
+  return (
+    <Card aria-current={isSelected} onPress={() => onOpen(record.id)} style={isSelected && styles.selected}>
+      <RowHeading record={record} figure={figure} />
+      <Row wrap>
+        <StatusBadge status={record.status} />
+        {hasFailedDelivery && <Badge tone="red" icon="warning" label={t('sales.delivery.badge')} />}
+        <Text variant="caption" color="textMuted">
+          {[getReference(type, record), caption].filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+    </Card>
+  );
+});
+
+export const useRowStyles = defineStyles(({ colors }) => ({
+  selected: { borderColor: colors.primary },
+  figure: { maxWidth: '50%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+}));

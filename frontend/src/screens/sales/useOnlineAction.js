@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDialogs } from '../../context/DialogProvider';
+import { useCommands } from '../../hooks/useCommands';
+
+/**
+ * `run(command, input, { promptKey, onSuccess })` calls an online command, after asking the question
+ * `sales.prompts.<promptKey>` when one is named. `isRunning` drives a button's spinner.
+ */
+export function useOnlineAction() {
+  const { t } = useTranslation();
+  const dialogs = useDialogs();
+  const { call } = useCommands();
+  const [isRunning, setIsRunning] = useState(false);
+
+  function askToConfirm(promptKey) {
+    return dialogs.confirm({
+      ...t(`sales.prompts.${promptKey}`, { returnObjects: true }),
+      isDestructive: true,
+    });
+  }
+
+  async function run(command, input, { promptKey, onSuccess } = {}) {
+    if (isRunning || (promptKey && !(await askToConfirm(promptKey)))) return;
+    setIsRunning(true);
+    const { ok, value } = await call(command, input);
+    setIsRunning(false);
+    if (ok) onSuccess?.(value);
+  }
+
+  return { isRunning, run };
+}
