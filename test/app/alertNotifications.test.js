@@ -15,9 +15,24 @@ jest.mock('../../frontend/src/services/authState', () => ({
   addSignOutHandler: jest.fn(),
   waitForSession: jest.fn(),
 }));
-// jest-expo poses as Expo Go, in which expo-notifications refuses to load.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+// An automatic mock would load the library, which needs a native module that jest-expo lacks on Android.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6, MAX: 7 },
+  DEFAULT_ACTION_IDENTIFIER: 'default',
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  registerTaskAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const ALERT = {
   id: 'a1',
