@@ -20,7 +20,7 @@ const CHARACTERS_BY_ENTITY = {
 };
 const LINE_LENGTH = 40;
 
-export function decodeText(html) {
+function decodeText(html) {
   return html.replace(/&#?\w+;/g, (entity) => CHARACTERS_BY_ENTITY[entity] ?? entity);
 }
 
@@ -73,8 +73,7 @@ export function splitHtml(html, { maxLength, lineCount = Infinity }) {
       isLineEnd &&
       fragmentLineCount >= lineCount &&
       !openTags.some((tag) => INDIVISIBLE_TAGS.has(tag.tagName));
-    // The boundary itself breaks the line.
-    if (!isBoundary || tagName !== 'br') fragment += source;
+    fragment += source;
     if (isBoundary) endFragment();
   }
   endFragment();

@@ -38,6 +38,7 @@ export function buildMessage({ bodyText = '', attachments = [], ...fields }) {
     isTruncated: false,
     attachments,
     attachmentIds: attachments.map(({ id }) => id),
+    unlistedAttachmentCount: 0,
     original: null,
     messageId: null,
     references: [],

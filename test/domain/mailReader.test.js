@@ -114,6 +114,7 @@ describe('delivery reports', () => {
   test('reads a failure', async () => {
     assert.deepEqual((await readDeliveryReport('failed')).bounce, {
       originalMessageIds: ['sent@desk.example'],
+      originalReferences: [],
       recipients: ['kit@alder.example'],
       reason: '550 Mailbox unavailable',
       isPermanent: true,
@@ -134,6 +135,7 @@ describe('delivery reports', () => {
       'Cannot deliver to <kit@alder.example>.\n550 Unknown user\n\nMessage-ID: <sent@desk.example>\n';
     assert.deepEqual((await readFields({ from: 'mailer-daemon@alder.example', text })).bounce, {
       originalMessageIds: ['sent@desk.example'],
+      originalReferences: [],
       recipients: ['kit@alder.example'],
       reason: '550 Unknown user',
       isPermanent: true,

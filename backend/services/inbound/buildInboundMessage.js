@@ -39,6 +39,7 @@ export function buildInboundMessage(mail, fields) {
     messageId: isUsableId(mail.messageId) ? mail.messageId : null,
     references: limitReferences([...new Set([...mail.references, ...mail.inReplyTo])].filter(isUsableId)),
     automatic: mail.automatic,
+    unlistedAttachmentCount: mail.attachments.length - fields.attachments.length,
     ...fields,
   });
 }

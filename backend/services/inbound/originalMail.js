@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 // Below the 1 MiB document limit, and a multiple of 3 so that the base64 of chunks can be concatenated.
 const CHUNK_BYTES = 900_000;
-// A Firestore request holds 10 MiB.
-export const CHUNKS_PER_REQUEST = 6;
+// Within the 4 MiB that a gRPC message holds by default.
+export const CHUNKS_PER_REQUEST = 4;
 
 function listChunkPaths(original, startIndex = 0, count = original.chunkCount) {
   const length = Math.min(count, original.chunkCount - startIndex);

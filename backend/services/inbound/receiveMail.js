@@ -50,7 +50,7 @@ function getAutomaticMailFields(message) {
 
 function startThread(context, message, senderFields) {
   return openTicket(context, message.ticketId, {
-    subject: message.subject || '(no subject)',
+    subject: message.subject,
     ...senderFields,
     ...(message.automatic ? getAutomaticMailFields(message) : getClientMailChanges(context, message, [])),
   });

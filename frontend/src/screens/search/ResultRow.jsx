@@ -24,7 +24,7 @@ export function ResultRow({ type, record, match, queryText, isSelected, onPress 
         <Column grow gap={2}>
           <Row align="flex-start">
             <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
-              <HighlightedText text={record[titleField]} highlight={highlight} />
+              <HighlightedText text={record[titleField] || t('search.untitled')} highlight={highlight} />
             </Text>
             {Boolean(record.lastMessageAt) && (
               <Text variant="caption" color="textMuted" style={styles.time}>

@@ -16,7 +16,8 @@ export function MessageFooterRow({ ticket, message, highlight }) {
   const attachments = message.attachments.filter(
     (attachment) => !attachment.isInline || !isStored(attachment),
   );
-  const needsOriginal = Boolean(message.original) && !attachments.every(isStored);
+  const unlistedCount = message.unlistedAttachmentCount;
+  const needsOriginal = Boolean(message.original) && (unlistedCount > 0 || !attachments.every(isStored));
 
   function openWholeMessage() {
     router.push({
@@ -43,6 +44,7 @@ export function MessageFooterRow({ ticket, message, highlight }) {
           highlight={highlight}
         />
       ))}
+      {unlistedCount > 0 && <Notice message={t('thread.unlistedFiles', { count: unlistedCount })} />}
       {needsOriginal && <DownloadOriginalButton key={message.id} message={message} />}
       <MessageActions ticket={ticket} message={message} />
     </CardSlice>
