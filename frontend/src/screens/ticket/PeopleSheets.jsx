@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, formatCount, OptionSheet } from '../../components';
 import { useSession } from '../../context/session';
 import { useAggregate } from '../../hooks/useFetchedValue';
+import { useRecords } from '../../hooks/useRecords';
 import { useTeam } from '../../hooks/useTeam';
 import { useFilteredQuery } from '../clients/useFilteredQuery';
 import { useDeskMembers } from './useDeskMembers';
