@@ -15,22 +15,24 @@ function useFetchedValue(key, fetchValue) {
   const cached = useCachedRecord(id && `fetched/${id}`);
   const isOffline = useIsOffline();
   const [attempt, setAttempt] = useState(0);
-  const [failure, setFailure] = useState(null);
+  const [outcomesById, setOutcomesById] = useState({});
   const fetchLatestValue = useEffectEvent(fetchValue);
 
   useEffect(() => {
     if (!id || isOffline) return;
-    fetchLatestValue().then(
-      (value) => recordCache.saveRecord(`fetched/${id}`, { id, value, fetchedAt: Date.now() }),
-      (error) => setFailure({ id, attempt, status: getFailureStatus(error) }),
-    );
+    fetchLatestValue()
+      .then((value) => recordCache.saveRecord(`fetched/${id}`, { id, value, fetchedAt: Date.now() }))
+      .then(() => 'ready', getFailureStatus)
+      .then((status) => setOutcomesById((previous) => ({ ...previous, [id]: { attempt, status } })));
   }, [recordCache, id, isOffline, attempt]);
 
-  const failureStatus = failure?.id === id && failure.attempt === attempt ? failure.status : null;
+  const pendingStatus = isOffline ? 'offline' : 'loading';
+  const fetchStatus = outcomesById[id]?.attempt === attempt ? outcomesById[id].status : pendingStatus;
   return {
     value: cached?.value ?? null,
     fetchedAt: cached?.fetchedAt ?? null,
-    status: cached ? 'ready' : (failureStatus ?? (isOffline ? 'offline' : 'loading')),
+    status: cached ? 'ready' : fetchStatus,
+    fetchStatus,
     retry: () => setAttempt(attempt + 1),
   };
 }
