@@ -6,6 +6,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../config/theme';
 import { defineStyles } from '../context/theme';
+import { useToaster } from '../context/ToastProvider';
 import { useDismissKey } from '../hooks/useDismissKey';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -18,8 +19,11 @@ function SheetPanel({ title, toolbar, footer, isPadded = true, onClose, children
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(48));
+  const toaster = useToaster();
 
   useDismissKey(onClose);
+  // An earlier action's Undo would otherwise sit over this sheet's options.
+  useEffect(() => toaster.dismiss(), [toaster]);
   useEffect(() => Animated.timing(translateY, SLIDE_ANIMATION).start(), [translateY]);
 
   return (

@@ -7,7 +7,7 @@ const DEFAULT_DURATION_MS = 5000;
 
 const ToasterContext = createContext(null);
 
-/** Returns `show({ message, tone, actions: [{ label, onPress }], durationMs })` and `showError(error)`. */
+/** Returns `show({ message, tone, actions: [{ label, onPress }], durationMs })`, `showError` and `dismiss`. */
 export function useToaster() {
   return useContext(ToasterContext);
 }
@@ -17,6 +17,7 @@ export function ToastProvider({ children }) {
   const toaster = useMemo(
     () => ({
       show: setToast,
+      dismiss: () => setToast(null),
       showError: (error) => setToast({ message: getErrorMessage(error), tone: 'red' }),
     }),
     [],
