@@ -78,7 +78,7 @@ export const SwipeableTicketRow = memo(function SwipeableTicketRow({
     <Row role="img" aria-label={t(isSelected ? 'inbox.selection.selected' : 'inbox.selection.unselected')}>
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
+        size={19}
         color={isSelected ? 'primary' : 'textMuted'}
       />
     </Row>

@@ -5,13 +5,14 @@ import { Avatar, Badge, Column, Icon, Row, Text } from '../../components';
 import { useSession } from '../../context/session';
 import { defineStyles, useColor } from '../../context/theme';
 import { useCachedRecord } from '../../hooks/useRecord';
-import { formatDateTime, formatListTime } from '../../utils/format';
+import { formatListTime } from '../../utils/format';
 import { SlaBadge } from '../ticket/SlaBadge';
 import {
   formatClientName,
   formatStatus,
   formatSubject,
   formatTicketNumber,
+  formatUpcomingTime,
   PRIORITY_APPEARANCE,
   STATUS_APPEARANCE,
 } from '../ticket/ticketLabels';
@@ -22,12 +23,12 @@ function StatusBadge({ ticket }) {
   const { t } = useTranslation();
   if (ticket.status === 'open') return null;
   const label = ticket.snoozeUntil
-    ? t('ticket.until', { time: formatDateTime(ticket.snoozeUntil) })
+    ? t('ticket.until', { time: formatUpcomingTime(ticket.snoozeUntil) })
     : formatStatus(ticket);
   return <Badge {...STATUS_APPEARANCE[ticket.status]} label={label} />;
 }
 
-/** The content of a ticket's row. `leading` sits between the priority stripe and the text. */
+/** The content of a ticket's row. `leading` sits before the subject. */
 export function TicketSummary({ ticket, leading }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -38,47 +39,45 @@ export function TicketSummary({ ticket, leading }) {
   const stripeColor = useColor(STRIPE_COLORS_BY_PRIORITY[ticket.priority]);
 
   return (
-    <Row gap={10} style={styles.summary}>
+    <Column gap={2} style={styles.summary}>
       <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
-      {leading}
-      <Column grow gap={2}>
-        <Row gap={6}>
-          {isUnread && <View role="img" aria-label={t('inbox.unread')} style={styles.unreadDot} />}
-          <Text variant="bodyStrong" numberOfLines={1} style={[styles.fill, !isUnread && styles.readSubject]}>
-            {formatSubject(ticket)}
-          </Text>
-          {ticket.pinnedBy.includes(memberId) && (
-            <View role="img" aria-label={t('inbox.pinned')}>
-              <Icon name="pin" size={15} color="primary" />
-            </View>
-          )}
-          <Text variant="caption" color="textMuted">
-            {formatListTime(ticket.lastMessageAt)}
-          </Text>
-        </Row>
-        <Text variant="small" color="textMuted" numberOfLines={1}>
-          <Text variant="smallStrong" color="textSecondary">
-            {formatClientName(ticket)}
-          </Text>
-          {Boolean(ticket.preview) && ` · ${ticket.preview}`}
+      <Row gap={6}>
+        {leading}
+        {isUnread && <View role="img" aria-label={t('inbox.unread')} style={styles.unreadDot} />}
+        <Text variant="bodyStrong" numberOfLines={1} style={[styles.fill, !isUnread && styles.readSubject]}>
+          {formatSubject(ticket)}
         </Text>
-        <Row gap={6} style={styles.footer}>
-          <Row wrap gap={4} style={styles.fill}>
-            <Badge tone={tone} label={t(`ticket.priorities.${ticket.priority}`)} />
-            <StatusBadge ticket={ticket} />
-            <SlaBadge ticket={ticket} />
-          </Row>
-          <Text variant="caption" color="textMuted">
-            {formatTicketNumber(ticket)}
-          </Text>
-          {assignee && (
-            <View role="img" aria-label={t('inbox.assignedTo', { name: assignee.name })}>
-              <Avatar name={assignee.name} size={22} />
-            </View>
-          )}
+        {ticket.pinnedBy.includes(memberId) && (
+          <View role="img" aria-label={t('inbox.pinned')}>
+            <Icon name="pin" size={15} color="primary" />
+          </View>
+        )}
+        <Text variant="caption" color="textMuted">
+          {formatListTime(ticket.lastMessageAt)}
+        </Text>
+      </Row>
+      <Text variant="small" color="textMuted" numberOfLines={1}>
+        <Text variant="smallStrong" color="textSecondary">
+          {formatClientName(ticket)}
+        </Text>
+        {Boolean(ticket.preview) && ` · ${ticket.preview}`}
+      </Text>
+      <Row gap={6} style={styles.footer}>
+        <Row wrap gap={4} style={styles.fill}>
+          <Badge tone={tone} label={t(`ticket.priorities.${ticket.priority}`)} />
+          <StatusBadge ticket={ticket} />
+          <SlaBadge ticket={ticket} />
         </Row>
-      </Column>
-    </Row>
+        <Text variant="caption" color="textMuted">
+          {formatTicketNumber(ticket)}
+        </Text>
+        {assignee && (
+          <View role="img" aria-label={t('inbox.assignedTo', { name: assignee.name })}>
+            <Avatar name={assignee.name} size={22} />
+          </View>
+        )}
+      </Row>
+    </Column>
   );
 }
 

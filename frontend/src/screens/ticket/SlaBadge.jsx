@@ -3,7 +3,8 @@ import { getSlaState } from '@rovedesk/backend/domain/sla.js';
 import { t } from 'i18next';
 import { Badge } from '../../components';
 import { useNow } from '../../hooks/useNow';
-import { formatDate, formatDuration, formatTime } from '../../utils/format';
+import { formatDuration } from '../../utils/format';
+import { formatUpcomingTime } from './ticketLabels';
 
 const REFRESH_INTERVAL_MS = 20_000;
 const COUNTDOWN_WINDOW_MS = 12 * HOUR_MS;
@@ -21,8 +22,7 @@ function formatDeadline(dueAt, now) {
   if (remainingMs <= 0) return t('ticket.sla.overdue', { duration: formatCountdown(-remainingMs) });
   if (remainingMs < COUNTDOWN_WINDOW_MS)
     return t('ticket.sla.due', { duration: formatCountdown(remainingMs) });
-  const day = formatDate(dueAt, remainingMs < 6 * DAY_MS ? 'weekday' : 'short');
-  return t('ticket.sla.dueAt', { day, time: formatTime(dueAt) });
+  return t('ticket.sla.dueAt', { time: formatUpcomingTime(dueAt) });
 }
 
 /** Counts down to the ticket's reply deadline. Renders nothing when it has none. */

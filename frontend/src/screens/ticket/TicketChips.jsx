@@ -8,12 +8,11 @@ import { useTeam } from '../../hooks/useTeam';
 import { SlaBadge } from './SlaBadge';
 import { formatStatus, getTicketTags, PRIORITY_APPEARANCE, STATUS_APPEARANCE } from './ticketLabels';
 
-function FieldChip({ field, value, shortValue = value, icon, tone, onEdit }) {
+function FieldChip({ field, value, shortValue = value, tone, onEdit }) {
   const { t } = useTranslation();
   const { fill } = useAppTheme().tones[tone];
   const chip = (
-    <Row gap={3} style={[styles.chip, { backgroundColor: fill }]}>
-      {icon && <Icon name={icon} size={12} color={tone} />}
+    <Row gap={2} style={[styles.chip, { backgroundColor: fill }]}>
       <Text variant="smallStrong" color={tone}>
         {shortValue}
       </Text>
@@ -57,8 +56,9 @@ export function TicketChips({ ticket, onEdit }) {
       <FieldChip
         field="assignee"
         value={ticket.assigneeId ? getMemberName(ticket.assigneeId) : t('ticket.unassigned')}
-        shortValue={getMember(ticket.assigneeId)?.name.split(' ')[0]}
-        icon={ticket.assigneeId && 'person'}
+        shortValue={
+          ticket.assigneeId ? getMember(ticket.assigneeId)?.name.split(' ')[0] : t('ticket.actions.assign')
+        }
         tone={ticket.assigneeId ? 'primary' : 'grey'}
         onEdit={onEdit}
       />
@@ -71,7 +71,7 @@ export function TicketChips({ ticket, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { minHeight: TOUCH_TARGET, alignItems: 'center', gap: 6, paddingHorizontal: GUTTER },
+  chips: { minHeight: TOUCH_TARGET, alignItems: 'center', gap: 4, paddingHorizontal: GUTTER },
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  chip: { paddingHorizontal: 9, paddingVertical: 5, borderRadius: 8 },
+  chip: { paddingHorizontal: 7, paddingVertical: 5, borderRadius: 8 },
 });

@@ -1,4 +1,6 @@
+import { DAY_MS } from '@rovedesk/backend/domain/dates.js';
 import { t } from 'i18next';
+import { formatDate, formatTime } from '../../utils/format';
 
 export const PRIORITY_APPEARANCE = {
   low: { tone: 'grey', icon: 'arrow-down' },
@@ -30,6 +32,12 @@ export function formatStatus({ status, archived }) {
 /** The client's name, or the sender's while the ticket has no client. */
 export function formatClientName({ clientName, requester }) {
   return clientName || requester?.name || requester?.address || t('ticket.noClient');
+}
+
+/** A weekday and time within the coming week, and a date after that. */
+export function formatUpcomingTime(instant) {
+  if (instant - Date.now() >= 6 * DAY_MS) return formatDate(instant, 'short');
+  return `${formatDate(instant, 'weekday')} ${formatTime(instant)}`;
 }
 
 /** Omits tags that the workspace has deleted. */
