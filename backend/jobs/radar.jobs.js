@@ -45,8 +45,8 @@ async function checkSlas(scope) {
   const tickets = await scope.store.find(queryTicketsAtRisk({ now: scope.now }));
   const findings = tickets.map(({ id, number, subject, clientId, clientName, slaDueAt }) => ({
     key: [id, slaDueAt],
-    condition: `SLA ${slaDueAt <= scope.now ? 'breached' : 'at risk'}: #${number}`,
-    summary: subject,
+    condition: `SLA ${slaDueAt <= scope.now ? 'breached' : 'at risk'}: #${number} ${subject}`,
+    summary: 'The client is waiting for a reply.',
     severity: 'warning',
     ticketId: id,
     clientId,

@@ -1,18 +1,13 @@
-import { getAlertReadPatches } from '@rovedesk/backend/domain/alerts.js';
+import { alertCommands } from '@rovedesk/backend/domain/commands/alerts.js';
+import { queryAlerts } from '@rovedesk/backend/domain/queries/alerts.js';
 
-const UNREAD_ALERT_COUNT = 4;
+const UNREAD_ALERT_COUNT = 6;
 
-/** The earlier steps raise real alerts. This leaves unread only the newest of a few types for each member. */
+/** The earlier steps raise real alerts. This leaves only each member's newest ones unread. */
 export async function seedAlerts(demo) {
   await demo.sweep();
-  for (const { id: memberId } of Object.values(demo.members)) {
-    const alerts = (await demo.list(`members/${memberId}/alerts`)).toSorted(
-      (left, right) => right.createdAt - left.createdAt,
-    );
-    const unreadAlerts = alerts
-      .filter((alert) => alert === alerts.find(({ type }) => type === alert.type))
-      .slice(0, UNREAD_ALERT_COUNT);
-    const readIds = alerts.filter((alert) => !unreadAlerts.includes(alert)).map(({ id }) => id);
-    await demo.transact(({ store, now }) => store.applyPatches(getAlertReadPatches(memberId, readIds, now)));
+  for (const [memberKey, { id: memberId }] of Object.entries(demo.members)) {
+    const createdUntil = (await demo.find(queryAlerts({ memberId })))[UNREAD_ALERT_COUNT]?.createdAt;
+    if (createdUntil) await demo.run(memberKey, alertCommands.markAllRead, { createdUntil });
   }
 }

@@ -115,7 +115,7 @@ async function seedRun(demo, { processId, clientId, memberKeys, ageMs }) {
 
 async function seedIncident(demo, assets, { clientId, repeatCount, ageMs, status, ...fields }) {
   const clientAssets = assets.filter((asset) => asset.clientId === clientId && !asset.retired);
-  const asset = clientAssets.find(({ name }) => /server|firewall|nas/i.test(name)) ?? clientAssets[0];
+  const asset = clientAssets.find(({ name }) => /server|nas/i.test(name)) ?? clientAssets[0];
   const [event] = parseRadarEvents({ ...fields, client: `${clientId}.example`, asset: asset?.name });
   const firstSeenAt = Date.now() - ageMs;
   await reportRadarEvents(await demo.openScope(firstSeenAt), [event]);

@@ -43,6 +43,7 @@ export async function submitAlertAction(session, { alert, action, text }) {
   const workspace = session.recordCache.getRecord(WORKSPACE_PATH);
   const [command, input] = REQUEST_BUILDERS_BY_ACTION[action]({ alert, id, text, workspace });
   const summary = t('alerts.actionSummary', { action: t(`alerts.actions.${action}`), title: alert.title });
-  await session.submit(command, input, { id, summary });
+  const editPath = action === 'reply' ? `/tickets/${alert.ticketId}/reply` : null;
+  await session.submit(command, input, { id, summary, editPath });
   return true;
 }
