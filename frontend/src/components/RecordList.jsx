@@ -35,7 +35,7 @@ export function RecordList({ result, rows = result.records, renderRow, empty, he
       renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
       ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
       ListEmptyComponent={<View style={styles.cell}>{placeholder}</View>}
-      ListFooterComponent={result.hasMore ? <ActivityIndicator aria-label={t('common.loading')} /> : null}
+      ListFooterComponent={result.hasMore ? <ActivityIndicator aria-label={t('common.loadingMore')} /> : null}
       onEndReached={result.loadMore}
       onEndReachedThreshold={1}
       refreshing={isRefreshing}
