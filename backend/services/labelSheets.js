@@ -11,6 +11,7 @@ const QUIET_ZONE_MODULES = 4;
 const CODE_SIZE = 72;
 const TEXT_BLOCK_HEIGHT = 54;
 const RIGHT_PADDING = 8;
+const MIN_LABEL_FONT_SIZE = 6;
 const MAX_LABEL_FONT_SIZE = 13;
 
 function drawQrCode(pdf, modules, left, top) {
@@ -25,12 +26,14 @@ function drawQrCode(pdf, modules, left, top) {
 }
 
 function drawCaption(pdf, { asset, workspace }, { left, top, width }) {
-  // The label is typed in when a code is damaged, so it shrinks to fit instead of being truncated.
+  // The label is typed in when a code is damaged, so it shrinks and wraps instead of being truncated.
   const labelWidth = setTextStyle(pdf, { font: 'bold', size: MAX_LABEL_FONT_SIZE }).widthOfString(
     asset.label,
   );
-  pdf.fontSize(MAX_LABEL_FONT_SIZE * Math.min(1, width / labelWidth));
-  pdf.text(asset.label, left, top, { lineBreak: false });
+  const fittingSize = Math.floor(MAX_LABEL_FONT_SIZE * Math.min(1, width / labelWidth));
+  pdf
+    .fontSize(Math.max(fittingSize, MIN_LABEL_FONT_SIZE))
+    .text(asset.label, left, top, { width, lineGap: -1 });
 
   const singleLine = { width, height: 11, ellipsis: true };
   setTextStyle(pdf, { size: 8 }).text(asset.name, left, top + 19, singleLine);

@@ -50,14 +50,25 @@ const ACCESSES = [
   ['tech', 'alder-firewall', 'copy', 3],
 ];
 
-const splitId = (id) => ({ clientId: id.split('-')[0], deviceKind: id.split('-')[1] });
+const TICKET_SUBJECTS_BY_ASSET = {
+  'alder-firewall': 'Guest Wi-Fi',
+  'alder-server': 'imaging server',
+  'alder-scanner': 'Scan to email',
+  'birch-laptop': 'VPN drops',
+  'cedar-projector': 'Projector',
+  'dunmore-wireless': 'Wi-Fi',
+  'elm-till': 'front till',
+  'fjord-nas': 'tender folder',
+};
+
+const getClientId = (id) => id.split('-')[0];
 
 async function seedPasswords(demo) {
   const now = Date.now();
   for (const [index, entry] of PASSWORDS.entries()) {
     const input = {
       ...entry,
-      clientId: splitId(entry.id).clientId,
+      clientId: getClientId(entry.id),
       assetId: ASSETS.find(([assetId]) => assetId === entry.id)?.[0],
       secret: generatePassword({ length: 20, hasSymbols: true }, getRandomValues),
     };
@@ -78,7 +89,7 @@ export async function seedAssets(demo) {
   const tickets = await demo.list('tickets');
 
   for (const [id, name, model, serial, warrantyDays, userContactId] of ASSETS) {
-    const { clientId, deviceKind } = splitId(id);
+    const clientId = getClientId(id);
     const warrantyEnd = addDays(today, warrantyDays);
     const purchasedOn = addDays(warrantyEnd, -WARRANTY_DAYS);
     await demo.run('tech', assetCommands.create, {
@@ -93,8 +104,7 @@ export async function seedAssets(demo) {
     });
 
     const mentionsAsset = (ticket) =>
-      ticket.clientId === clientId &&
-      `${ticket.subject} ${ticket.preview}`.toLowerCase().includes(deviceKind);
+      ticket.clientId === clientId && ticket.subject.includes(TICKET_SUBJECTS_BY_ASSET[id] ?? name);
     for (const ticket of tickets.filter(mentionsAsset)) {
       await demo.run(
         'tech',

@@ -32,8 +32,8 @@ const CLIENTS = [
     address: '220 Ridge Road\nNorth Hadley',
     notes: 'Bring photo ID. Classroom work only after 15:30.',
     contacts: [
-      ['Grace Adeyemi', 'Business manager'],
-      ['Paul Lindqvist', 'Head of science'],
+      ['Grace Mwangi', 'Business manager'],
+      ['Paul Hartley', 'Head of science'],
     ],
   },
   {
@@ -43,7 +43,7 @@ const CLIENTS = [
     notes: 'High-visibility vest in the warehouse. The access points need the scissor lift.',
     contacts: [
       ['Ray Dunmore', 'Operations director'],
-      ['Ines Carvalho', 'Dispatch supervisor'],
+      ['Ines Novak', 'Dispatch supervisor'],
     ],
   },
   {

@@ -15,6 +15,16 @@ const CONTEXT_OPTIONS = { permissions: CLIPBOARD_PERMISSIONS };
 
 test.beforeEach(({ workspace }) => seedSite(workspace));
 
+async function importPasswordFile(page, text) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: 'Choose a CSV file' }).click(),
+  ]);
+  await fileChooser.setFiles({ name: 'passwords.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await page.getByRole('button', { name: 'Import 1 password' }).click();
+  await expect(page.getByText('Import finished.')).toBeVisible();
+}
+
 test('acceptance 08: a failed check copies nothing, and a copied secret is gone after 61 seconds', async ({
   workspace,
   openApp,
@@ -56,14 +66,16 @@ test('a saved, imported, revealed and copied secret is in no device storage, doc
   openApp,
 }) => {
   const marker = `m${randomBytes(6).toString('hex')}`;
-  const { page, context } = await openApp('admin', '/vault', CONTEXT_OPTIONS);
+  const { page, context } = await openApp('admin', '/import/passwords', CONTEXT_OPTIONS);
 
+  await importPasswordFile(page, `Title,Password\nImported,${marker}Imported\n`);
+  await page.goto('/vault');
   await page.getByRole('button', { name: 'New password' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Saved');
   await page.getByRole('textbox', { name: 'Password', exact: true }).fill(`${marker}Saved`);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
-  for (const title of ['Saved']) {
+  for (const title of ['Saved', 'Imported']) {
     await page.getByRole('button', { name: title, exact: true }).click();
     await pressGuardedButton(page, `Reveal the password for ${title}`);
     await expect(getVisibleText(page, `${marker}${title}`)).toBeVisible();

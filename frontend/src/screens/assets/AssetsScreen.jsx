@@ -95,7 +95,7 @@ export function AssetsScreen() {
             {addAction && <IconButton icon="add" {...addAction} />}
             <IconButton
               variant="primary"
-              icon="scan"
+              icon="qr-code-outline"
               label={t('assets.scan.title')}
               onPress={() => router.push('/scan')}
             />

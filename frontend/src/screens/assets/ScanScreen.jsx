@@ -1,14 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { parseLabelCode } from '@rovedesk/backend/domain/assetLabels.js';
 import { useCameraPermissions } from 'expo-camera';
-import { selectionAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { router } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { Button, Column, EmptyState, FieldFrame, Input, Notice, Row, Screen } from '../../components';
 import { useToaster } from '../../context/ToastProvider';
+import { useLabelScanner } from './useLabelScanner';
 import { Viewfinder } from './Viewfinder';
 
 function openLabel(label) {
@@ -67,15 +66,7 @@ function ManualLabelField() {
 export function ScanScreen() {
   const { t } = useTranslation();
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
-  const [hasForeignCode, setHasForeignCode] = useState(false);
-  // The camera reports one code many times a second, and must open it once.
-  const hasOpenedLabel = useRef(false);
-
-  useFocusEffect(
-    useCallback(() => {
-      hasOpenedLabel.current = false;
-    }, []),
-  );
+  const { hasForeignCode, handleScan } = useLabelScanner(openLabel);
 
   useEffect(() => {
     const subscription = AppState.addEventListener(
@@ -84,16 +75,6 @@ export function ScanScreen() {
     );
     return () => subscription.remove();
   }, [refreshPermission]);
-
-  function handleScan(code) {
-    if (hasOpenedLabel.current) return;
-    const label = parseLabelCode(code);
-    setHasForeignCode(!label);
-    if (!label) return;
-    hasOpenedLabel.current = true;
-    selectionAsync();
-    openLabel(label);
-  }
 
   return (
     <Screen title={t('assets.scan.title')} subtitle={t('assets.scan.hint')}>

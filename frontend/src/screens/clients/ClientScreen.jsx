@@ -10,6 +10,7 @@ import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { AssetGroup } from '../assets/AssetGroup';
 import { ChecklistGroup } from '../processes/ChecklistGroup';
+import { ClientContracts } from '../sales/ClientContracts';
 import { PasswordRow } from '../vault/PasswordRow';
 import { ArchivableScreen } from './ArchivableScreen';
 import { ContactRow } from './ContactRow';
@@ -81,6 +82,7 @@ export function ClientDetail({ id: clientId }) {
           action={buildAddAction('vault.newEntry', '/passwords/new')}
         />
       )}
+      <ClientContracts clientId={clientId} />
       <ChecklistGroup clientId={clientId} />
       <QueryGroup
         title={t('clients.archivedContacts')}
