@@ -21,7 +21,15 @@ export function getNewTicketFields(input, { client, contact }, member) {
 /** Returns the details as the ticket's first message: a mail to the contact, or a log that is never mailed. */
 export function buildOpeningMessage({ details, shouldMail }, ticket, context) {
   const message = buildOutboundMessage(
-    { kind: 'reply', text: details, to: ticket.participants, cc: [], attachments: [], status: null },
+    {
+      kind: 'reply',
+      text: details,
+      to: ticket.participants,
+      cc: [],
+      attachments: [],
+      omittedAttachmentIds: [],
+      status: null,
+    },
     { ticket, source: null },
     context,
   );

@@ -3,7 +3,7 @@ import { encodeText } from './mailHtml.js';
 import { buildMessage, buildPreview } from './messages.js';
 import { getStatusChanges, hasUnseenMail } from './tickets.js';
 
-const MAX_PARTICIPANT_COUNT = 200;
+export const MAX_PARTICIPANT_COUNT = 200;
 const MAX_REPLIED_ON_COUNT = 50;
 const SUBJECT_PREFIXES = /^(?:(?:re|fwd?)\s*:\s*)+/i;
 
@@ -66,6 +66,7 @@ export function buildOutboundMessage(input, { ticket, source }, { member, worksp
     sendState: 'queued',
     inReplyToId: source?.id ?? null,
     seenInboundAt: input.seenInboundAt ?? source?.sentAt ?? 0,
+    omittedAttachmentIds: input.omittedAttachmentIds,
     requestedStatus: input.status,
   });
 }

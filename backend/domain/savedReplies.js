@@ -23,12 +23,13 @@ export const PLACEHOLDER_NAMES = Object.keys(RESOLVERS_BY_PLACEHOLDER);
 
 const PLACEHOLDER_PATTERN = new RegExp(`\\{(${PLACEHOLDER_NAMES.join('|')})\\}`, 'g');
 
+export function replacePlaceholders(body, getValue) {
+  return body.replace(PLACEHOLDER_PATTERN, (placeholder, name) => getValue(name) || placeholder);
+}
+
 /** `values` is `{ contactName, ticket, member }`. A placeholder with no value stays, for the author to fill. */
 export function fillPlaceholders(body, values) {
-  return body.replace(
-    PLACEHOLDER_PATTERN,
-    (placeholder, name) => RESOLVERS_BY_PLACEHOLDER[name](values) || placeholder,
-  );
+  return replacePlaceholders(body, (name) => RESOLVERS_BY_PLACEHOLDER[name](values));
 }
 
 /** Returns the first placeholder in `text`, with its braces, or `null`. */

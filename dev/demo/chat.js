@@ -15,13 +15,13 @@ const NOTES_BY_SUBJECT = {
     },
     {
       author: 'tech',
-      text: 'The server answers ping but port 104 is closed. It rebooted for updates at 03:10.',
+      text: 'The server is fine. The corridor switch has been unreachable since 03:10.',
       reactions: { lead: '👀', tech2: '👀' },
       seenBy: ['lead', 'tech2'],
     },
     {
       author: 'tech2',
-      text: '@Theo Brandt same thing in March: the network came back as Public, so the firewall blocked DICOM. Restart the NLA service.',
+      text: '@Theo Brandt one blinking orange light is a dead power supply on that model. There is a spare on shelf B.',
       seenBy: ['lead'],
     },
   ],

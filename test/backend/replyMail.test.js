@@ -123,13 +123,14 @@ test('a forward carries the text and the files of the original', async () => {
   assert.deepEqual(listFiles(mail), [['error.log', 'Paper jam']]);
 });
 
-test('a forward leaves out the files that its author removed', async () => {
+test('a forward neither carries nor names the files that its author removed', async () => {
   const conversation = await openConversation(MAIL_WITH_FILE);
   const omittedAttachmentIds = conversation.firstMessage.attachmentIds;
 
   const mail = await sendAndReadMail(conversation, { ...FORWARD, omittedAttachmentIds });
 
   assert.deepEqual(listFiles(mail), []);
+  assert.doesNotMatch(mail.text, /error\.log/);
 });
 
 test('a forward of a mail too long for one document is complete', async () => {

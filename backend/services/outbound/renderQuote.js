@@ -17,9 +17,9 @@ function renderReplyQuote(source, timeZone) {
   return `${renderTextAsHtml(attribution)}<blockquote type="cite">${bodyHtml}</blockquote>`;
 }
 
-function renderForwardQuote(message, source, timeZone) {
+function renderForwardQuote(source, timeZone) {
   const missingFileNames = source.attachments
-    .filter(({ id }) => !message.attachmentIds.includes(id))
+    .filter(({ storageKey }) => !storageKey)
     .map(({ fileName }) => fileName);
   const headerLines = [
     '---------- Forwarded message ----------',
@@ -35,6 +35,6 @@ function renderForwardQuote(message, source, timeZone) {
 /** Returns the HTML that quotes `source`, whose own HTML is sanitised, below the outbound `message`. */
 export function renderQuote(message, source, { timeZone }) {
   return message.kind === 'forward'
-    ? renderForwardQuote(message, source, timeZone)
+    ? renderForwardQuote(source, timeZone)
     : renderReplyQuote(source, timeZone);
 }

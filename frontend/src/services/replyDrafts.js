@@ -60,7 +60,7 @@ export function toResendInput(message) {
     text: message.bodyText,
     attachments: ownAttachments,
     storageKeys: Object.fromEntries(ownAttachments.map((file) => [file.id, file.storageKey])),
-    omittedAttachmentIds: [],
+    omittedAttachmentIds: message.omittedAttachmentIds,
     time: null,
     status: message.requestedStatus,
     seenInboundAt: message.seenInboundAt,

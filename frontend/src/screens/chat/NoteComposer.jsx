@@ -75,6 +75,7 @@ export function NoteComposer({ ticketId, editedNote, onEditEnd, onNoteAdded }) {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-  content: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
+  // Above a keyboard on a small phone, the mention list shrinks so that the field stays in view.
+  bar: { flexShrink: 1, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  content: { flexShrink: 1, width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
 }));

@@ -44,7 +44,7 @@ export function NoteInput({ text, isEditing, onChangeText, onSubmit }) {
           inputStyle={styles.input}
         />
         <IconButton
-          color="card"
+          color="amber"
           icon={isEditing ? 'checkmark' : 'arrow-up'}
           label={t(isEditing ? 'chat.saveNote' : 'chat.sendNote')}
           disabled={!text.trim()}
@@ -61,5 +61,11 @@ const useStyles = defineStyles(({ colors, tones }) => ({
   field: { flex: 1, borderColor: colors.accent, backgroundColor: tones.amber.fill },
   input: { minHeight: 45, maxHeight: 120 },
   mentionButton: { alignSelf: 'flex-end' },
-  submit: { width: 48, height: 48, backgroundColor: tones.amber.text },
+  submit: {
+    width: 48,
+    height: 48,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+    backgroundColor: tones.amber.fill,
+  },
 }));

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { isToday } from 'date-fns/isToday';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components';
+import { Column, Text } from '../../components';
 import { GUTTER, READABLE_WIDTH } from '../../config/theme';
 import { formatDate, toDeviceDate } from '../../utils/format';
 import { NoteBubble } from './NoteBubble';
@@ -26,12 +26,24 @@ function buildRows(notesNewestFirst) {
 export function NoteList({ listRef, notes, highlight, onLoadOlder, onOpenNote }) {
   const { t } = useTranslation();
   const [isLoaded, setIsLoaded] = useState(false);
+  const heightRef = useRef(0);
   const rows = useMemo(() => buildRows(notes), [notes]);
   const matchIndex = rows.findIndex(({ id }) => id === highlight?.active?.sourceId);
 
   useEffect(() => {
     if (isLoaded && matchIndex >= 0) listRef.current.scrollToIndex({ index: matchIndex, viewPosition: 0.3 });
   }, [listRef, isLoaded, matchIndex]);
+
+  // When the keyboard or the mention list takes space, the notes at the bottom stay in view.
+  function handleLayout({ nativeEvent: { layout } }) {
+    const lostHeight = heightRef.current - layout.height;
+    heightRef.current = layout.height;
+    if (lostHeight > 0)
+      listRef.current.scrollToOffset({
+        offset: listRef.current.getAbsoluteLastScrollOffset() + lostHeight,
+        animated: false,
+      });
+  }
 
   function renderRow({ item: { note, isLast, instant } }) {
     return (
@@ -48,17 +60,19 @@ export function NoteList({ listRef, notes, highlight, onLoadOlder, onOpenNote })
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      keyExtractor={getRowKey}
-      getItemType={getRowType}
-      renderItem={renderRow}
-      maintainVisibleContentPosition={BOTTOM_ANCHORING}
-      onLoad={() => setIsLoaded(true)}
-      onStartReached={onLoadOlder}
-      keyboardShouldPersistTaps="handled"
-    />
+    <Column grow onLayout={handleLayout}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={BOTTOM_ANCHORING}
+        onLoad={() => setIsLoaded(true)}
+        onStartReached={onLoadOlder}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Column>
   );
 }
 

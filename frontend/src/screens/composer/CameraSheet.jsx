@@ -1,13 +1,16 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
+import { openSettings } from 'expo-linking';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, EmptyState, Sheet } from '../../components';
+import { useToaster } from '../../context/ToastProvider';
 import { capturePhoto } from '../../services/attachments/pickers';
 
 /** A viewfinder. `onCapture(pickFiles)` receives the function that takes the photo. */
 export function CameraSheet({ onCapture, onClose }) {
   const { t } = useTranslation();
+  const toaster = useToaster();
   const { height } = useWindowDimensions();
   const [permission] = useCameraPermissions({ request: true });
   const cameraRef = useRef(null);
@@ -20,9 +23,9 @@ export function CameraSheet({ onCapture, onClose }) {
     onClose();
   }
 
-  function openSettings() {
+  function handleOpenSettings() {
     onClose();
-    Linking.openSettings();
+    openSettings().catch(() => toaster.show({ tone: 'blue', message: t('assets.scan.settingsUnavailable') }));
   }
 
   const captureButton = (
@@ -49,7 +52,7 @@ export function CameraSheet({ onCapture, onClose }) {
           icon="camera-outline"
           title={t('composer.camera.deniedTitle')}
           message={t('composer.camera.deniedMessage')}
-          action={Linking.openSettings && { label: t('composer.camera.openSettings'), onPress: openSettings }}
+          action={{ label: t('assets.scan.openSettings'), onPress: handleOpenSettings }}
         />
       )}
     </Sheet>

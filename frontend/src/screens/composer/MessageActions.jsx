@@ -1,6 +1,5 @@
 import { isMailMessage } from '@rovedesk/backend/domain/replyRecipients.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Pill, Row } from '../../components';
 import { usePermission } from '../../hooks/useMember';
 import { COMPOSER_MODES, ICONS_BY_MODE, openComposer } from './composerModes';
@@ -11,7 +10,7 @@ export function MessageActions({ ticket, message }) {
   if (!canReply || message.pending || !isMailMessage(message)) return null;
 
   return (
-    <Row wrap gap={0} style={styles.row}>
+    <Row wrap gap={6}>
       {COMPOSER_MODES.map((mode) => (
         <Pill
           key={mode}
@@ -24,5 +23,3 @@ export function MessageActions({ ticket, message }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ row: { columnGap: 6 } });

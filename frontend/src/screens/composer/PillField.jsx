@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { FieldFrame, Pill, Row } from '../../components';
 
 /** A single choice that takes one tap. `options` are `{ value, label }`. */
@@ -7,7 +6,7 @@ export function PillField({ form, name, label, options }) {
   const { field } = useController({ control: form.control, name });
   return (
     <FieldFrame label={label}>
-      <Row wrap gap={0} role="radiogroup" aria-label={label} style={styles.options}>
+      <Row wrap role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <Pill
             key={option.label}
@@ -22,5 +21,3 @@ export function PillField({ form, name, label, options }) {
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({ options: { columnGap: 8 } });

@@ -46,7 +46,7 @@ export function RecipientField({ form, name, label, ticket, autoFocus }) {
         >
           {label}
         </Text>
-        <Row grow wrap gap={0} style={styles.entries}>
+        <Row grow wrap style={{ rowGap: 0 }}>
           {addresses.map((address) => (
             <Pill
               key={address}
@@ -86,7 +86,7 @@ export function RecipientField({ form, name, label, ticket, autoFocus }) {
           <RecipientSuggestions
             ticket={ticket}
             filter={partialAddress}
-            excludedAddresses={addresses}
+            excludedAddresses={form.getValues(['to', 'cc']).flatMap(splitAddresses)}
             onSelect={addAddresses}
           />
         </Column>
@@ -98,7 +98,6 @@ export function RecipientField({ form, name, label, ticket, autoFocus }) {
 const styles = StyleSheet.create({
   field: { paddingHorizontal: 14, paddingVertical: 2 },
   label: { minWidth: 24, paddingTop: 14 },
-  entries: { columnGap: 6 },
   input: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, paddingRight: 0 },
   activeInput: { minWidth: 180 },
   footer: { paddingBottom: 8 },

@@ -1,4 +1,5 @@
 import { buildPreview } from '@rovedesk/backend/domain/messages.js';
+import { replacePlaceholders } from '@rovedesk/backend/domain/savedReplies.js';
 import { matchesFilter } from '@rovedesk/backend/domain/text.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -21,6 +22,7 @@ const openNewReply = () => router.push('/saved-reply/new');
 
 function SavedReplyCard({ reply }) {
   const { t } = useTranslation();
+  const describePlaceholder = (name) => `[${t(`composer.savedReplies.placeholderNames.${name}`)}]`;
   return (
     <Card gap={4} onPress={() => router.push(`/saved-reply/${reply.id}`)}>
       <Row>
@@ -36,7 +38,7 @@ function SavedReplyCard({ reply }) {
         )}
       </Row>
       <Text variant="small" color="textSecondary" numberOfLines={2}>
-        {buildPreview(reply.body)}
+        {buildPreview(replacePlaceholders(reply.body, describePlaceholder))}
       </Text>
     </Card>
   );

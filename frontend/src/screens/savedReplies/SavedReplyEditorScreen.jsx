@@ -88,7 +88,7 @@ function SavedReplyForm({ reply, outboxEdit }) {
         label={t('composer.savedReplies.placeholders')}
         hint={t('composer.savedReplies.placeholderHint')}
       >
-        <Row wrap gap={0} style={styles.placeholders}>
+        <Row wrap>
           {PLACEHOLDER_NAMES.map((name) => (
             <Pill
               key={name}
@@ -132,5 +132,4 @@ export function SavedReplyEditorScreen() {
 
 const styles = StyleSheet.create({
   body: { minHeight: 180, lineHeight: 21 },
-  placeholders: { columnGap: 8 },
 });
