@@ -95,11 +95,11 @@ test("clean-up keeps another member's files on the same device", async () => {
   expect(await listLocalFileIds('tech')).toEqual([file.id]);
 });
 
-test('with no MediaStore, Attach says why and offers no source', () => {
+test('with no MediaStore, Attach says why and offers no source', async () => {
   renderWithProviders(<AttachButton />, { services: { media: null } });
 
-  fireEvent.press(screen.getByRole('button', { name: /^Attaching is off/ }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Attaching is off/ }));
 
-  expect(screen.getByText('Attaching is off: this workspace has no file storage.')).toBeTruthy();
+  expect(await screen.findByText('Attaching is off: this workspace has no file storage.')).toBeTruthy();
   expect(screen.queryByText('Photo library')).toBeNull();
 });

@@ -16,7 +16,7 @@ import { decodeText } from '../../backend/domain/mailHtml.js';
 import { buildMessage } from '../../backend/domain/messages.js';
 import { renderTextAsHtml } from '../../backend/domain/outboundMessages.js';
 import { findDefaultSource, getReplyRecipients } from '../../backend/domain/replyRecipients.js';
-import { splitAddresses } from '../../frontend/src/services/replyDrafts.js';
+import { getDraftKey, restoreDraft, splitAddresses } from '../../frontend/src/services/replyDrafts.js';
 
 const DESK = 'desk@msp.example';
 const PAT = 'pat@alder.example';
@@ -71,6 +71,32 @@ test('the default source is the newest mail from a person', () => {
 
 test('pasted recipients lose their names and separators', () => {
   assert.deepEqual(splitAddresses(`"Moss, Pat" <${PAT}>; LEE@alder.example,\n${PAT},`), [PAT, LEE]);
+});
+
+function restoreOver(existingDraft) {
+  const drafts = new Map([[getDraftKey('t'), existingDraft]]);
+  const deviceValues = {
+    getValue: (key) => drafts.get(key),
+    setValue: (key, draft) => drafts.set(key, draft),
+  };
+  restoreDraft(deviceValues, {
+    ticketId: 't',
+    to: [PAT],
+    cc: [],
+    text: 'First',
+    attachments: [LARGEST_FILE],
+  });
+  return drafts.get(getDraftKey('t'));
+}
+
+test('restoring a message keeps what was drafted since', () => {
+  assert.equal(restoreOver({ text: 'Second' }).text, 'First\n\nSecond');
+});
+
+test('restoring a message twice repeats neither its text nor its files', () => {
+  const draft = restoreOver(undefined);
+
+  assert.deepEqual(restoreOver(draft), draft);
 });
 
 test('a URL becomes a link without its trailing punctuation', () => {

@@ -27,15 +27,13 @@ export function joinAddresses(addresses, partialAddress = '') {
 }
 
 /** Converts the input of `message.send` to a draft. */
-export function toDraft({ kind, to, cc, time, ...fields }) {
+export function toDraft({ kind, to, cc, ...fields }) {
   const replyMode = cc.length > 0 ? 'replyAll' : 'reply';
   return {
     ...fields,
     mode: kind === 'forward' ? kind : replyMode,
     to: joinAddresses(to ?? []),
     cc: joinAddresses(cc),
-    // A timer keeps running until the draft is sent again.
-    time: time?.isTimer ? { ...time, endedAt: undefined } : time,
   };
 }
 
@@ -74,11 +72,14 @@ export function hasDraftContent({ mode, to, text, attachments, time }) {
 /** Makes the `input` of `message.send` its ticket's draft, ahead of anything drafted there since. */
 export function restoreDraft(deviceValues, input) {
   const key = getDraftKey(input.ticketId);
-  const newerDraft = deviceValues.getValue(key);
+  const { text = '', attachments = [], storageKeys } = deviceValues.getValue(key) ?? {};
+  const attachmentsById = new Map([...input.attachments, ...attachments].map((file) => [file.id, file]));
   return deviceValues.setValue(key, {
     ...toDraft(input),
-    text: [input.text, newerDraft?.text].filter(Boolean).join('\n\n'),
-    attachments: [...input.attachments, ...(newerDraft?.attachments ?? [])],
-    storageKeys: { ...input.storageKeys, ...newerDraft?.storageKeys },
+    text: text.startsWith(input.text) ? text : `${input.text}\n\n${text}`.trim(),
+    attachments: [...attachmentsById.values()],
+    storageKeys: { ...input.storageKeys, ...storageKeys },
+    // A timer keeps running until the draft is sent again.
+    time: input.time && { ...input.time, endedAt: undefined },
   });
 }

@@ -18,7 +18,8 @@ const BLANK_DRAFT = {
   status: null,
 };
 
-function buildInitialValues({ ticket, replyContext, target, draft }) {
+function buildInitialValues({ ticket, replyContext, target, editedItem, savedDraft }) {
+  const draft = editedItem ? toDraft(editedItem.input) : savedDraft;
   const { messages, defaultMode, defaultSource, getAddressFields } = replyContext;
   const { mode, source } = target ?? { mode: defaultMode, source: defaultSource };
   const keepsAddresses = draft && (!target || (draft.mode === mode && draft.inReplyToId === source.id));
@@ -28,7 +29,8 @@ function buildInitialValues({ ticket, replyContext, target, draft }) {
     ...(!keepsAddresses && getAddressFields(mode, source)),
     id: createId(),
     ticketId: ticket.id,
-    seenInboundAt: messages.find(({ pending }) => !pending)?.sentAt ?? 0,
+    // An item can be edited from the Outbox screen, without a look at the thread.
+    seenInboundAt: editedItem?.input.seenInboundAt ?? messages.find(({ pending }) => !pending)?.sentAt ?? 0,
   };
 }
 
@@ -40,10 +42,15 @@ export function useDraftForm({ ticket, replyContext, target, editedItem }) {
   const { deviceValues } = useSession();
   const toaster = useToaster();
   const draftKey = getDraftKey(ticket.id);
-  const [initialValues] = useState(() => {
-    const draft = editedItem ? toDraft(editedItem.input) : deviceValues.getValue(draftKey);
-    return buildInitialValues({ ticket, replyContext, target, draft });
-  });
+  const [initialValues] = useState(() =>
+    buildInitialValues({
+      ticket,
+      replyContext,
+      target,
+      editedItem,
+      savedDraft: deviceValues.getValue(draftKey),
+    }),
+  );
   const form = useSchemaForm(draftSchema, initialValues);
   const { subscribe } = form;
   const isAutosaveOn = useRef(!editedItem);
