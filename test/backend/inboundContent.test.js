@@ -146,3 +146,13 @@ test('a page past the end of the original is refused', async () => {
 
   await assert.rejects(workspace.run('tech', inboundMailCommands.readOriginal, input), { code: 'not-found' });
 });
+
+test('a link longer than a document loses its address and keeps its text', async () => {
+  const workspace = await backend.createWorkspace();
+
+  const delivery = await deliverMail(workspace, {
+    html: `<a href="https://x.example/${'a'.repeat(1_100_000)}">Portal</a>`,
+  });
+
+  assert.equal((await getDeliveredMessage(workspace, delivery)).bodyHtml, 'Portal');
+});

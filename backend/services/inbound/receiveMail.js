@@ -20,8 +20,10 @@ function getReceiptPath({ messageId, from, sentAt, contentHash }, now) {
 }
 
 async function isOwnMail({ store, workspace }, mail) {
+  // Some responders copy the headers of the mail that they answer.
+  if (mail.automatic) return false;
   if (mail.originWorkspaceId === workspace.id) return true;
-  return !mail.automatic && Boolean(await findTicketIdByDeskMessageId(store, mail.messageId ?? ''));
+  return Boolean(await findTicketIdByDeskMessageId(store, mail.messageId ?? ''));
 }
 
 /** Returns the ticket changes that mail from a person causes. */

@@ -2,6 +2,9 @@ import { unescape as decodePercentEscapes } from 'node:querystring';
 import { getReadableForeground } from './colors.js';
 import { BLOCK_TAGS } from './tags.js';
 
+// A tag cannot be split, so an unbounded attribute could push a message over the document limit.
+const MAX_URL_LENGTH = 4000;
+const MAX_ALT_LENGTH = 1000;
 const NUMERIC_ATTRIBUTES = {
   img: ['width', 'height'],
   td: ['colspan', 'rowspan'],
@@ -32,6 +35,7 @@ export function parseClassColors(styleSheet) {
 }
 
 function normalizeUrl(value = '') {
+  if (value.length > MAX_URL_LENGTH) return '';
   return value
     .trim()
     .replace(/[\t\r\n]/g, '')
@@ -63,7 +67,7 @@ export function buildAttributes(tag, source, style, background) {
     const src = normalizeUrl(source.src);
     if (/^https?:\/\/./.test(src)) attributes.src = src;
     if (/^cid:./.test(src)) attributes.src = decodePercentEscapes(src).replace(/[<>]/g, '');
-    if (source.alt) attributes.alt = source.alt;
+    if (source.alt) attributes.alt = source.alt.slice(0, MAX_ALT_LENGTH).toWellFormed();
   }
   for (const name of NUMERIC_ATTRIBUTES[tag] ?? []) {
     const match = /^(\d{1,4})(?:px)?$/.exec(source[name] ?? style.get(name) ?? '');

@@ -2,7 +2,7 @@ export const LINE_BREAK_TOKEN = { type: 'void', tag: 'br', attributes: {} };
 
 const MAX_LINE_COUNT = 50_000;
 const MAX_LINKED_LINE_LENGTH = 100_000;
-const URL_PATTERN = /(?<![\w@.])(?:https?:\/\/|www\.)[\w[][^\s<>"]*/gi;
+const URL_PATTERN = /(?<![\w@.])(?:https?:\/\/|www\.)[\w[][^\s<>"]{0,4000}/gi;
 const CLOSING_BRACKETS = { ')': '(', ']': '[' };
 
 /** Replaces the spaces that HTML would collapse with no-break spaces. */

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { getMessageBlocks } from '@rovedesk/backend/domain/messageBlocks.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Notice, Text } from '../../components';
@@ -7,7 +7,7 @@ import { MessageActions } from '../composer/MessageActions';
 import { AttachmentRow } from './AttachmentRow';
 import { CardSlice } from './CardSlice';
 import { DownloadOriginalButton } from './DownloadOriginalButton';
-import { getMessageRoute } from './messageRoutes';
+import { TruncationNotice } from './TruncationNotice';
 
 export function MessageFooterRow({ ticket, message, highlight }) {
   const { t } = useTranslation();
@@ -16,25 +16,14 @@ export function MessageFooterRow({ ticket, message, highlight }) {
   const attachments = message.attachments.filter(
     (attachment) => !attachment.isInline || !isStored(attachment),
   );
+  const isLong = getMessageBlocks(message).bodyBlocks.length > 1;
   const unlistedCount = message.unlistedAttachmentCount;
   const needsOriginal = Boolean(message.original) && (unlistedCount > 0 || !attachments.every(isStored));
-
-  function openWholeMessage() {
-    router.push({
-      pathname: getMessageRoute(message),
-      params: highlight ? { highlight: highlight.text } : {},
-    });
-  }
 
   return (
     <CardSlice position="bottom" style={styles.footer}>
       {!message.bodyHtml && <Text color="textMuted">{t('thread.noText')}</Text>}
-      {message.isTruncated && (
-        <Notice
-          message={t('thread.truncated')}
-          actions={[{ label: t('thread.readWhole'), onPress: openWholeMessage }]}
-        />
-      )}
+      {isLong && <TruncationNotice message={message} highlight={highlight} />}
       {attachments.map((attachment) => (
         <AttachmentRow
           key={attachment.id}

@@ -9,6 +9,7 @@ import { SendStatus } from '../composer/SendStatus';
 import { CardSlice } from './CardSlice';
 import { MessageDetailsSheet } from './MessageDetailsSheet';
 import { RemoteImagesNotice } from './RemoteImagesNotice';
+import { TruncationNotice } from './TruncationNotice';
 
 const BADGES_BY_KIND = {
   autoReply: { icon: 'repeat', tone: 'grey' },
@@ -74,7 +75,7 @@ export function CollapsedMessageRow({ message, onFoldChange }) {
   );
 }
 
-export function MessageHeaderRow({ message, onFoldChange }) {
+export function MessageHeaderRow({ message, highlight, onFoldChange }) {
   const [isSheetOpen, setIsSheetOpen] = useRecyclingState(false, [message.id]);
   const recipients = [...message.to, ...message.cc].join(', ');
   // A display name is easy to forge, so inbound mail always shows the address too.
@@ -111,6 +112,7 @@ export function MessageHeaderRow({ message, onFoldChange }) {
         )}
       </Row>
       <SendStatus message={message} />
+      <TruncationNotice message={message} highlight={highlight} />
       <RemoteImagesNotice message={message} />
       {isSheetOpen && <MessageDetailsSheet message={message} onClose={() => setIsSheetOpen(false)} />}
     </CardSlice>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Column, Pill, Row, Text } from '../../components';
 import { useRemoteImages } from './useRemoteImages';
 
@@ -13,8 +12,8 @@ export function RemoteImagesNotice({ message }) {
       <Text variant="caption" color="textMuted">
         {t('thread.imagesBlocked')}
       </Text>
-      <Row wrap gap={0} style={styles.actions}>
-        <Pill icon="image-outline" label={t('thread.loadImages')} onPress={allowMessage} />
+      <Row wrap gap={6}>
+        <Pill label={t('thread.loadImages')} onPress={allowMessage} />
         {Boolean(message.from) && (
           <Pill label={t('thread.alwaysLoadImages')} onPress={() => setSenderTrusted(true)} />
         )}
@@ -22,5 +21,3 @@ export function RemoteImagesNotice({ message }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ actions: { columnGap: 6 } });

@@ -20,7 +20,7 @@ const COMPONENTS_BY_ROW_TYPE = {
   quote: BlockRow,
   footer: MessageFooterRow,
 };
-const SPACED_ROW_TYPES = ['event', 'collapsed', 'footer'];
+const SPACED_ROW_TYPES = ['event', 'collapsed', 'header'];
 
 const getRowKey = (row) => row.id;
 const getRowType = (row) => row.rowType;
@@ -46,7 +46,7 @@ export function Thread({ ticket, header, highlight }) {
   }
 
   const listHeader = (
-    <Column gap={LIST_GAP} style={[styles.cell, styles.header]}>
+    <Column gap={LIST_GAP} style={styles.cell}>
       {header}
       {thread.hasEarlier && (
         <Button
@@ -79,9 +79,9 @@ export function Thread({ ticket, header, highlight }) {
           getItemType={getRowType}
           renderItem={renderRow}
           ListHeaderComponent={listHeader}
-          ListEmptyComponent={<View style={styles.cell}>{placeholder}</View>}
+          ListEmptyComponent={<View style={[styles.cell, styles.spaced]}>{placeholder}</View>}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.spaced}
+          contentContainerStyle={styles.content}
         />
         {hasUnseenMessage && (
           <View style={styles.floating}>
@@ -96,7 +96,7 @@ export function Thread({ ticket, header, highlight }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   cell: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center', paddingHorizontal: GUTTER },
-  header: { paddingTop: 12, paddingBottom: LIST_GAP },
-  spaced: { paddingBottom: LIST_GAP },
+  content: { paddingTop: 8, paddingBottom: GUTTER },
+  spaced: { paddingTop: LIST_GAP },
   floating: { position: 'absolute', bottom: 8, alignSelf: 'center' },
 });

@@ -30,6 +30,7 @@ function useFoldState(activeMatch) {
 
 /** Returns the `rows` of a ticket's thread. It starts with the latest messages, and only the newest expanded. */
 export function useThreadRows(ticketId, highlight) {
+  // Closing the match bar must not take away the messages around the last match.
   const [isSearched] = useState(Boolean(highlight));
   const [showsEarlier, setShowsEarlier] = useState(isSearched);
   const [foldsById, setFold] = useFoldState(highlight?.active);

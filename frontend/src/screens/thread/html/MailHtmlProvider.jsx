@@ -37,7 +37,8 @@ function buildEngineConfig(theme) {
       hr: { backgroundColor: colors.border },
       mark: { backgroundColor: tones.purple.fill, color: tones.purple.text },
       blockquote: {
-        ...block,
+        marginTop: 0,
+        marginBottom: 0,
         marginLeft: 0,
         marginRight: 0,
         paddingLeft: 6,

@@ -41,7 +41,12 @@ function ImagePlaceholder({ attributes, state }) {
   );
 }
 
-function Picture({ source, attributes, label, onPress }) {
+function hasBackground(tnode) {
+  return Boolean(tnode) && (Boolean(tnode.getNativeStyles().backgroundColor) || hasBackground(tnode.parent));
+}
+
+function Picture({ source, tnode, label, onPress }) {
+  const { attributes } = tnode;
   const styles = useStyles();
   const [naturalSize, setNaturalSize] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
@@ -62,13 +67,14 @@ function Picture({ source, attributes, label, onPress }) {
         contentFit="contain"
         onLoad={(event) => setNaturalSize(event.source)}
         onError={() => setHasFailed(true)}
-        style={[styles.image, { aspectRatio }]}
+        style={[styles.image, !hasBackground(tnode) && styles.whitePage, { aspectRatio }]}
       />
     </Frame>
   );
 }
 
-function EmbeddedImage({ message, attributes }) {
+function EmbeddedImage({ message, tnode }) {
+  const { attributes, markers } = tnode;
   const attachment = message.attachments.find(({ contentId }) => `cid:${contentId}` === attributes.src);
   const { url, status } = useAttachmentUrl(attachment?.storageKey);
   if (!url)
@@ -78,23 +84,20 @@ function EmbeddedImage({ message, attributes }) {
   return (
     <Picture
       source={{ uri: url, cacheKey: attachment.storageKey }}
-      attributes={attributes}
+      tnode={tnode}
       label={attributes.alt || attachment.fileName}
-      onPress={() => router.push(getAttachmentRoute(message, attachment))}
+      onPress={markers.anchor ? null : () => router.push(getAttachmentRoute(message, attachment))}
     />
   );
 }
 
-function RemoteImage({ message, attributes }) {
+function RemoteImage({ message, tnode }) {
+  const { attributes } = tnode;
   const { t } = useTranslation();
   const { isAllowed } = useRemoteImages(message);
   if (!isAllowed) return <ImagePlaceholder attributes={attributes} state="blocked" />;
   return (
-    <Picture
-      source={{ uri: attributes.src }}
-      attributes={attributes}
-      label={attributes.alt || t('thread.image')}
-    />
+    <Picture source={{ uri: attributes.src }} tnode={tnode} label={attributes.alt || t('thread.image')} />
   );
 }
 
@@ -109,19 +112,16 @@ export function MailImage({ tnode }) {
   // The key resets a recycled row, and retries a failed load after a reconnect.
   return (
     <View style={{ alignItems: ALIGNMENTS[tnode.styles.nativeTextFlow.textAlign] ?? 'flex-start' }}>
-      <ImageComponent
-        key={`${message.id}/${attributes.src}/${isOffline}`}
-        message={message}
-        attributes={attributes}
-      />
+      <ImageComponent key={`${message.id}/${attributes.src}/${isOffline}`} message={message} tnode={tnode} />
     </View>
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
   frame: { maxWidth: '100%', marginVertical: 4 },
-  // Transparent pictures are drawn for a white page.
-  image: { width: '100%', borderRadius: 4, backgroundColor: lightTheme.colors.card },
+  image: { width: '100%', borderRadius: 4 },
+  // Outside a coloured block, a transparent picture was drawn for a white page.
+  whitePage: { backgroundColor: lightTheme.colors.card },
   placeholder: {
     maxWidth: '100%',
     marginVertical: 4,

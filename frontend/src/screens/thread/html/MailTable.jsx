@@ -9,7 +9,7 @@ function TableCell({ slot: { node, width }, kind }) {
   const styles = useStyles();
   const backgroundColor = node?.getNativeStyles().backgroundColor;
   const isOwnColor = backgroundColor !== node?.parent.getNativeStyles().backgroundColor;
-  const frameStyle = kind === 'layout' ? isOwnColor && styles.colouredCell : styles.gridCell;
+  const frameStyle = kind === 'layout' ? isOwnColor && styles.coloredCell : styles.gridCell;
   return (
     <View style={[styles.cell, frameStyle, { width, flexGrow: width, backgroundColor }]}>
       {node && <TNodeChildrenRenderer tnode={node} />}
@@ -70,5 +70,5 @@ const useStyles = defineStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  colouredCell: { padding: 8 },
+  coloredCell: { padding: 8 },
 }));
