@@ -9,11 +9,8 @@ import { getProgressValues } from './ChecklistProgress';
 import { TemplateSheet } from './StartChecklistSheets';
 import { useStartChecklist } from './useStartChecklist';
 
-/**
- * The checklists of `ticketId`, or else of `clientId`. `onNavigate` runs before another screen opens, so
- * that a surrounding sheet can close.
- */
-export function ChecklistGroup({ ticketId, clientId, onNavigate }) {
+/** The checklists of `ticketId`, or else of `clientId`. */
+export function ChecklistGroup({ ticketId, clientId }) {
   const { t } = useTranslation();
   const canWork = usePermission('desk.work');
   const startChecklist = useStartChecklist();
@@ -21,16 +18,6 @@ export function ChecklistGroup({ ticketId, clientId, onNavigate }) {
   const target = ticketId ? { ticketId } : { clientId };
   const { records, hasMore, loadMore } = useQuery(queryChecklists(target));
   if (records.length === 0 && !canWork) return null;
-
-  function openChecklist(checklistId) {
-    onNavigate?.();
-    router.push(`/checklists/${checklistId}`);
-  }
-
-  function handleTemplate(template) {
-    onNavigate?.();
-    startChecklist(template, target);
-  }
 
   return (
     <>
@@ -42,7 +29,7 @@ export function ChecklistGroup({ ticketId, clientId, onNavigate }) {
             tone={checklist.status === 'complete' ? 'green' : 'purple'}
             label={checklist.title}
             hint={t('operations.checklists.progress', getProgressValues(checklist))}
-            onPress={() => openChecklist(checklist.id)}
+            onPress={() => router.push(`/checklists/${checklist.id}`)}
           />
         ))}
         {hasMore && (
@@ -59,8 +46,8 @@ export function ChecklistGroup({ ticketId, clientId, onNavigate }) {
       </RowGroup>
       {isSheetOpen && (
         <TemplateSheet
-          onSelect={handleTemplate}
-          onNavigate={onNavigate}
+          onSelect={(template) => startChecklist(template, target)}
+
           onClose={() => setIsSheetOpen(false)}
         />
       )}

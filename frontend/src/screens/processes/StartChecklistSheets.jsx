@@ -8,8 +8,8 @@ import { ClientSheet } from '../clients/ClientField';
 import { TicketSheet } from '../ticket/TicketField';
 import { useStartChecklist } from './useStartChecklist';
 
-/** Calls `onSelect(template)`. `onNavigate` runs before it opens the template form instead. */
-export function TemplateSheet({ onSelect, onNavigate, onClose }) {
+/** Calls `onSelect(template)`. */
+export function TemplateSheet({ onSelect, onClose }) {
   const { t } = useTranslation();
   const { records, status } = useQuery(queryProcesses());
   const options = records.map(({ id, title, steps }) => ({
@@ -22,7 +22,6 @@ export function TemplateSheet({ onSelect, onNavigate, onClose }) {
 
   function openTemplateForm() {
     onClose();
-    onNavigate?.();
     router.push('/process/new');
   }
 
