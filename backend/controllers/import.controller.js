@@ -2,10 +2,10 @@ import { buildAsset } from '../domain/assets.js';
 import { buildContact } from '../domain/clients.js';
 import { CommandError } from '../domain/errors.js';
 import { IMPORT_TYPES } from '../domain/imports/importTypes.js';
-import { queryAllRecords, queryAssetsInLabelRange } from '../domain/queries/imports.js';
+import { queryAllRecords } from '../domain/queries/imports.js';
 import { allocateLabels } from '../services/assetLabels.js';
 import { getClient, getContact } from '../services/clients.js';
-import { findAllRecords } from '../services/findAllRecords.js';
+import { findTakenLabels } from '../services/findTakenLabels.js';
 import { addVaultEntry } from '../services/vault/entries.js';
 import { createClient } from './client.controller.js';
 
@@ -50,14 +50,6 @@ export async function importContacts({ store }, { records }) {
   return createEach(await findUnsavedRecords(store, 'contacts', records), async (contact) => {
     store.create(`contacts/${contact.id}`, buildContact(contact, await getClient(store, contact.clientId)));
   });
-}
-
-// The app sends assets in label order, so one range query covers a batch and little else.
-async function findTakenLabels(store, labels) {
-  if (labels.length === 0) return new Set();
-  const sortedLabels = labels.toSorted();
-  const query = queryAssetsInLabelRange({ firstLabel: sortedLabels[0], lastLabel: sortedLabels.at(-1) });
-  return new Set((await findAllRecords(store, query, { select: ['label'] })).map(({ label }) => label));
 }
 
 async function allocateLabelsExcept(store, count, excludedLabels) {

@@ -1,19 +1,18 @@
-import { addDays, getZonedDate, getZonedParts, toInstant } from './dates.js';
+import { addDays, DAY_MS, getZonedDate, getZonedParts, toInstant } from './dates.js';
 
-// Pickers drop seconds, so an instant whose date and clock time were not changed is kept exactly.
-function resolveInstant(date, clockTime, timeZone, previousInstant) {
-  const previous = previousInstant && getZonedParts(previousInstant, timeZone);
-  const isUnchanged = previous?.date === date && previous.clockTime === clockTime;
-  return isUnchanged ? previousInstant : toInstant(date, clockTime, timeZone);
-}
-
-/** Returns `{ start, end }`. An `endTime` before `startTime` is on the next day. `entry` is the one being edited. */
+/**
+ * Returns `{ start, end }`. An `endTime` before `startTime` is on the next day. Pickers drop seconds and
+ * cannot tell a repeated hour apart, so an unchanged time keeps the instant of `entry`, the one being edited.
+ */
 export function resolveRangePeriod({ date, startTime, endTime }, timeZone, entry) {
-  const endDate = endTime < startTime ? addDays(date, 1) : date;
-  return {
-    start: resolveInstant(date, startTime, timeZone, entry?.start),
-    end: resolveInstant(endDate, endTime, timeZone, entry?.end),
-  };
+  const hasClockTime = (instant, clockTime) => getZonedParts(instant, timeZone).clockTime === clockTime;
+  const isSameDate = Boolean(entry?.end) && getZonedDate(entry.start, timeZone) === date;
+  const start =
+    isSameDate && hasClockTime(entry.start, startTime) ? entry.start : toInstant(date, startTime, timeZone);
+
+  const isEndUnchanged = isSameDate && hasClockTime(entry.end, endTime);
+  if (isEndUnchanged && entry.end > start && entry.end - start <= DAY_MS) return { start, end: entry.end };
+  return { start, end: toInstant(endTime < startTime ? addDays(date, 1) : date, endTime, timeZone) };
 }
 
 /** Returns `{ start, minutes }`. `start` only dates and orders the entry: it is `instant` if that is on `date`. */

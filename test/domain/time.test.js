@@ -75,6 +75,12 @@ describe('periods from pickers', () => {
     assert.deepEqual(period, { start: entry.start, end: Date.parse('2026-06-01T09:40Z') });
   });
 
+  test('an entry in the hour that repeats when clocks go back is kept as it is', () => {
+    const entry = { start: Date.parse('2026-11-01T01:50-04:00'), end: Date.parse('2026-11-01T01:10-05:00') };
+    const range = { date: '2026-11-01', startTime: '01:50', endTime: '01:10' };
+    assert.deepEqual(resolveRangePeriod(range, NEW_YORK, entry), entry);
+  });
+
   test('a typed duration lands on the picked date in every zone', () => {
     const zoneArbitrary = fc.constantFrom(
       'America/Los_Angeles',

@@ -2,7 +2,7 @@ import { MAX_ENTRY_MINUTES } from '@rovedesk/backend/domain/time.js';
 import { isRateMissing } from '@rovedesk/backend/domain/timeEntries.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Column, Row, Text, Touchable } from '../../components';
+import { Badge, Row, Text, Touchable } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
 import { formatDuration } from '../../utils/format';
 import { formatEntryRange, formatTicketTitle } from './timeFormat';
@@ -32,38 +32,46 @@ export function EntryRow({
   const { t } = useTranslation();
   const { timeZone } = useWorkspace();
   const badges = getBadges(entry, isOverlapping);
-  const details = [caption, entry.workType, entry.end && formatEntryRange(entry, timeZone)];
   const Container = onPress ? Touchable : View;
 
   return (
     <Container {...(onPress && { onPress })} style={styles.row}>
-      <Column grow gap={3}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+      <Row gap={12} align="flex-start">
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {details.filter(Boolean).join(' · ')}
+        <Text variant="bodyStrong" color="primary">
+          {formatDuration(entry.minutes)}
         </Text>
-        {Boolean(entry.note) && (
-          <Text variant="small" color="textSecondary" numberOfLines={3}>
-            {entry.note}
+      </Row>
+      <Row wrap gap={2} justify="space-between" style={styles.details}>
+        <Text variant="caption" color="textMuted">
+          {[caption, entry.workType].filter(Boolean).join(' · ')}
+        </Text>
+        {Boolean(entry.end) && (
+          <Text variant="caption" color="textMuted">
+            {formatEntryRange(entry, timeZone)}
           </Text>
         )}
-        {badges.length > 0 && (
-          <Row wrap gap={6}>
-            {badges.map(({ name, ...badge }) => (
-              <Badge key={name} {...badge} label={t(`time.badges.${name}`)} />
-            ))}
-          </Row>
-        )}
-      </Column>
-      <Text variant="bodyStrong" color="primary">
-        {formatDuration(entry.minutes)}
-      </Text>
+      </Row>
+      {Boolean(entry.note) && (
+        <Text variant="small" color="textSecondary" numberOfLines={3}>
+          {entry.note}
+        </Text>
+      )}
+      {badges.length > 0 && (
+        <Row wrap gap={6}>
+          {badges.map(({ name, ...badge }) => (
+            <Badge key={name} {...badge} label={t(`time.badges.${name}`)} />
+          ))}
+        </Row>
+      )}
     </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  row: { gap: 3, paddingHorizontal: 14, paddingVertical: 12 },
+  title: { flex: 1 },
+  details: { columnGap: 12 },
 });

@@ -2,7 +2,8 @@ import { importBatchCommands, importCommands } from '@rovedesk/backend/domain/co
 import { IMPORT_BATCH_SIZE } from '@rovedesk/backend/domain/imports/importTypes.js';
 import { buildRowError, listRequiredTypes, planImport } from '@rovedesk/backend/domain/imports/planImport.js';
 
-// Rows with a label go first, so that a label allocated to another row cannot take theirs.
+// In label order, the server checks a batch with one range query. Rows with no label go last, so that a
+// label allocated to one of them cannot be another row's.
 function compareLabels({ fields: left }, { fields: right }) {
   if (!left.label || !right.label) return Number(!left.label) - Number(!right.label);
   return left.label < right.label ? -1 : 1;
