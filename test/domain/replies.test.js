@@ -12,7 +12,7 @@ import {
   MAX_MESSAGE_TEXT_LENGTH,
   messageCommands,
 } from '../../backend/domain/commands/messages.js';
-import { decodeText } from '../../backend/domain/mailHtml.js';
+import { extractText } from '../../backend/domain/mailHtml.js';
 import { buildMessage } from '../../backend/domain/messages.js';
 import { renderTextAsHtml } from '../../backend/domain/outboundMessages.js';
 import { findDefaultSource, getReplyRecipients } from '../../backend/domain/replyRecipients.js';
@@ -115,7 +115,7 @@ test('any text renders as that text, with no markup of its own', () => {
       .replace(/^<div>|<\/div>$|<a href="https:[^"<>\s]*">|<\/a>/g, '')
       .replaceAll('<br />', '\n');
     assert.doesNotMatch(content, /[<>]/);
-    assert.equal(decodeText(content).replaceAll('\u00A0', ' '), text);
+    assert.equal(extractText(content).replaceAll('\u00A0', ' '), text);
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
 });
