@@ -26,6 +26,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 96 }),
   };
 });
+// The library's own mock of RectButton drops its children.
+jest.mock('react-native-gesture-handler', () => ({
+  ...jest.requireActual('react-native-gesture-handler'),
+  RectButton: jest.requireActual('react-native').View,
+}));
 jest.mock('../../frontend/src/screens/inbox/TicketSummary', () => ({
   TicketSummary: jest.fn(jest.requireActual('../../frontend/src/screens/inbox/TicketSummary').TicketSummary),
 }));
@@ -49,12 +54,21 @@ async function renderInbox() {
     connection: { store: emptyStore, isOffline: () => true },
     liveQueries: { store: emptyStore, subscribe: jest.fn() },
     deviceValues: { store: emptyStore, setValue: jest.fn().mockResolvedValue() },
-    outbox: { addListener: jest.fn(), getItem: () => ({ patches: [] }) },
+    outbox: {
+      addListener: jest.fn(),
+      getItem: () => ({ wasSent: true, patches: [{ path: 'tickets/ticket-2' }] }),
+    },
     submit: jest.fn(),
   };
   renderWithProviders(<InboxList onOpenTicket={jest.fn()} />, { session });
   await screen.findByText('Case 4');
   return session;
+}
+
+function performRowAction(subject, actionName) {
+  return act(async () =>
+    fireEvent(screen.getByText(subject), 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -70,11 +84,18 @@ test('a change to one ticket renders one row', async () => {
 
 test('a screen reader takes a ticket without a swipe', async () => {
   const { submit } = await renderInbox();
-  const event = { nativeEvent: { actionName: 'take' } };
-  await act(async () => fireEvent(screen.getByText('Case 2'), 'accessibilityAction', event));
+  await performRowAction('Case 2', 'take');
   expect(submit).toHaveBeenCalledWith(
     ticketCommands.take,
     { ticketId: 'ticket-2', seenAssigneeId: null },
     { summary: 'You took #1003' },
   );
+});
+
+test('undo shows a ticket that was evicted from the cache, without the server', async () => {
+  const { recordCache } = await renderInbox();
+  await performRowAction('Case 2', 'take');
+  act(() => recordCache.updateServerRecords('tickets', [], ['ticket-2']));
+  await act(async () => fireEvent.press(screen.getByText('Undo')));
+  expect(screen.getByText('Case 2')).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text, Touchable } from '../../components';
 import { TOUCH_TARGET } from '../../config/theme';
+import { useToaster } from '../../context/ToastProvider';
 import { useDismissKey } from '../../hooks/useDismissKey';
 import { useTicketActions } from '../ticket/useTicketActions';
 
@@ -18,7 +20,11 @@ const ICONS_BY_ACTION = {
 export function BulkBar({ tickets, onEdit, onClose }) {
   const { t } = useTranslation();
   const actions = useTicketActions();
+  const toaster = useToaster();
   useDismissKey(onClose);
+
+  // The previous action's toast would cover the bar.
+  useEffect(() => toaster.dismiss(), [toaster]);
 
   function archiveTickets() {
     onClose();

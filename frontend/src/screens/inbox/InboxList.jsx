@@ -3,7 +3,7 @@ import { getNextWorkingMorning } from '@rovedesk/backend/domain/businessHours.js
 import { MAX_BULK_TICKET_COUNT } from '@rovedesk/backend/domain/tickets.js';
 import { parseView } from '@rovedesk/backend/domain/ticketViews.js';
 import { t } from 'i18next';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { RecordList, Screen } from '../../components';
 import { usePermission, useWorkspace } from '../../hooks/useMember';
 import { useTicketActions } from '../ticket/useTicketActions';
@@ -40,6 +40,9 @@ export function InboxList({ activeTicketId, onOpenTicket }) {
   const selection = useTicketSelection(result, listKey);
   const { isSelecting, selectedIds, selectedTickets, stopSelecting } = selection;
   const { openEditor, editorSheet } = useTicketEditor({ onSaved: stopSelecting });
+
+  // Ending a selection renders every row, which must not delay the result of the bulk action.
+  const wasSelecting = useDeferredValue(isSelecting);
 
   const snoozeUntilMorning = useCallback(
     (ticket) => {
@@ -81,7 +84,7 @@ export function InboxList({ activeTicketId, onOpenTicket }) {
             ticket={ticket}
             canEdit={canEdit}
             isActive={ticket.id === activeTicketId}
-            isSelecting={isSelecting}
+            isSelecting={isSelecting || wasSelecting}
             isSelected={selectedIds.has(ticket.id)}
             onOpen={onOpenTicket}
             onToggle={selection.toggleTicket}

@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { memo, useLayoutEffect, useRef } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RectButton } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -62,12 +62,16 @@ export const SwipeableTicketRow = memo(function SwipeableTicketRow({
   const editActionNames = canTake ? ['take', 'snooze', 'select'] : ['snooze', 'select'];
   const actionNames = ['activate', ...(canEdit ? editActionNames : [])];
 
-  function handleSwipe(direction) {
-    selectionAsync();
-    swipeableRef.current.close();
-    if (direction === 'right') handlers.take();
-    else handlers.snooze();
-  }
+  // Swipeable rebuilds its worklets whenever this function changes.
+  const handleSwipe = useCallback(
+    (direction) => {
+      selectionAsync();
+      swipeableRef.current?.close();
+      if (direction === 'right') onTake(ticket);
+      else onSnooze(ticket);
+    },
+    [ticket, onTake, onSnooze],
+  );
 
   function handleLongPress() {
     selectionAsync();
