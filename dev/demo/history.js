@@ -40,7 +40,7 @@ const CONTACT_IDS = [
 const ASSIGNEE_KEYS = ['tech', 'tech', 'tech2', 'tech2', 'lead'];
 const LAST_TICKET_NUMBER = 1000;
 // The time demo fills the latest weeks, with timesheets whose totals must stay correct.
-const RECENT_TIME_DAY_COUNT = 14;
+const RECENT_TIME_DAY_COUNT = 7;
 
 /** Returns a number from 0 to 1 that depends only on `key`. */
 function getFraction(key) {

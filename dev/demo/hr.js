@@ -37,7 +37,7 @@ const REVIEWS = [
 
 function buildShifts(demo, { businessHours, timeZone }, now) {
   const shifts = {};
-  for (const [memberIndex, memberKey] of ['admin', 'lead', 'tech', 'sales', 'owner'].entries()) {
+  for (const [memberIndex, memberKey] of ['owner', 'lead', 'tech', 'tech2', 'sales'].entries()) {
     for (let ageInDays = 0; ageInDays < SHIFT_DAY_COUNT; ageInDays += 1) {
       const date = addDays(getZonedDate(now, timeZone), -ageInDays);
       const earlyMinutes = (ageInDays * 7 + memberIndex * 11) % 25;
@@ -62,7 +62,7 @@ function listTimeOffRequests(today) {
     to: addDays(date, lastOffset),
   });
   return [
-    { memberKey: 'tech2', type: 'training', ...getRange(today, -1, 3), status: 'approved' },
+    { memberKey: 'admin', type: 'training', ...getRange(today, -1, 3), status: 'approved' },
     { memberKey: 'tech', type: 'holiday', ...getRange(monday, -42, -38), status: 'approved' },
     { memberKey: 'lead', type: 'holiday', ...getRange(monday, 14, 18), status: 'approved' },
     { memberKey: 'tech', type: 'holiday', ...getRange(monday, 17, 22), note: 'My sister’s wedding.' },
@@ -83,7 +83,7 @@ export async function seedHr(demo) {
     await demo.run(memberKey, timeOffCommands.request, { ...request, requestId }, { now: requestedAt });
     if (status)
       await demo.run(
-        'admin',
+        'owner',
         timeOffCommands.decide,
         { requestId, status },
         { now: requestedAt + 90 * MINUTE_MS },

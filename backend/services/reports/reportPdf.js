@@ -23,7 +23,9 @@ function formatWeekLabel({ from, to }) {
 
 function formatMinutes(minutes) {
   if (minutes === null) return NO_VALUE;
-  return minutes < 60 ? `${minutes}m` : `${Math.floor(minutes / 60)}h ${minutes % 60}m`;
+  if (minutes < 60) return `${minutes}m`;
+  const hours = Math.floor(minutes / 60);
+  return minutes % 60 === 0 ? `${hours}h` : `${hours}h ${minutes % 60}m`;
 }
 
 const SUMMARY_FIGURES = [

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Column,
   IconButton,
+  Notice,
   OptionSheet,
   Pill,
   ResultState,
@@ -84,6 +85,7 @@ export function DashboardScreen() {
     value: dashboard,
     fetchedAt,
     status,
+    fetchStatus,
     retry,
   } = useServerRead(reportCommands.getDashboard, { period, clientId });
   useRefocusEffect(retry);
@@ -94,7 +96,10 @@ export function DashboardScreen() {
       title={t('sections.dashboards')}
       subtitle={
         dashboard &&
-        t('dashboards.subtitle', { range: formatDateRange(dashboard.range), time: formatListTime(fetchedAt) })
+        t(fetchStatus === 'loading' ? 'dashboards.refreshing' : 'dashboards.subtitle', {
+          range: formatDateRange(dashboard.range),
+          time: formatListTime(fetchedAt),
+        })
       }
       actions={<IconButton icon="refresh" label={t('dashboards.refresh')} onPress={retry} />}
       toolbar={
@@ -106,6 +111,13 @@ export function DashboardScreen() {
         </ToolbarItem>
       }
     >
+      {dashboard && fetchStatus === 'error' && (
+        <Notice
+          tone="amber"
+          message={t('dashboards.refreshFailed')}
+          actions={[{ label: t('common.retry'), onPress: retry }]}
+        />
+      )}
       {dashboard ? (
         <DashboardCards dashboard={dashboard} clientId={clientId} />
       ) : (

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Skeleton } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
-import { formatDate, formatDateTime, formatMoney } from '../../utils/format';
+import { formatDate, formatDateTime } from '../../utils/format';
 import { TicketRow } from '../inbox/TicketRow';
+import { SalesRow } from '../sales/list/SalesRow';
 import { EntryRow } from '../time/EntryRow';
 
 const openTicket = (ticketId) => router.push(`/tickets/${ticketId}`);
+const openQuote = (quoteId) => router.push(`/quotes/${quoteId}`);
 
 function LinkedTicketRow({ record }) {
   return <TicketRow ticket={record} onPress={openTicket} />;
@@ -44,19 +46,8 @@ function TimeEntryRow({ record: entry }) {
   );
 }
 
-function QuoteRow({ record: quote }) {
-  return (
-    <RowGroup>
-      <ListRow
-        icon="pricetags"
-        tone="green"
-        label={quote.title}
-        hint={quote.clientName}
-        value={formatMoney(quote.total, quote.currency)}
-        onPress={() => router.push(`/quotes/${quote.id}`)}
-      />
-    </RowGroup>
-  );
+function QuoteRow({ record }) {
+  return <SalesRow type="quote" record={record} onOpen={openQuote} />;
 }
 
 export const ROW_COMPONENTS_BY_COLLECTION = {

@@ -1,4 +1,5 @@
 import { queryTimeOffByStatus } from '@rovedesk/backend/domain/queries/hr.js';
+import { queryTimesheetsAwaitingApproval } from '@rovedesk/backend/domain/queries/time.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ export function ApprovalsTab() {
   const { getMemberName } = useTeam();
   const [status, setStatus] = useState('requested');
   const result = useQuery(queryTimeOffByStatus({ status }));
+  const timesheetCount = useQuery(queryTimesheetsAwaitingApproval()).records.length;
   const header = (
     <Column gap={12}>
       <RowGroup>
@@ -21,7 +23,7 @@ export function ApprovalsTab() {
           icon="time"
           tone="green"
           label={t('hr.approvals.timesheets')}
-          hint={t('hr.approvals.timesheetsHint')}
+          hint={t('hr.approvals.timesheetsHint', { count: timesheetCount })}
           onPress={() => router.push('/timesheets')}
         />
       </RowGroup>

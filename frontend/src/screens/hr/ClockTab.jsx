@@ -35,10 +35,25 @@ function ClockedInTeammates() {
 
 export function ClockTab() {
   const { t } = useTranslation();
-  const result = useQuery(queryOwnShifts({ memberId: useMember().id }));
+  const { id: memberId } = useMember();
+  const result = useQuery(queryOwnShifts({ memberId }));
   const header = (
     <Column gap={16}>
       <ClockCard shifts={result.records} />
+      <RowGroup>
+        <ListRow
+          icon="people"
+          tone="blue"
+          label={t('sections.people')}
+          onPress={() => router.navigate('/people')}
+        />
+        <ListRow
+          icon="ribbon"
+          tone="purple"
+          label={t('hr.reviews.mine')}
+          onPress={() => router.push(`/person/${memberId}`)}
+        />
+      </RowGroup>
       <ClockedInTeammates />
       <Text role="heading" aria-level={2} variant="overline" color="textMuted">
         {t('hr.shifts.mine')}

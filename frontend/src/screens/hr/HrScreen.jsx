@@ -1,7 +1,8 @@
 import { queryTimeOffByStatus } from '@rovedesk/backend/domain/queries/hr.js';
+import { queryTimesheetsAwaitingApproval } from '@rovedesk/backend/domain/queries/time.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, Segments } from '../../components';
+import { Screen, Segments } from '../../components';
 import { usePermission } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { ApprovalsTab } from './ApprovalsTab';
@@ -15,6 +16,7 @@ export function HrScreen() {
   const params = useLocalSearchParams();
   const canApprove = usePermission('workspace.manage');
   const waitingRequests = useQuery(queryTimeOffByStatus({ status: 'requested' })).records;
+  const waitingTimesheets = useQuery(canApprove ? queryTimesheetsAwaitingApproval() : null).records;
   const tabs = canApprove ? ['clock', 'timeOff', 'approvals'] : ['clock', 'timeOff'];
   const tab = tabs.includes(params.tab) ? params.tab : 'clock';
   const Tab = COMPONENTS_BY_TAB[tab];
@@ -31,14 +33,9 @@ export function HrScreen() {
           options={tabs.map((value) => ({
             value,
             label: t(`hr.tabs.${value}`),
-            count: value === 'approvals' ? waitingRequests.length : 0,
+            count: value === 'approvals' ? waitingRequests.length + waitingTimesheets.length : 0,
           }))}
         />
-      }
-      footer={
-        tab === 'timeOff' && (
-          <Button icon="add" label={t('hr.timeOff.request')} onPress={() => router.push('/time-off/new')} />
-        )
       }
     >
       <Tab />

@@ -57,7 +57,9 @@ export function ShiftSheet({ shift, onClose }) {
         <TimeField grow form={form} name="start" label={t('hr.shifts.start')} />
         <TimeField grow form={form} name="end" label={t('hr.shifts.end')} />
       </Row>
-      <Button variant="danger" icon="trash-outline" label={t('hr.shifts.delete')} onPress={removeShift} />
+      <Row>
+        <Button variant="danger" icon="trash-outline" label={t('hr.shifts.delete')} onPress={removeShift} />
+      </Row>
     </FormSheet>
   );
 }

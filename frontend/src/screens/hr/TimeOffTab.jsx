@@ -2,7 +2,7 @@ import { addDays } from '@rovedesk/backend/domain/dates.js';
 import { queryOwnTimeOff } from '@rovedesk/backend/domain/queries/hr.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Column, RecordList, Text } from '../../components';
+import { Button, Column, RecordList, Text } from '../../components';
 import { useMember } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../time/useToday';
@@ -18,6 +18,7 @@ export function TimeOffTab() {
   const result = useQuery(queryOwnTimeOff({ memberId: member.id }));
   const header = (
     <Column gap={16}>
+      <Button icon="add" label={t('hr.timeOff.request')} onPress={() => router.push('/time-off/new')} />
       <AbsenceGroup
         title={t('hr.absences.upcoming', { count: UPCOMING_DAY_COUNT })}
         from={today}
