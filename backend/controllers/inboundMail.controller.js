@@ -1,5 +1,6 @@
 import { CommandError } from '../domain/errors.js';
 import { splitHtml } from '../domain/mailHtml.js';
+import { getMessagePath } from '../domain/outboundMessages.js';
 import { CHUNKS_PER_REQUEST, loadFullMessage, loadOriginal } from '../services/inbound/originalMail.js';
 import { receiveMail } from '../services/inbound/receiveMail.js';
 import { InvalidMailError } from '../services/mailReader/InvalidMailError.js';
@@ -40,7 +41,7 @@ export async function handleInboundMail(services, request, response) {
 }
 
 async function getReceivedMessage(store, { ticketId, messageId }) {
-  const message = await store.get(`tickets/${ticketId}/messages/${messageId}`);
+  const message = await store.get(getMessagePath(ticketId, messageId));
   if (!message?.original) throw new CommandError('not-found', 'That message has no original email.');
   return message;
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { buildClient } from '../../backend/domain/clients.js';
 import { noteCommands } from '../../backend/domain/commands/notes.js';
 import { MAX_QUERY_LENGTH, MAX_RESULT_COUNT, searchCommands } from '../../backend/domain/commands/search.js';
+import { buildMessage } from '../../backend/domain/messages.js';
 import { getSearchCollection } from '../../backend/domain/queries/search.js';
 import { buildTicket } from '../../backend/domain/tickets.js';
 import { reindexWorkspace } from '../../backend/services/search/reindexWorkspace.js';
@@ -170,14 +171,18 @@ test('a job that read its record earlier does not overwrite a later one', async 
   const workspace = await createWorkspaceWith({ 'clients/c': buildClient({ name: 'Renamed' }) });
   await workspace.drainJobs();
 
-  await indexRecords(await workspace.openScope(), 'client', [{ id: 'c', name: 'Former' }], 0);
+  await indexRecords(await workspace.openScope(), {
+    type: 'client',
+    records: [{ id: 'c', name: 'Former' }],
+    indexedAt: 0,
+  });
 
   assert.deepEqual(await searchIds(workspace, 'renamed'), ['c']);
 });
 
 test('reindexing covers every page of records and removes orphaned entries', async () => {
   const workspace = await backend.createWorkspace();
-  const entries = Array.from({ length: 101 }, (_, index) => [
+  const entries = Array.from({ length: 501 }, (_, index) => [
     `clients/c${index}`,
     buildClient({ name: `Firm ${index}` }),
   ]);
@@ -188,8 +193,24 @@ test('reindexing covers every page of records and removes orphaned entries', asy
 
   const recordCount = await reindexWorkspace(await workspace.openScope());
 
-  assert.equal(recordCount, 101);
-  assert.equal((await workspace.list(getSearchCollection('client'))).length, 101);
+  assert.equal(recordCount, 501);
+  assert.equal((await workspace.list(getSearchCollection('client'))).length, 501);
+});
+
+test('reindexing gives each ticket its own mail and notes', async () => {
+  const workspace = await backend.createWorkspace();
+  const ticketIds = ['first', 'last'];
+  for (const id of ticketIds) {
+    await workspace.seed({
+      [`tickets/${id}`]: buildTicket({}, 1),
+      [`tickets/${id}/messages/message`]: buildMessage({ bodyHtml: `${id}mail`, sentAt: 1 }),
+      [`tickets/${id}/notes/note`]: { text: `${id}note`, createdAt: 1 },
+    });
+  }
+
+  await reindexWorkspace(await workspace.openScope());
+
+  for (const id of ticketIds) assert.deepEqual(await searchIds(workspace, `${id}mail ${id}note`), [id]);
 });
 
 test('punctuation alone finds nothing', async () => {

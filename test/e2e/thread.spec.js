@@ -111,6 +111,19 @@ test('a long thread opens at its newest message and pages back', async ({ worksp
   await expect(page.getByText('Desk 41 is patched.')).toBeInViewport();
 });
 
+test('my reply to a long mail scrolls into view', async ({ workspace, openApp }) => {
+  const { ticketId } = await deliverMail(workspace, { text: `The log follows.${'\nAn entry'.repeat(150)}` });
+  const { page } = await openApp('tech', `/tickets/${ticketId}`);
+  await expect(page.getByText('The log follows.')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Reply', exact: true }).last().click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Thanks for the log.');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeHidden();
+  await expect(getVisibleText(page, 'Thanks for the log.')).toBeInViewport();
+});
+
 test('a mail too long for one document can be read whole and downloaded', async ({ workspace, openApp }) => {
   const rawMail = await buildRawMail({
     html: `<p>See below.</p><p>On 5 Jan 2027, Lee wrote:</p><blockquote>${'<p>Older words</p>'.repeat(8000)}</blockquote>`,

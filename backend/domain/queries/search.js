@@ -1,7 +1,7 @@
 import { SEARCH_TYPES } from '../search/searchTypes.js';
 import { defineQuery } from './defineQuery.js';
 
-const INDEXING_PAGE_SIZE = 100;
+const INDEXING_PAGE_SIZE = 500;
 
 export function getSearchCollection(type) {
   return `searchIndex/${type}/searchEntries`;

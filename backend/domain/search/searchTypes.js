@@ -1,4 +1,5 @@
 import { hasPermission } from '../roles.js';
+import { getReference } from '../salesDocuments.js';
 
 const WORDS = { matching: 'word' };
 const PREFIXES = { matching: 'prefix' };
@@ -50,7 +51,7 @@ export const SEARCH_TYPES = {
     collection: 'quotes',
     permission: 'sales.work',
     fields: {
-      number: { ...WORDS, getText: (number) => `Q-${number}` },
+      number: { ...WORDS, getText: (number) => getReference('quote', { number }) },
       title: PREFIXES,
       clientName: PREFIXES,
       contactName: PREFIXES,

@@ -1,3 +1,4 @@
+import { getMessagePath } from '../../domain/outboundMessages.js';
 import { queryTicketMessages } from '../../domain/queries/messages.js';
 import { parseDeskMessageId } from '../mailThreading.js';
 import { failMessage } from '../outbound/failMessage.js';
@@ -6,7 +7,7 @@ const MAX_NAMED_RECIPIENT_COUNT = 5;
 
 async function findBouncedMessage(store, ticketId, { originalMessageIds, recipients }) {
   const deskId = originalMessageIds.map(parseDeskMessageId).find(Boolean);
-  const namedMessage = deskId && (await store.get(`tickets/${ticketId}/messages/${deskId.messageId}`));
+  const namedMessage = deskId && (await store.get(getMessagePath(ticketId, deskId.messageId)));
   if (namedMessage) return namedMessage;
 
   // The relay replaced our Message-ID, so the best evidence is the latest mail to a failed address.

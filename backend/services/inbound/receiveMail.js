@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../domain/dates.js';
 import { buildPreview } from '../../domain/messages.js';
+import { getMessagePath, MAX_PARTICIPANT_COUNT } from '../../domain/outboundMessages.js';
 import { alertTicketWatchers } from '../alerts.js';
 import { hashText } from '../secrets.js';
 import { changeTicket, openTicket } from '../tickets.js';
@@ -10,8 +11,6 @@ import { findThreadTicketId, findTicketIdByDeskMessageId, registerMessageId } fr
 import { matchSender } from './matchSender.js';
 import { deleteOriginal, saveOriginal } from './originalMail.js';
 import { removeAttachments, storeAttachments } from './storeAttachments.js';
-
-const MAX_PARTICIPANT_COUNT = 200;
 
 // Without a Date header the day of arrival stands in, or a device's next identical alarm would be lost.
 function getReceiptPath({ messageId, from, sentAt, contentHash }, now) {
@@ -79,7 +78,7 @@ async function saveMail(context, reader, mail, storedFiles) {
     : await startThread(context, message, await matchSender(reader, message, workspace.deskAddress));
 
   const messageId = randomUUID();
-  store.create(`tickets/${ticket.id}/messages/${messageId}`, message);
+  store.create(getMessagePath(ticket.id, messageId), message);
   await registerMessageId(store, message);
   if (!message.automatic) {
     const body = [message.fromName || message.from, ticket.preview].filter(Boolean).join(': ');

@@ -2,6 +2,7 @@ import { getSearchCollection, querySearchEntriesOfRecord } from '../../domain/qu
 import { listRecordPassages } from '../../domain/search/passages.js';
 import { SEARCH_TYPES } from '../../domain/search/searchTypes.js';
 import { buildEntries, MAX_ENTRY_TERM_COUNT } from './buildEntries.js';
+import { loadThreads } from './loadThreads.js';
 import { loadThreadPassages } from './threadPassages.js';
 
 const LATEST_INSTANT = 9_999_999_999_999;
@@ -13,8 +14,8 @@ function getEntryPath(type, record, entryIndex) {
   return `${getSearchCollection(type)}/${LATEST_INSTANT - (record.createdAt ?? 0)}_${record.id}_${entryIndex}`;
 }
 
-async function buildRecordWrites(scope, type, record, indexedAt) {
-  const threadPassages = SEARCH_TYPES[type].hasThread ? await loadThreadPassages(scope, record.id) : [];
+async function buildRecordWrites(scope, { type, record, thread, indexedAt }) {
+  const threadPassages = thread ? await loadThreadPassages(scope, thread) : [];
   const entries = buildEntries([...listRecordPassages(type, record), ...threadPassages]);
   return entries.map((entry, entryIndex) => ({
     record,
@@ -51,10 +52,12 @@ async function saveEntries(store, type, writes) {
   });
 }
 
-/** Rewrites the search entries of `records`, which were read no earlier than `indexedAt`. */
-export async function indexRecords(scope, type, records, indexedAt) {
+/** Rewrites the search entries of `records`. They and their `threads`, if any, were read no earlier than `indexedAt`. */
+export async function indexRecords(scope, { type, records, threads = [], indexedAt }) {
   const writes = await Promise.all(
-    records.map((record) => buildRecordWrites(scope, type, record, indexedAt)),
+    records.map((record, index) =>
+      buildRecordWrites(scope, { type, record, thread: threads[index], indexedAt }),
+    ),
   );
   for (const group of groupByTermCount(writes.flat())) {
     await scope.transact(({ store }) => saveEntries(store, type, group));
@@ -73,7 +76,9 @@ export async function deleteEntries(scope, query) {
 export async function indexRecordsById(scope, type, recordIds) {
   const indexedAt = Date.now();
   const records = await scope.store.getMany(recordIds.map((id) => `${SEARCH_TYPES[type].collection}/${id}`));
-  await indexRecords(scope, type, records.filter(Boolean), indexedAt);
+  const existingRecords = records.filter(Boolean);
+  const threads = SEARCH_TYPES[type].hasThread ? await loadThreads(scope, existingRecords) : [];
+  await indexRecords(scope, { type, records: existingRecords, threads, indexedAt });
   for (const recordId of recordIds.filter((_, index) => !records[index])) {
     await deleteEntries(scope, querySearchEntriesOfRecord({ type, recordId }));
   }

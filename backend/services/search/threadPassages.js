@@ -1,10 +1,6 @@
-import { queryTicketMessages } from '../../domain/queries/messages.js';
-import { queryTicketNotes } from '../../domain/queries/notes.js';
-import {
-  listMessagePassages,
-  listNotePassages,
-  MAX_SEARCHED_THREAD_LENGTH,
-} from '../../domain/search/passages.js';
+import { getNotePath } from '../../domain/notes.js';
+import { getMessagePath } from '../../domain/outboundMessages.js';
+import { listMessagePassages, listNotePassages } from '../../domain/search/passages.js';
 import { loadFullMessage } from '../inbound/originalMail.js';
 
 async function loadMessagePassages(scope, message) {
@@ -12,12 +8,7 @@ async function loadMessagePassages(scope, message) {
 }
 
 /** Returns the passages of a ticket's mail and notes, oldest first. */
-export async function loadThreadPassages(scope, ticketId) {
-  const [messages, notes] = await Promise.all(
-    [queryTicketMessages, queryTicketNotes].map((buildQuery) =>
-      scope.store.find({ ...buildQuery({ ticketId }), limit: MAX_SEARCHED_THREAD_LENGTH }),
-    ),
-  );
+export async function loadThreadPassages(scope, { messages, notes }) {
   const passages = [];
   for (const message of messages.toReversed()) passages.push(...(await loadMessagePassages(scope, message)));
   return [...passages, ...notes.toReversed().flatMap(listNotePassages)];
@@ -25,8 +16,8 @@ export async function loadThreadPassages(scope, ticketId) {
 
 /** Returns the text of a stored passage that did not fit in its search entry. */
 export async function loadPassageText(scope, ticketId, { field, sourceId }) {
-  if (field === 'note') return (await scope.store.get(`tickets/${ticketId}/notes/${sourceId}`))?.text ?? '';
-  const message = await scope.store.get(`tickets/${ticketId}/messages/${sourceId}`);
+  if (field === 'note') return (await scope.store.get(getNotePath(ticketId, sourceId)))?.text ?? '';
+  const message = await scope.store.get(getMessagePath(ticketId, sourceId));
   if (!message) return '';
   return (await loadMessagePassages(scope, message)).find((passage) => passage.field === field).text;
 }

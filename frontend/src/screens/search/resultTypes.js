@@ -1,4 +1,6 @@
+import { getReference } from '@rovedesk/backend/domain/salesDocuments.js';
 import { t } from 'i18next';
+import { formatClientName, formatTicketNumber } from '../ticket/ticketLabels';
 
 const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
@@ -9,8 +11,7 @@ export const RESULT_TYPES = {
     tone: 'blue',
     route: '/tickets',
     titleField: 'subject',
-    getDetail: ({ number, clientName, requester }) =>
-      joinParts(number && `#${number}`, clientName ?? requester?.address),
+    getDetail: (ticket) => joinParts(formatTicketNumber(ticket), formatClientName(ticket)),
   },
   client: {
     icon: 'business',
@@ -45,7 +46,7 @@ export const RESULT_TYPES = {
     tone: 'green',
     route: '/quotes',
     titleField: 'title',
-    getDetail: ({ number, clientName }) => joinParts(number && `Q-${number}`, clientName),
+    getDetail: (quote) => joinParts(getReference('quote', quote), quote.clientName),
   },
   report: {
     icon: 'document-text',

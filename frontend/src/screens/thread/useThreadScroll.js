@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSession } from '../../context/session';
 
@@ -24,6 +25,7 @@ async function revealRow(list, index, position = 0) {
 /** Keeps the active search match or the newest message in view. Returns `listProps` for the FlashList. */
 export function useThreadScroll({ rows, newestMessage, isSynced }, activeMatch) {
   const { memberId } = useSession();
+  const isFocused = useIsFocused();
   const listRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [hasSynced, setHasSynced] = useState(false);
@@ -31,7 +33,10 @@ export function useThreadScroll({ rows, newestMessage, isSynced }, activeMatch) 
   const [seenMessageId, setSeenMessageId] = useState(null);
   if (isSynced && !hasSynced) setHasSynced(true);
 
-  const newestId = newestMessage?.id ?? null;
+  // A reply arrives while the composer covers this screen, when the list cannot scroll.
+  const [newestId, setNewestId] = useState(null);
+  if (isFocused && newestMessage && newestMessage.id !== newestId) setNewestId(newestMessage.id);
+
   const hasUnseenMessage =
     seenMessageId !== null && seenMessageId !== newestId && newestMessage?.authorId !== memberId;
   const findRowIndex = (rowId) => rows.findIndex(({ id }) => id === rowId);
