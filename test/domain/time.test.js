@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { durationSchema } from '../../backend/domain/commands/time.js';
+import { rateCommands } from '../../backend/domain/commands/rates.js';
+import { durationSchema, entryDetailsSchema } from '../../backend/domain/commands/time.js';
 import { DAY_MS, getZonedDate, HOUR_MS, MINUTE_MS } from '../../backend/domain/dates.js';
 import { parseDuration, roundedMinutes, TIME_INCREMENTS } from '../../backend/domain/time.js';
 import { findOverlappingEntry, sumEntries } from '../../backend/domain/timeEntries.js';
@@ -163,4 +164,31 @@ describe('overlaps', () => {
 test('the value of entries is summed exactly and rounded once', () => {
   const entry = { minutes: 1, billableMinutes: 1, rate: '100.00' };
   assert.equal(sumEntries([entry, entry, entry]).amount, '5.00');
+});
+
+test('a note of over 2,000 characters is refused', () => {
+  const details = { workType: 'On site', billable: true, note: 'x'.repeat(2001) };
+  assert.equal(entryDetailsSchema.safeParse(details).success, false);
+});
+
+describe('rate settings', () => {
+  const listNames = (length) => Array.from({ length }, (_, index) => `Name ${index}`);
+
+  function isAccepted({ tiers = listNames(10), workTypeCount = 30, rate = '100000', timeIncrement = 6 }) {
+    const workTypes = listNames(workTypeCount).map((name) => ({ name, rates: tiers.map(() => rate) }));
+    return rateCommands.save.schema.safeParse({ currency: 'USD', timeIncrement, tiers, workTypes }).success;
+  }
+
+  test('are accepted at every limit', () => assert.ok(isAccepted({})));
+
+  const settingsByProblem = {
+    'an eleventh tier': { tiers: listNames(11) },
+    'a tier named twice': { tiers: ['Gold', 'gold'] },
+    'a thirty-first work type': { workTypeCount: 31 },
+    'a rate over 100,000': { rate: '100000.01' },
+    'an increment of 7 minutes': { timeIncrement: 7 },
+  };
+  for (const [problem, settings] of Object.entries(settingsByProblem)) {
+    test(`are refused with ${problem}`, () => assert.equal(isAccepted(settings), false));
+  }
 });
