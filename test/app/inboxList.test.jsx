@@ -31,6 +31,14 @@ jest.mock('react-native-gesture-handler', () => ({
   ...jest.requireActual('react-native-gesture-handler'),
   RectButton: jest.requireActual('react-native').View,
 }));
+// Jest loads Swipeable's CommonJS build, whose gesture callbacks Babel cannot turn into worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
+  return function Swipeable({ ref, children }) {
+    useImperativeHandle(ref, () => ({ reset: jest.fn() }));
+    return children;
+  };
+});
 jest.mock('../../frontend/src/screens/inbox/TicketSummary', () => ({
   TicketSummary: jest.fn(jest.requireActual('../../frontend/src/screens/inbox/TicketSummary').TicketSummary),
 }));
@@ -50,7 +58,7 @@ async function renderInbox() {
   const emptyStore = createStore(() => ({}));
   const session = {
     memberId: 'me',
-    recordCache: createRecordCache({ listRecords: () => records, has: () => false }),
+    recordCache: createRecordCache({ listRecords: () => records, has: () => false, remove: jest.fn() }),
     connection: { store: emptyStore, isOffline: () => true },
     liveQueries: { store: emptyStore, subscribe: jest.fn() },
     deviceValues: { store: emptyStore, setValue: jest.fn().mockResolvedValue() },
