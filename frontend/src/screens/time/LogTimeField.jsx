@@ -57,6 +57,8 @@ export function LogTimeField({ form, name, ticketId }) {
   const [defaultWorkType] = useDefaultWorkType();
   const time = field.value;
   const isTiming = Boolean(ticketId) && running?.ticketId === ticketId;
+  // A restored draft can name an earlier timer than the one that is running now.
+  const isTimerSelected = Boolean(time?.isTimer) && (!isTiming || time.id === running.entryId);
   const isTyped = typeof time?.minutes === 'string';
 
   function renderChoice({ label, icon, isSelected, fields }) {
@@ -77,11 +79,11 @@ export function LogTimeField({ form, name, ticketId }) {
   const timerChoice = {
     label: t('time.log.useTimer'),
     icon: 'stopwatch',
-    isSelected: Boolean(time?.isTimer),
+    isSelected: isTimerSelected,
     fields: { id: running?.entryId, isTimer: true },
   };
   const choices = [
-    ...(isTiming || time?.isTimer ? [timerChoice] : []),
+    ...(isTiming || isTimerSelected ? [timerChoice] : []),
     ...QUICK_MINUTES.map((minutes) => ({
       label: formatDuration(minutes),
       isSelected: time?.minutes === minutes,
@@ -89,7 +91,7 @@ export function LogTimeField({ form, name, ticketId }) {
     })),
     { label: t('time.log.other'), isSelected: isTyped, fields: { minutes: '' } },
   ];
-  const timerHint = t(time?.isTimer ? 'time.log.timerStops' : 'time.log.timerRunning');
+  const timerHint = t(isTimerSelected ? 'time.log.timerStops' : 'time.log.timerRunning');
 
   return (
     <FieldFrame
