@@ -50,7 +50,16 @@ function Picture({ source, tnode, label, onPress }) {
   const styles = useStyles();
   const [naturalSize, setNaturalSize] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed) return <ImagePlaceholder attributes={attributes} state="unavailable" />;
+  const Frame = onPress ? Touchable : View;
+  const frameProps = onPress ? { onPress } : {};
+  // A format that the app cannot draw can still be opened, and shared from there.
+  if (hasFailed) {
+    return (
+      <Frame {...frameProps} style={styles.frame}>
+        <ImagePlaceholder attributes={attributes} state="unavailable" />
+      </Frame>
+    );
+  }
 
   const declaredSize = { width: Number(attributes.width), height: Number(attributes.height) };
   const size = [naturalSize, declaredSize, UNLOADED_SIZE].find(
@@ -58,9 +67,8 @@ function Picture({ source, tnode, label, onPress }) {
   );
   const aspectRatio = size.width / size.height;
   const width = declaredSize.width || declaredSize.height * aspectRatio || size.width;
-  const Frame = onPress ? Touchable : View;
   return (
-    <Frame {...(onPress && { onPress })} style={[styles.frame, { width }]}>
+    <Frame {...frameProps} style={[styles.frame, { width }]}>
       <Image
         source={source}
         accessibilityLabel={label}

@@ -16,6 +16,10 @@ function findOutermost(node, tagNames) {
   );
 }
 
+function containsTag(node, tagName) {
+  return findOutermost(node, [tagName]).length > 0;
+}
+
 function estimateWidth(cell, fontScale) {
   const descendants = listDescendants(cell);
   const textLength = descendants
@@ -80,9 +84,9 @@ export function computeTableLayout(tableNode, fontScale) {
     slots.map((slot) => ({ ...slot, width: slot.node ? estimateWidth(slot.node, fontScale) : 0 })),
   );
   const columnCount = Math.max(0, ...rows.flat().map((slot) => slot.columnIndex + slot.columnSpan));
-  const descendantTags = new Set(listDescendants(tableNode).map(({ tagName }) => tagName));
-  const isSignature = descendantTags.has('img') && columnCount < 3;
-  if (columnCount < 2 || rows.length < 2 || descendantTags.has('table') || isSignature)
+  const isSignature = columnCount < 3 && rows.some(([slot]) => slot?.node && containsTag(slot.node, 'img'));
+  if (columnCount < 2 || rows.length < 2 || isSignature || containsTag(tableNode, 'table')) {
     return { kind: 'layout', rows };
+  }
   return { kind: columnCount > 2 ? 'wide' : 'fitted', rows: alignColumns(rows, columnCount) };
 }
