@@ -37,6 +37,11 @@ function assertSendableValidity({ workspace, now }, { validUntil }) {
   }
 }
 
+async function replaceRenewalQuote(store, { id, contractId }, renewalQuoteId) {
+  const contract = contractId && (await store.get(`contracts/${contractId}`));
+  if (contract?.renewalQuoteId === id) store.update(`contracts/${contractId}`, { renewalQuoteId });
+}
+
 export async function createQuote(context, input) {
   await createDraft(context, 'quote', input);
   saveProducts(context, input.lines);
@@ -52,11 +57,6 @@ export async function deleteQuote(context, { id }) {
   const { revisesId, contractId } = await deleteDraft(context, 'quote', id);
   if (revisesId) store.update(`quotes/${revisesId}`, { revisionId: null });
   await replaceRenewalQuote(store, { id, contractId }, revisesId);
-}
-
-async function replaceRenewalQuote(store, { id, contractId }, renewalQuoteId) {
-  const contract = contractId && (await store.get(`contracts/${contractId}`));
-  if (contract?.renewalQuoteId === id) store.update(`contracts/${contractId}`, { renewalQuoteId });
 }
 
 /** Drafts a quote for the contract's next term, unless it has one. Returns that quote's `id`. */

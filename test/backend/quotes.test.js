@@ -84,6 +84,11 @@ test('a quote whose validity has passed cannot be sent', async () => {
   await assert.rejects(createSentQuote(workspace, { validUntil: '2020-01-01' }), { code: 'expired' });
 });
 
+test('a quote valid for over two years cannot be sent', async () => {
+  const workspace = await createWorkspace();
+  await assert.rejects(createSentQuote(workspace, { validUntil: '9999-12-31' }), { message: /two years/ });
+});
+
 test('the mail carries the PDF, and replies go to its sender', async () => {
   const workspace = await createWorkspace();
   const id = await createSentQuote(workspace);

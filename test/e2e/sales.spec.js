@@ -125,6 +125,9 @@ test('a quote written offline survives a restart and is numbered on reconnect', 
 
   await expectText(page, 'Quote Q-1001');
   await expect(page.getByRole('button', { name: 'Send quote' })).toBeEnabled();
+  await page.goto('/quotes/new');
+  await expectText(page, 'Access point · $123.45');
+  await expect(page.getByLabel('Title')).toBeEmpty();
 });
 
 test('a full quote takes no more lines, and edits made while it is sent become a new draft', async ({
@@ -233,7 +236,7 @@ test('a new contract is listed under Renewals, quoted in one tap and renewed', a
   await clickButton(page, 'Quote renewal');
   await expectText(page, /^Renewal of Managed IT/);
 
-  await clickButton(page, 'Contract to renew');
+  await clickButton(page, /^Contract to renew/);
   await clickButton(page, 'Renew');
   await clickButton(page, 'Renew contract');
   await expectText(page, 'Earlier terms');

@@ -12,6 +12,11 @@ export function buildLine(fields) {
   return { desc: 'Access point', qty: 3, unitPrice: '100.00', taxPct: 10, ...fields };
 }
 
+export const LARGEST_DOCUMENT_FIELDS = {
+  lines: Array.from({ length: 200 }, (_, index) => buildLine({ desc: `Part ${index}` })),
+  text: `${'The supplier keeps the network running. '.repeat(10)}\n\n`.repeat(248),
+};
+
 function buildDraftInput(fields) {
   return { id: randomUUID(), clientId: 'alder', title: 'Wi-Fi refresh', ...fields };
 }

@@ -22,6 +22,17 @@ export const queryQuotes = defineDocumentListQuery('quotes', ['totalCents']);
 export const queryInvoices = defineDocumentListQuery('invoices', ['totalCents']);
 export const queryAgreements = defineDocumentListQuery('agreements', []);
 
+export const queryContractAgreements = defineQuery({
+  permission: 'sales.work',
+  samples: [{ contractId: 'c' }],
+  build: ({ contractId }) => ({
+    collection: 'agreements',
+    where: [['contractId', '==', contractId]],
+    orderBy: [['createdAt', 'desc']],
+    limit: 5,
+  }),
+});
+
 export const queryRecentProducts = defineQuery({
   permission: 'sales.work',
   build: () => ({ collection: 'products', orderBy: [['usedAt', 'desc']], limit: 200 }),

@@ -9,11 +9,17 @@ const FACTS_PER_ROW = 3;
 const TOTALS_WIDTH = 240;
 const LABEL_STYLE = { font: 'bold', size: 8, color: 'textMuted' };
 
+// pdfkit's time and memory grow with the square of the length of a run that it cannot wrap.
+const UNBROKEN_RUN_PATTERN = /[^ \n]{200}(?=[^ \n])| {200}/gu;
+const PARAGRAPH_CHUNK_PATTERN = /[^]{1,2000}(?: |$)/gu;
+
 // The font has no glyph for a control character.
 function toPrintableText(value) {
   return String(value ?? '')
     .replaceAll('\t', '    ')
-    .replace(/(?!\n)\p{Cc}/gu, '');
+    .replace(/(?!\n)\p{Cc}/gu, '')
+    .replace(UNBROKEN_RUN_PATTERN, '$&\n')
+    .replace(/\n{4,}/g, '\n\n\n');
 }
 
 // Inter's contextual alternates draw `3x9` as `3×9` and `->` as an arrow. Turning them off bypasses
@@ -24,11 +30,11 @@ function getFontFeatures(text) {
 
 function drawFlowingText(pdf, text, style, gapBelow) {
   const { left, width } = getContentBox(pdf);
-  setTextStyle(pdf, style).text(toPrintableText(text), left, pdf.y, {
-    width,
-    lineGap: 2,
-    features: getFontFeatures(text),
-  });
+  setTextStyle(pdf, style);
+  const paragraphs = toPrintableText(text).split(/(?<=\n)/);
+  for (const chunk of paragraphs.flatMap((paragraph) => paragraph.match(PARAGRAPH_CHUNK_PATTERN) ?? [])) {
+    pdf.text(chunk, left, pdf.y, { width, lineGap: 2, features: getFontFeatures(chunk) });
+  }
   pdf.y += gapBelow;
 }
 

@@ -1,15 +1,10 @@
 import { formatLongDate } from '../formatLongDate.js';
 import { drawFacts, drawHeading, drawParagraph, drawTable, drawTitle, drawTotals } from '../pdf/blocks.js';
-import { renderBrandedPdf } from '../pdf/document.js';
+import { getContentBox, renderBrandedPdf, setTextStyle } from '../pdf/document.js';
 import { formatDocumentName, formatInstant, formatPrices, formatSignerStatus } from './format.js';
 
-const LINE_COLUMNS = [
-  { label: 'Item', weight: 4.2 },
-  { label: 'Qty', weight: 1.5, align: 'right' },
-  { label: 'Unit price', weight: 2.3, align: 'right' },
-  { label: 'Tax', weight: 1.4, align: 'right' },
-  { label: 'Amount', weight: 2.5, align: 'right' },
-];
+const FIGURE_LABELS = { qty: 'Qty', unitPrice: 'Unit price', tax: 'Tax', amount: 'Amount' };
+const FIGURE_COLUMN_PADDING = 22;
 
 const SIGNATURE_COLUMNS = [
   { label: 'Signer', weight: 3.2 },
@@ -25,10 +20,23 @@ function formatAddressee({ clientName, contactName }, client) {
   return [clientName, contactName, client?.address].filter(Boolean).join('\n');
 }
 
+// Each figure column is as wide as its longest value, so that no amount wraps. The item takes the rest.
+function drawLines(pdf, lines) {
+  setTextStyle(pdf);
+  const figureColumns = Object.entries(FIGURE_LABELS).map(([field, label]) => {
+    const widths = [label, ...lines.map((line) => line[field])].map((text) => pdf.widthOfString(text));
+    return { label, align: 'right', weight: Math.max(...widths) + FIGURE_COLUMN_PADDING };
+  });
+  const itemWidth = figureColumns.reduce((width, { weight }) => width - weight, getContentBox(pdf).width);
+  drawTable(pdf, {
+    columns: [{ label: 'Item', weight: itemWidth }, ...figureColumns],
+    rows: lines.map((line) => [line.desc, ...Object.keys(FIGURE_LABELS).map((field) => line[field])]),
+  });
+}
+
 function drawPrices(pdf, record, termsHeading) {
   const { lines, totals } = formatPrices(record);
-  const rows = lines.map(({ desc, qty, unitPrice, tax, amount }) => [desc, qty, unitPrice, tax, amount]);
-  drawTable(pdf, { columns: LINE_COLUMNS, rows });
+  drawLines(pdf, lines);
   drawTotals(pdf, totals);
   if (!record.terms) return;
   drawHeading(pdf, termsHeading);

@@ -1,4 +1,5 @@
 import { contractCommands } from '@rovedesk/backend/domain/commands/contracts.js';
+import { queryContractAgreements } from '@rovedesk/backend/domain/queries/salesDocuments.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { ActionSheet, IconButton, ListRow, Notice, RowGroup, Screen } from '../.
 import { useToaster } from '../../../context/ToastProvider';
 import { useCommands } from '../../../hooks/useCommands';
 import { useWorkspace } from '../../../hooks/useMember';
+import { useQuery } from '../../../hooks/useQuery';
 import { formatDate, formatMoney } from '../../../utils/format';
 import { describeRecord, formatTerm } from '../describeRecord';
 import { FooterButtons } from '../FooterButtons';
@@ -51,7 +53,12 @@ export function ContractDetail({ record: contract }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { countdown, quoteButton } = useRenewal(contract);
+  const { records: agreements } = useQuery(queryContractAgreements({ contractId: contract.id }));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const links = [
+    { type: 'quote', id: contract.renewalQuoteId, label: t('sales.contract.renewalQuote') },
+    ...agreements.map(({ id }) => ({ type: 'agreement', id, label: t('sales.agreement.name') })),
+  ];
   const renewButton = {
     label: t('sales.contract.renew'),
     icon: 'refresh',
@@ -86,7 +93,7 @@ export function ContractDetail({ record: contract }) {
           message={`${countdown.label} · ${formatDate(contract.renewalDate)}`}
         />
       )}
-      <RelatedRecords record={contract} links={[]} />
+      <RelatedRecords record={contract} links={links} />
       <TextSection title={t('sales.fields.notes')} text={contract.notes} />
       {contract.pastTerms.length > 0 && (
         <RowGroup title={t('sales.contract.pastTerms')}>

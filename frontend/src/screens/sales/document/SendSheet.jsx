@@ -1,6 +1,8 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, Text, TextField } from '../../../components';
 import { useSession } from '../../../context/session';
+import { useCachedRecord } from '../../../hooks/useRecord';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { ContactField } from '../../clients/ContactField';
 import { RECORD_TYPES } from '../recordTypes';
@@ -13,6 +15,8 @@ export function SendSheet({ type, record, onClose }) {
   const previousDelivery = record.deliveries.contact;
   const message = previousDelivery?.state === 'failed' ? previousDelivery.message : '';
   const form = useSchemaForm(command.schema, { id: record.id, contactId: record.contactId, message });
+  const contactId = useWatch({ control: form.control, name: 'contactId' });
+  const contact = useCachedRecord(contactId && `contacts/${contactId}`);
 
   return (
     <FormSheet
@@ -24,7 +28,13 @@ export function SendSheet({ type, record, onClose }) {
     >
       <Text color="textSecondary">{t(`sales.${type}.sendHint`)}</Text>
       {type !== 'agreement' && (
-        <ContactField form={form} name="contactId" label={t('sales.fields.to')} clientId={record.clientId} />
+        <ContactField
+          form={form}
+          name="contactId"
+          label={t('sales.fields.to')}
+          hint={contact?.email}
+          clientId={record.clientId}
+        />
       )}
       <TextField multiline form={form} name="message" label={t('sales.fields.message')} />
     </FormSheet>

@@ -22,7 +22,7 @@ export function InvoiceListActions() {
   return (
     <>
       <IconButton
-        icon="download-outline"
+        icon="share-outline"
         label={t('sales.invoice.export')}
         onPress={() => setOpenSheet('export')}
       />

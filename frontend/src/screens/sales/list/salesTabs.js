@@ -7,7 +7,7 @@ import {
 } from '@rovedesk/backend/domain/queries/salesDocuments.js';
 import { OPEN_QUOTE_STATUSES } from '@rovedesk/backend/domain/quotes.js';
 
-const RENEWAL_HORIZON_DAYS = { within90Days: 90, within30Days: 30, withinYear: 365, overdue: -1 };
+const RENEWAL_HORIZON_DAYS = { within90Days: 90, within30Days: 30, overdue: -1, withinYear: 365 };
 
 /** A filter selects the status of the same name, unless `statusGroups` maps it to several. */
 function filterByStatus(queryRecords, statusGroups = {}) {
