@@ -113,6 +113,14 @@ test('a serial that a spreadsheet has rounded is an error', () => {
   assert.equal(readText('Client,Name,Serial\nA,PC,3.58912E+14').rows[0].errors[0].field, 'serial');
 });
 
+test('a cell with a damaged or control character is an error', () => {
+  const { rows } = readText('Client,Name\nA,Caf\ufffd\nA,PC\u0000');
+  assert.deepEqual(
+    rows.map(({ errors }) => errors[0].field),
+    ['name', 'name'],
+  );
+});
+
 test('unknown columns are reported', () => {
   assert.deepEqual(readText('Client,Name,Colour\nA,PC,Red').ignoredTitles, ['Colour']);
 });

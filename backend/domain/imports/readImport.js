@@ -4,6 +4,8 @@ import { detectDateOrder, readDate } from './readDate.js';
 import { readTable } from './readTable.js';
 
 const BLANK_MARKER_PATTERN = /^(#?n\/a|na|null|none|[-–—]+)$/i;
+// The replacement character, and control characters other than white space.
+const UNREADABLE_CHARACTER_PATTERN = /[\ufffd\u0000-\u0008\u000e-\u001f]/;
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 
 function getCellText(cells, { index, isVerbatim, isRequired }) {
@@ -20,8 +22,8 @@ function getCellText(cells, { index, isVerbatim, isRequired }) {
 }
 
 function readCell(text, column, dateOrder) {
-  if (text.includes('\ufffd')) {
-    return { message: 'Some characters were lost when the file was saved. Type them again.' };
+  if (UNREADABLE_CHARACTER_PATTERN.test(text)) {
+    return { message: 'This cell has damaged or invisible characters. Type it again.' };
   }
   if (ROUNDED_NUMBER_PATTERN.test(text)) {
     return {
