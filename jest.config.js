@@ -8,6 +8,8 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify',
   '@native-html',
   'color',
+  'stringify-entities',
+  'character-entities',
 ];
 
 // Files named *.ios.test.js or *.android.test.js run on that platform only; the rest run on both.
