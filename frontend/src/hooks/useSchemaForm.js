@@ -1,11 +1,25 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
-import { useForm } from 'react-hook-form';
+import { get, set, useForm } from 'react-hook-form';
 import { getErrorMessage } from '../utils/errorMessage';
+
+// Holds an issue that names no field. react-hook-form ignores a resolver's `root` error, and would submit.
+export const FORM_ERROR_NAME = 'wholeForm';
+
+// @hookform/resolvers is not used: its CommonJS build puts a second react-hook-form in the bundle.
+function validateValues(schema, values) {
+  const result = schema.safeParse(values);
+  if (result.success) return { values: result.data, errors: {} };
+  const errors = {};
+  for (const { path, code, message } of result.error.issues) {
+    const fieldName = path.join('.') || FORM_ERROR_NAME;
+    if (!get(errors, fieldName)) set(errors, fieldName, { type: code, message });
+  }
+  return { values: {}, errors };
+}
 
 /** A react-hook-form validated by a zod `schema`, normally that of the command it submits. */
 export function useSchemaForm(schema, defaultValues) {
-  return useForm({ resolver: zodResolver(schema), defaultValues });
+  return useForm({ resolver: (values) => validateValues(schema, values), defaultValues });
 }
 
 /**

@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { createSubmitHandler } from '../../hooks/useSchemaForm';
+import { createSubmitHandler, FORM_ERROR_NAME } from '../../hooks/useSchemaForm';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Column, Row } from '../Stack';
@@ -13,7 +13,7 @@ export function SubmitButton({ form, onSubmit, label, accessory, hasFieldSummary
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const fieldSummary = hasFieldSummary && Object.keys(errors).length > 0 ? t('form.hasErrors') : null;
-  const message = errors.root?.message ?? fieldSummary;
+  const message = errors.root?.message ?? errors[FORM_ERROR_NAME]?.message ?? fieldSummary;
   return (
     <>
       {Boolean(message) && <Notice tone="red" message={message} />}
