@@ -9,5 +9,10 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 25_000 },
+  projects: [
+    { name: 'journeys', testMatch: '*.spec.js', testIgnore: 'routes.spec.js', dependencies: ['demo'] },
+    { name: 'routes', testMatch: 'routes.spec.js', dependencies: ['demo'] },
+    { name: 'demo', testMatch: 'demo.setup.js' },
+  ],
   use: { launchOptions: getLaunchOptions(), actionTimeout: 25_000 },
 });

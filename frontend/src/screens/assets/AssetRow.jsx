@@ -2,7 +2,7 @@ import { getWarrantyStatus } from '@rovedesk/backend/domain/assets.js';
 import { countDaysBetween } from '@rovedesk/backend/domain/dates.js';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../components';
-import { useToday } from '../time/useToday';
+import { useToday } from '../../hooks/useToday';
 
 const TONES_BY_WARRANTY_STATUS = { covered: 'green', ending: 'amber', expired: 'red', unknown: 'grey' };
 

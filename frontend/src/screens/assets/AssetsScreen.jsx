@@ -24,7 +24,7 @@ import { useFilteredQuery } from '../clients/useFilteredQuery';
 import { AssetRow } from './AssetRow';
 import { AssetDetail } from './AssetScreen';
 import { PrintLabelsSheet } from './PrintLabelsSheet';
-import { useToday } from '../time/useToday';
+import { useToday } from '../../hooks/useToday';
 
 const VIEWS = ['all', 'ending', 'expired', 'covered', 'retired'];
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useIsAppActive } from '../vault/useIsAppActive';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 
 /** True while this screen is the focused one and the app is in the foreground. */
 export function useIsScreenVisible() {

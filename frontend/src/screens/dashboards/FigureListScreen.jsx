@@ -7,7 +7,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDateRange } from '../hr/timeOffFormat';
-import { useToday } from '../time/useToday';
+import { useToday } from '../../hooks/useToday';
 import { FIGURE_LISTS, figureParamsSchema } from './figureLists';
 import { ROW_COMPONENTS_BY_COLLECTION } from './FigureRows';
 

@@ -10,7 +10,7 @@ import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDateTime } from '../../utils/format';
-import { useToday } from '../time/useToday';
+import { useToday } from '../../hooks/useToday';
 import { AbsenceGroup } from './AbsenceGroup';
 import { DecisionBar } from './DecisionBar';
 import { TimeOffCard } from './TimeOffCard';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, RecordList, Text } from '../../components';
 import { useMember } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
-import { useToday } from '../time/useToday';
+import { useToday } from '../../hooks/useToday';
 import { AbsenceGroup } from './AbsenceGroup';
 import { TimeOffCard } from './TimeOffCard';
 

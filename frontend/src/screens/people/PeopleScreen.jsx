@@ -14,7 +14,7 @@ import {
   useSplitSelection,
 } from '../../components';
 import { useQuery } from '../../hooks/useQuery';
-import { useToday } from '../time/useToday';
+import { useToday } from '../../hooks/useToday';
 import { PersonRow } from './PersonRow';
 import { PersonDetail } from './PersonScreen';
 

@@ -11,7 +11,7 @@ import { useMember, usePermission } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { formatDateRange } from '../hr/timeOffFormat';
-import { useToday } from '../time/useToday';
+import { useToday } from '../../hooks/useToday';
 import { PersonRow } from './PersonRow';
 import { ReviewGroup } from './ReviewGroup';
 

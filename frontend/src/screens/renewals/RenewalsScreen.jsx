@@ -8,7 +8,7 @@ import { GUTTER } from '../../config/theme';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useWorkspace } from '../../hooks/useMember';
 import { formatDate, formatMoney } from '../../utils/format';
-import { useToday } from '../time/useToday';
+import { useToday } from '../../hooks/useToday';
 import { MonthCalendar } from './MonthCalendar';
 import { RENEWAL_TYPES, RenewalRow } from './RenewalRow';
 import { useRenewalItems } from './useRenewalItems';

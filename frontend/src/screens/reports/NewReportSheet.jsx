@@ -6,7 +6,7 @@ import { FormSheet, SelectField } from '../../components';
 import { useSession } from '../../context/session';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { ClientField } from '../clients/ClientField';
-import { useToday } from '../time/useToday';
+import { useToday } from '../../hooks/useToday';
 import { formatReportPeriod, REPORT_APPEARANCE } from './reportFormat';
 
 /** Calls `onGenerated(reportId)` once the server has made the report. */

@@ -22,7 +22,7 @@ import { formatTicketTitle } from './timeFormat';
 import { useDefaultWorkType } from './useDefaultWorkType';
 import { useEntryForm } from './useEntryForm';
 import { useOwnWeek } from './useOwnWeek';
-import { useToday } from './useToday';
+import { useToday } from '../../hooks/useToday';
 import { WeekLockNotice } from './WeekLockNotice';
 
 /** Lays the input of an unsent add or update over `draft`. */

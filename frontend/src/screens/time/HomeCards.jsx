@@ -11,7 +11,7 @@ import { formatDuration } from '../../utils/format';
 import { ElapsedTime } from './ElapsedTime';
 import { formatTicketTitle } from './timeFormat';
 import { useTimer } from './useTimer';
-import { useToday } from './useToday';
+import { useToday } from '../../hooks/useToday';
 
 export function CardSummary({ icon, tone, label, hint, children }) {
   return (

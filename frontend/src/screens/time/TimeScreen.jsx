@@ -11,7 +11,7 @@ import { DayView } from './DayView';
 import { ExportSheet } from './ExportSheet';
 import { formatWeek } from './timeFormat';
 import { useOwnWeek } from './useOwnWeek';
-import { useToday } from './useToday';
+import { useToday } from '../../hooks/useToday';
 import { WeekDetails } from './WeekDetails';
 import { WeekLockNotice } from './WeekLockNotice';
 import { DayStrip, WeekNavigator } from './WeekNavigator';

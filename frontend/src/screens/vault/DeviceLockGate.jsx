@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components';
 import { useServices } from '../../context/services';
 import { useToaster } from '../../context/ToastProvider';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 
 /** Replaces a vault screen on a device with no passcode. It checks again on return from the system settings. */
 export function DeviceLockGate({ children }) {

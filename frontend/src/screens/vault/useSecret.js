@@ -9,7 +9,7 @@ import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
 import { protectScreen } from '../../services/vault/screenProtection';
 import { copySecret } from '../../services/vault/secretClipboard';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 
 const REVEAL_DURATION_MS = 30_000;
 

@@ -8,7 +8,7 @@ import { createId } from '../../../services/ids';
 import { ClientField } from '../../clients/ClientField';
 import { SourceRecordLoader } from '../editor/SourceRecordLoader';
 import { useQueuedForm } from '../editor/useQueuedForm';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../../hooks/useToday';
 import { TermFields } from './TermFields';
 
 const DEFAULT_TERM_MONTHS = 12;

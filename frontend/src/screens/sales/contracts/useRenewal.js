@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { createId } from '../../../services/ids';
 import { useOnlineAction } from '../useOnlineAction';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../../hooks/useToday';
 
 function getUrgencyTone(dayCount) {
   if (dayCount <= 7) return 'red';

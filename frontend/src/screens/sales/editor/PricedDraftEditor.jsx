@@ -5,7 +5,7 @@ import { DateField, TextField } from '../../../components';
 import { useDeviceValue } from '../../../hooks/useDeviceValue';
 import { ClientField } from '../../clients/ClientField';
 import { ContactField } from '../../clients/ContactField';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../../hooks/useToday';
 import { DraftEditor } from './DraftEditor';
 import { buildBlankLine, LineEditor } from './LineEditor';
 import { LiveTotal } from './LiveTotal';

@@ -5,7 +5,7 @@ import { DateField, FormSheet } from '../../../components';
 import { useSession } from '../../../context/session';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { shareFile } from '../../../services/shareFile';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../../hooks/useToday';
 
 const DEFAULT_PERIOD_DAYS = 90;
 

@@ -11,7 +11,7 @@ import { LineTable } from '../document/LineTable';
 import { SendSheet } from '../document/SendSheet';
 import { TextSection } from '../TextSection';
 import { useOnlineAction } from '../useOnlineAction';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../../hooks/useToday';
 
 export function InvoiceDetail({ record: invoice, onDeleted }) {
   const { t } = useTranslation();

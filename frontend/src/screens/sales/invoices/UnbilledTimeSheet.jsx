@@ -12,7 +12,7 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { createId } from '../../../services/ids';
 import { formatDuration, formatMoney } from '../../../utils/format';
 import { ClientField } from '../../clients/ClientField';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../../hooks/useToday';
 
 const MESSAGE_KEYS_BY_STATUS = { loading: 'sales.unbilled.loading', offline: 'errors.offline' };
 

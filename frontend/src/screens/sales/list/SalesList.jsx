@@ -7,7 +7,7 @@ import { useWorkspace } from '../../../hooks/useMember';
 import { useQuery } from '../../../hooks/useQuery';
 import { formatMoney } from '../../../utils/format';
 import { RECORD_TYPES } from '../recordTypes';
-import { useToday } from '../../time/useToday';
+import { useToday } from '../../../hooks/useToday';
 import { RenewalRow } from './RenewalRow';
 import { SalesRow } from './SalesRow';
 

@@ -26,7 +26,7 @@ import { useTeam } from '../../../hooks/useTeam';
 import { formatDuration } from '../../../utils/format';
 import { ExportSheet } from '../ExportSheet';
 import { formatWeek } from '../timeFormat';
-import { useToday } from '../useToday';
+import { useToday } from '../../../hooks/useToday';
 import { TimesheetDetail } from './TimesheetScreen';
 
 const QUERIES_BY_TAB = { waiting: queryTimesheetsAwaitingApproval, approved: queryApprovedTimesheets };

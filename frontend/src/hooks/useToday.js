@@ -1,6 +1,6 @@
 import { getZonedDate, MINUTE_MS } from '@rovedesk/backend/domain/dates.js';
-import { useWorkspace } from '../../hooks/useMember';
-import { useNow } from '../../hooks/useNow';
+import { useWorkspace } from './useMember';
+import { useNow } from './useNow';
 
 /** Returns today's date in the workspace's time zone. */
 export function useToday() {
