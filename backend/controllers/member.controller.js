@@ -1,7 +1,9 @@
 import { CommandError } from '../domain/errors.js';
+import { queryOpenShifts, queryUndecidedTimeOff } from '../domain/queries/hr.js';
 import { queryActiveMembers } from '../domain/queries/members.js';
 import { hasPermission } from '../domain/roles.js';
-import { enqueueAccountSync } from '../services/accounts.js';
+import { getClockOutTime } from '../domain/shifts.js';
+import { enqueueAccountSync, findUnverifiedIds } from '../services/accounts.js';
 import { createInvitation } from '../services/invitations.js';
 import { enqueueJob } from '../services/jobQueue.js';
 
@@ -23,6 +25,28 @@ async function getActiveMember(store, memberId) {
   return member;
 }
 
+/** Hands on or ends the work that `memberId` can no longer finish: tickets, a shift and leave requests. */
+async function releaseOpenWork({ store, now }, { memberId, successorId }) {
+  enqueueJob(store, 'member.reassignTickets', { memberId, successorId });
+  for (const shift of await store.find(queryOpenShifts({ memberId }))) {
+    store.update(`shifts/${shift.id}`, { end: getClockOutTime(shift, now) });
+  }
+  for (const request of await store.find(queryUndecidedTimeOff({ memberId }))) {
+    store.update(`timeOff/${request.id}`, { status: 'cancelled' });
+  }
+}
+
+/** Following the invitation's link, or a sign-in link, verifies the address and so accepts the invite. */
+export async function listPendingInvites({ store, services }) {
+  const members = await store.find(queryActiveMembers(), { select: [] });
+  return {
+    memberIds: await findUnverifiedIds(
+      services.auth,
+      members.map(({ id }) => id),
+    ),
+  };
+}
+
 export function inviteMember(context, input) {
   if (input.role === 'owner') assertCallerIsOwner(context);
   return createInvitation(context, input);
@@ -42,8 +66,7 @@ export async function setMemberRole(context, { memberId, role }) {
 
   store.update(`members/${memberId}`, { role });
   enqueueAccountSync(store, memberId);
-  if (!hasPermission(role, 'desk.work'))
-    enqueueJob(store, 'member.reassignTickets', { memberId, successorId: null });
+  if (!hasPermission(role, 'desk.work')) await releaseOpenWork(context, { memberId, successorId: null });
 }
 
 export async function removeMember(context, { memberId, successorId }) {
@@ -59,5 +82,5 @@ export async function removeMember(context, { memberId, successorId }) {
 
   store.update(`members/${memberId}`, { active: false });
   enqueueAccountSync(store, memberId);
-  enqueueJob(store, 'member.reassignTickets', { memberId, successorId });
+  await releaseOpenWork(context, { memberId, successorId });
 }

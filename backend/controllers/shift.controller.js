@@ -1,7 +1,7 @@
 import { shiftCommands } from '../domain/commands/shifts.js';
 import { CommandError } from '../domain/errors.js';
 import { queryOpenShifts } from '../domain/queries/hr.js';
-import { assertShiftHasEnded, getClockOutTime } from '../domain/shifts.js';
+import { assertShiftIsInPast, getClockOutTime, getCorrectionFields } from '../domain/shifts.js';
 
 async function getOwnShift({ store, member }, shiftId) {
   const shift = await store.getExisting(`shifts/${shiftId}`, 'That shift no longer exists.');
@@ -28,9 +28,9 @@ export async function clockOut(context, { shiftId, at }) {
 }
 
 export async function correctShift(context, input) {
-  await getOwnShift(context, input.shiftId);
-  assertShiftHasEnded(input, context.now);
-  context.store.applyPatches(shiftCommands.correct.getPatches(input, context));
+  const shift = await getOwnShift(context, input.shiftId);
+  assertShiftIsInPast(input, context.now);
+  context.store.update(`shifts/${shift.id}`, getCorrectionFields(shift, input, context));
 }
 
 export async function removeShift(context, { shiftId }) {

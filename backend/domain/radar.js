@@ -1,4 +1,4 @@
-import { HOUR_MS } from './dates.js';
+import { DAY_MS, HOUR_MS } from './dates.js';
 import { CommandError } from './errors.js';
 import { buildPreview } from './messages.js';
 
@@ -6,7 +6,8 @@ export const RADAR_SEVERITIES = ['info', 'warning', 'critical'];
 export const RADAR_STATUSES = ['open', 'acknowledged', 'muted', 'resolved'];
 
 // A condition that flaps alerts at most once in this interval.
-const RADAR_ALERT_COOLDOWN_MS = HOUR_MS;
+export const RADAR_ALERT_COOLDOWN_MS = HOUR_MS;
+export const MAX_MUTE_MS = 7 * DAY_MS;
 const MAX_SERIES_COUNT = 100;
 const PRIORITIES_BY_SEVERITY = { info: 'normal', warning: 'high', critical: 'urgent' };
 
@@ -32,6 +33,7 @@ export function buildRadarItem(fields, now) {
     statusChangedBy: null,
     mutedUntil: null,
     alertedAt: null,
+    cooldownUntil: null,
     ...fields,
     ...getSeverityFields(fields.severity),
   };
@@ -52,9 +54,14 @@ function applyRecovery(item, { seriesKey }, now) {
   return { ...item, seriesKeys, ...(seriesKeys.length === 0 && getAutomaticStatusFields('resolved', now)) };
 }
 
+/** Returns the fields that continue the mute of `previousItem` on the item that replaces it. */
+export function getInheritedMuteFields(previousItem, now) {
+  return previousItem?.mutedUntil > now ? { status: 'muted', mutedUntil: previousItem.mutedUntil } : {};
+}
+
 // The mute, the cooldown and the ticket outlast a recovery, so that a flapping condition stays handled.
 function startIncident(previousItem, { client, asset, condition, summary, severity, seriesKey }, now) {
-  const isMuted = previousItem?.mutedUntil > now;
+  const { alertedAt = null, cooldownUntil = null, ticketId = null } = previousItem ?? {};
   return buildRadarItem(
     {
       source: 'monitoring',
@@ -64,8 +71,10 @@ function startIncident(previousItem, { client, asset, condition, summary, severi
       clientName: client || null,
       assetName: asset || null,
       seriesKeys: [seriesKey],
-      ...(isMuted && { status: 'muted', mutedUntil: previousItem.mutedUntil }),
-      ...(previousItem && { alertedAt: previousItem.alertedAt, ticketId: previousItem.ticketId }),
+      alertedAt,
+      cooldownUntil,
+      ticketId,
+      ...getInheritedMuteFields(previousItem, now),
     },
     now,
   );
@@ -91,8 +100,7 @@ export function applyRadarEvent(item, event, now) {
 const isOpenAndCritical = (item) => item?.status === 'open' && item.severity === 'critical';
 
 export function shouldAlertForRadarItem(previousItem, item, now) {
-  const isInCooldown = item.alertedAt !== null && now - item.alertedAt < RADAR_ALERT_COOLDOWN_MS;
-  if (!isOpenAndCritical(item) || isInCooldown) return false;
+  if (!isOpenAndCritical(item) || item.cooldownUntil > now) return false;
   // An incident that began during the cooldown has not been alerted yet.
   return !isOpenAndCritical(previousItem) || item.alertedAt < item.firstSeenAt;
 }
@@ -104,7 +112,7 @@ export function getRadarStatusFields(item, input, { member, now }) {
   if (hasRecovered(item)) return {};
   return {
     status: input.status,
-    mutedUntil: input.status === 'muted' ? input.mutedUntil : null,
+    mutedUntil: input.status === 'muted' ? Math.min(input.mutedUntil, now + MAX_MUTE_MS) : null,
     statusChangedAt: now,
     statusChangedBy: member.id,
   };

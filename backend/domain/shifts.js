@@ -17,6 +17,12 @@ export function countShiftMinutes({ start, end }, now) {
   return Math.max(0, Math.floor(((end ?? now) - start) / MINUTE_MS));
 }
 
-export function assertShiftHasEnded({ end }, now) {
+/** Returns the fields that a correction writes. An `end` of `null` keeps the end that `shift` has. */
+export function getCorrectionFields(shift, { start, end }, { workspace, now }) {
+  return { ...buildShiftTimes({ start, end: end ?? shift.end }, workspace.timeZone), correctedAt: now };
+}
+
+export function assertShiftIsInPast({ start, end }, now) {
+  if (start > now) throw new CommandError('invalid', 'A shift cannot start in the future.', 'start');
   if (end > now) throw new CommandError('invalid', 'A shift cannot end in the future.', 'end');
 }

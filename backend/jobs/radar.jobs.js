@@ -1,10 +1,16 @@
 import { addDays, getZonedDate, HOUR_MS } from '../domain/dates.js';
 import { queryWarrantiesEnding } from '../domain/queries/assets.js';
 import { queryRenewals } from '../domain/queries/contracts.js';
-import { queryExpiredMutes, queryTicketsAtRisk, queryUnresolvedRadarItems } from '../domain/queries/radar.js';
+import {
+  queryExpiredSuppressions,
+  queryTicketsAtRisk,
+  queryUnresolvedRadarItems,
+  SUPPRESSION_FIELDS,
+} from '../domain/queries/radar.js';
 import {
   buildRadarItem,
   getAutomaticStatusFields,
+  getInheritedMuteFields,
   hasRecovered,
   shouldAlertForRadarItem,
 } from '../domain/radar.js';
@@ -33,9 +39,12 @@ async function reconcileItems({ store, transact, now }, source, findings) {
     .filter((path) => !findingsByPath.has(path));
   if (newFindings.length + recoveredPaths.length === 0) return;
 
-  await transact((context) => {
-    for (const [path, finding] of newFindings)
-      context.store.set(path, buildRadarItem({ ...finding, source }, now));
+  await transact(async (context) => {
+    const previousItems = await context.store.getMany(newFindings.map(([path]) => path));
+    newFindings.forEach(([path, finding], index) => {
+      const muteFields = getInheritedMuteFields(previousItems[index], now);
+      context.store.set(path, buildRadarItem({ ...finding, ...muteFields, source }, now));
+    });
     for (const path of recoveredPaths) context.store.update(path, getAutomaticStatusFields('resolved', now));
   });
 }
@@ -96,17 +105,16 @@ async function checkDates(scope) {
   await scope.transact((context) => context.store.set(DATE_CHECK_PATH, { hourIndex }));
 }
 
-async function endExpiredMutes({ store, transact, now }) {
-  const query = queryExpiredMutes({ now });
+/** Clears each expired `field`, and sends the alerts that it held back. A monitor may never repeat them. */
+async function endSuppressions({ store, transact, now }, field) {
+  const query = queryExpiredSuppressions({ field, now });
   if ((await store.find(query, { select: [] })).length === 0) return;
 
   await transact(async (context) => {
     const criticalItems = [];
     for (const item of await context.store.find(query)) {
-      const fields = {
-        mutedUntil: null,
-        ...(item.status === 'muted' && getAutomaticStatusFields('open', now)),
-      };
+      const hasMuteEnded = item.status === 'muted' && item.mutedUntil <= now;
+      const fields = { [field]: null, ...(hasMuteEnded && getAutomaticStatusFields('open', now)) };
       context.store.update(`radarItems/${item.id}`, fields);
       if (shouldAlertForRadarItem(item, { ...item, ...fields }, now)) criticalItems.push(item);
     }
@@ -114,4 +122,8 @@ async function endExpiredMutes({ store, transact, now }) {
   });
 }
 
-export const radarJobs = { handlers: {}, sweepTasks: [checkSlas, checkDates, endExpiredMutes] };
+async function endExpiredSuppressions(scope) {
+  for (const field of SUPPRESSION_FIELDS) await endSuppressions(scope, field);
+}
+
+export const radarJobs = { handlers: {}, sweepTasks: [checkSlas, checkDates, endExpiredSuppressions] };

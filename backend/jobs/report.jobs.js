@@ -1,7 +1,7 @@
 import { getZonedDate } from '../domain/dates.js';
 import { getMonthsRange } from '../domain/periods.js';
 import { queryClosedTickets, queryLoggedTime, queryOpenedTickets } from '../domain/queries/figures.js';
-import { queryClientBatch } from '../domain/queries/reports.js';
+import { queryClientBatch, queryPartialReports } from '../domain/queries/reports.js';
 import { getLastCompleteMonth, getReportId, REPORT_KINDS, REPORT_MONTH_COUNTS } from '../domain/reports.js';
 import { buildReport } from '../services/reports/buildReport.js';
 import { countRecords } from '../services/reports/serviceFigures.js';
@@ -18,7 +18,6 @@ async function hasActivity({ store, workspace }, { kind, month, client }) {
 }
 
 async function generateScheduledReport(scope, request) {
-  if (!(await hasActivity(scope, request))) return;
   const report = await buildReport(scope, request);
   const path = `reports/${getReportId(report)}`;
   await scope.transact(async ({ store }) => {
@@ -28,16 +27,34 @@ async function generateScheduledReport(scope, request) {
   });
 }
 
+/** Replaces a batch of the period's partial reports. Returns whether more may remain. */
+async function replacePartialReports(scope, period) {
+  const query = queryPartialReports(period);
+  const reports = await scope.store.find(query, { select: ['clientId', 'clientName'] });
+  for (const { clientId, clientName } of reports) {
+    await generateScheduledReport(scope, {
+      ...period,
+      client: clientId && { id: clientId, name: clientName },
+    });
+  }
+  return reports.length === query.limit;
+}
+
 /** Generates the last complete period's reports for the next batch of clients. */
 async function generateReportBatch(scope, kind) {
   const month = getLastCompleteMonth(kind, getZonedDate(scope.now, scope.workspace.timeZone));
   const runPath = `reportRuns/${kind}_${month}`;
   const run = await scope.store.get(runPath);
   if (run?.isComplete) return;
+  const hasMorePartialReports = await replacePartialReports(scope, { kind, month });
+  if (hasMorePartialReports) return;
 
   const query = queryClientBatch();
   const clients = await scope.store.find(query, { select: ['name'], after: run && { id: run.lastClientId } });
-  for (const client of clients) await generateScheduledReport(scope, { kind, month, client });
+  for (const client of clients) {
+    const request = { kind, month, client };
+    if (await hasActivity(scope, request)) await generateScheduledReport(scope, request);
+  }
   const progress = { lastClientId: clients.at(-1)?.id ?? null, isComplete: clients.length < query.limit };
   await scope.transact(({ store }) => store.set(runPath, progress));
 }

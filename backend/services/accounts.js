@@ -1,9 +1,23 @@
 import { enqueueJob } from './jobQueue.js';
 
+// The limit of Firebase Auth's getUsers.
+const MAX_IDENTIFIERS_PER_LOOKUP = 100;
+
 /** Returns the Firebase Auth user for `identifier` (`{ uid }` or `{ email }`), or `null`. */
 export async function findAccount(auth, identifier) {
   const { users } = await auth.getUsers([identifier]);
   return users[0] ?? null;
+}
+
+/** Returns those of `uids` that have no account with a verified address. */
+export async function findUnverifiedIds(auth, uids) {
+  const unverifiedIds = new Set(uids);
+  for (let offset = 0; offset < uids.length; offset += MAX_IDENTIFIERS_PER_LOOKUP) {
+    const identifiers = uids.slice(offset, offset + MAX_IDENTIFIERS_PER_LOOKUP).map((uid) => ({ uid }));
+    const { users } = await auth.getUsers(identifiers);
+    for (const { uid, emailVerified } of users) if (emailVerified) unverifiedIds.delete(uid);
+  }
+  return [...unverifiedIds];
 }
 
 export function enqueueAccountSync(store, memberId, { sendInvitation = false } = {}) {

@@ -4,7 +4,12 @@ import { toFirestorePath } from '../domain/paths.js';
 import { queryAssetsByLabel } from '../domain/queries/assets.js';
 import { queryClientsByDomain, queryClientsBySortName } from '../domain/queries/clients.js';
 import { queryAssetsByName } from '../domain/queries/radar.js';
-import { applyRadarEvent, getRadarTitle, shouldAlertForRadarItem } from '../domain/radar.js';
+import {
+  applyRadarEvent,
+  getRadarTitle,
+  RADAR_ALERT_COOLDOWN_MS,
+  shouldAlertForRadarItem,
+} from '../domain/radar.js';
 import { foldText } from '../domain/text.js';
 import { alertRole } from './alerts.js';
 import { hashText } from './secrets.js';
@@ -17,7 +22,8 @@ export function getRadarItemPath(keyParts) {
 /** Sends one urgent alert for `items`, however many there are. */
 export async function alertCriticalItems(context, items) {
   if (items.length === 0) return;
-  for (const { id } of items) context.store.update(`radarItems/${id}`, { alertedAt: context.now });
+  const fields = { alertedAt: context.now, cooldownUntil: context.now + RADAR_ALERT_COOLDOWN_MS };
+  for (const { id } of items) context.store.update(`radarItems/${id}`, fields);
   const [item] = items;
   const content =
     items.length === 1

@@ -11,6 +11,7 @@ import {
 } from '@rovedesk/backend/domain/dates.js';
 import { buildMessage } from '@rovedesk/backend/domain/messages.js';
 import { WORKSPACE_PATH } from '@rovedesk/backend/domain/paths.js';
+import { getDashboardRange } from '@rovedesk/backend/domain/periods.js';
 import { findRate, RATES_PATH } from '@rovedesk/backend/domain/rates.js';
 import { listReportMonths } from '@rovedesk/backend/domain/reports.js';
 import { deriveTicketChanges } from '@rovedesk/backend/domain/ticketChanges.js';
@@ -25,22 +26,13 @@ import { readFileSync } from 'node:fs';
 // are written in bulk, with fields and events derived by the real domain rules.
 
 const CASES = JSON.parse(readFileSync(new URL('historyCases.json', import.meta.url), 'utf8'));
-const CONTACT_IDS = [
-  'alder-1',
-  'alder-2',
-  'alder-3',
-  'birch-1',
-  'birch-2',
-  'cedar-1',
-  'cedar-2',
-  'dunmore-1',
-  'elm-1',
-  'fjord-1',
-];
+const CONTACT_IDS = ['alder-1', 'alder-2', 'alder-3', 'birch-1', 'birch-2', 'cedar-1'];
 const ASSIGNEE_KEYS = ['tech', 'tech', 'tech2', 'tech2', 'lead'];
 const LAST_TICKET_NUMBER = 1000;
 // The time demo fills the latest weeks, with timesheets whose totals must stay correct.
 const RECENT_TIME_DAY_COUNT = 7;
+// The default dashboard period has a ticket each working day. Only this share of earlier days has one.
+const EARLIER_TICKET_FRACTION = 0.4;
 
 /** Returns a number from 0 to 1 that depends only on `key`. */
 function getFraction(key) {
@@ -51,36 +43,36 @@ function pickItem(items, key) {
   return items[Math.floor(getFraction(key) * items.length)];
 }
 
-function planTicket(key, date, workspace) {
-  const getRoll = (name) => getFraction(`${key}/${name}`);
+function planTicket(date, workspace) {
+  const getRandomFraction = (name) => getFraction(`${date}/${name}`);
   const addHours = (instant, hours) =>
     addBusinessTime(instant, Math.round(hours * HOUR_MS) + MINUTE_MS, workspace);
-  const supportCase = pickItem(CASES, key);
+  const supportCase = pickItem(CASES, date);
   const openedAt = addHours(
     toInstant(date, workspace.businessHours.start, workspace.timeZone),
-    7 * getRoll('opening'),
+    7 * getRandomFraction('opening'),
   );
-  const slaFraction = getRoll('breach') < 0.07 ? 1.2 : 0.02 + 0.2 * getRoll('reply');
+  const slaFraction = getRandomFraction('breach') < 0.07 ? 1.2 : 0.02 + 0.2 * getRandomFraction('reply');
   const repliedAt = addHours(openedAt, slaFraction * workspace.slaHours[supportCase.priority]);
-  const closedAt = addHours(repliedAt, 1 + 20 * getRoll('closing'));
+  const closedAt = addHours(repliedAt, 1 + 20 * getRandomFraction('closing'));
   return {
     ...supportCase,
-    key,
+    date,
     openedAt,
     repliedAt,
     closedAt,
-    isReopened: getRoll('reopening') < 0.06,
-    billable: getRoll('billing') < 0.8,
+    isReopened: getRandomFraction('reopening') < 0.06,
+    billable: getRandomFraction('billing') < 0.8,
   };
 }
 
 function planTickets(workspace, today) {
   const plans = [];
+  const dashboardRange = getDashboardRange('last30Days', today);
   for (let date = `${listReportMonths('qbr', today)[2]}-01`; date < today; date = addDays(date, 1)) {
     const isWorkingDay = workspace.businessHours.days.includes(getWeekday(date));
-    const ticketCount = isWorkingDay ? pickItem([1, 2, 2, 3], date) : 0;
-    for (let index = 0; index < ticketCount; index += 1)
-      plans.push(planTicket(`${date}/${index}`, date, workspace));
+    const hasTicket = date >= dashboardRange.from || getFraction(`${date}/ticket`) < EARLIER_TICKET_FRACTION;
+    if (isWorkingDay && hasTicket) plans.push(planTicket(date, workspace));
   }
   return plans
     .filter(({ closedAt }) => closedAt < Date.now())
@@ -196,13 +188,13 @@ export async function seedHistory(demo) {
   const ticketIds = plans.map((_, index) => `history-${index}`);
 
   const entries = plans.flatMap((plan, index) => {
-    const contact = pickItem(contacts, `${plan.key}/contact`);
+    const contact = pickItem(contacts, `${plan.date}/contact`);
     return buildTicketEntries(plan, {
       ticketId: ticketIds[index],
       number: LAST_TICKET_NUMBER - plans.length + index + 1,
       contact,
       client: clients.find(({ id }) => id === contact.clientId),
-      member: demo.members[pickItem(ASSIGNEE_KEYS, `${plan.key}/assignee`)],
+      member: demo.members[pickItem(ASSIGNEE_KEYS, `${plan.date}/assignee`)],
       workspace,
       rateSettings,
       today,
@@ -212,7 +204,7 @@ export async function seedHistory(demo) {
   await indexRecordsById(await demo.openScope(), 'ticket', ticketIds);
 
   // The sweep that follows the seed steps adds each client's latest reports.
-  for (const month of listReportMonths('monthly', today).slice(1, 4)) {
+  for (const month of listReportMonths('monthly', today).slice(1, 3)) {
     await demo.run('lead', reportCommands.generate, { kind: 'monthly', month });
   }
 }

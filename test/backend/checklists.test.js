@@ -101,3 +101,13 @@ test('a template with too many steps is refused', async () => {
     field: 'steps',
   });
 });
+
+for (const [field, fields] of [
+  ['title', { title: 'x'.repeat(121) }],
+  ['description', { description: 'x'.repeat(501) }],
+  ['steps.0.text', { steps: [{ text: 'x'.repeat(301) }] }],
+]) {
+  test(`a template whose ${field} is too long is refused`, async () => {
+    await assert.rejects(saveTemplate(fields), { field });
+  });
+}

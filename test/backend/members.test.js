@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { billingCommands } from '../../backend/domain/commands/billing.js';
 import { memberCommands } from '../../backend/domain/commands/members.js';
+import { shiftCommands } from '../../backend/domain/commands/shifts.js';
+import { timeOffCommands } from '../../backend/domain/commands/timeOff.js';
 import { MINUTE_MS } from '../../backend/domain/dates.js';
 import { MAX_MEMBER_COUNT } from '../../backend/domain/members.js';
 import { buildTicket } from '../../backend/domain/tickets.js';
@@ -58,6 +60,34 @@ test('an unverified account that registered the address earlier is replaced', as
 
   assert.notEqual(await inviteMember(workspace), unverified.uid);
   await assert.rejects(auth.getUser(unverified.uid), { code: 'auth/user-not-found' });
+});
+
+test('an invite is pending until its address is verified', async () => {
+  const workspace = await backend.createWorkspace();
+  const memberId = await inviteMember(workspace);
+  const isPending = async () =>
+    (await workspace.run('admin', memberCommands.listPendingInvites, {})).memberIds.includes(memberId);
+  assert.equal(await isPending(), true);
+
+  await auth.updateUser(memberId, { emailVerified: true });
+
+  assert.equal(await isPending(), false);
+});
+
+test('resending an invite sends a second mail', async () => {
+  const workspace = await backend.createWorkspace();
+  const memberId = await inviteMember(workspace);
+
+  await workspace.run('admin', memberCommands.resendInvite, { memberId });
+  await workspace.drainJobs();
+
+  assert.equal(backend.smtp.mails.length, 2);
+});
+
+test('a name over 100 characters is refused', async () => {
+  const workspace = await backend.createWorkspace();
+
+  await assert.rejects(inviteMember(workspace, { name: 'x'.repeat(101) }), { field: 'name' });
 });
 
 test('a verified account is kept', async () => {
@@ -151,4 +181,39 @@ test('removal reassigns unresolved tickets and leaves closed ones', async () => 
 
   assert.equal((await workspace.get('tickets/open')).assigneeId, tech2.id);
   assert.equal((await workspace.get('tickets/closed')).assigneeId, tech.id);
+});
+
+test('becoming a viewer ends an open shift', async () => {
+  const workspace = await backend.createWorkspace();
+  const now = Date.now();
+  await workspace.run('tech', shiftCommands.clockIn, { shiftId: 's1', at: now - MINUTE_MS });
+
+  await workspace.run(
+    'admin',
+    memberCommands.setRole,
+    { memberId: workspace.members.tech.id, role: 'viewer' },
+    { now },
+  );
+
+  assert.equal((await workspace.get('shifts/s1')).end, now);
+});
+
+test('removal cancels an undecided time-off request', async () => {
+  const workspace = await backend.createWorkspace();
+  const request = { requestId: 'r1', type: 'holiday', from: '2030-03-10', to: '2030-03-10' };
+  await workspace.run('tech', timeOffCommands.request, request);
+
+  await workspace.run('admin', memberCommands.remove, { memberId: workspace.members.tech.id });
+
+  assert.equal((await workspace.get('timeOff/r1')).status, 'cancelled');
+});
+
+test('only owners and admins manage members and billing', async () => {
+  const workspace = await backend.createWorkspace();
+
+  for (const memberKey of ['lead', 'tech', 'sales', 'viewer']) {
+    for (const command of [...Object.values(memberCommands), billingCommands.refresh]) {
+      await assert.rejects(workspace.run(memberKey, command, {}), { code: 'forbidden' });
+    }
+  }
 });

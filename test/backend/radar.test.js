@@ -3,7 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { handleRadarWebhook } from '../../backend/controllers/radarWebhook.controller.js';
 import { buildClient } from '../../backend/domain/clients.js';
 import { radarCommands } from '../../backend/domain/commands/radar.js';
-import { HOUR_MS } from '../../backend/domain/dates.js';
+import { DAY_MS, HOUR_MS } from '../../backend/domain/dates.js';
 import { MAX_RADAR_EVENT_COUNT } from '../../backend/domain/radarEvents.js';
 import { startTestBackend } from '../support/backend.js';
 import { buildRadarRequest } from '../support/operations.js';
@@ -69,6 +69,18 @@ test('a long summary is truncated', async () => {
   assert.equal((await getOnlyItem()).summary.length, 1000);
 });
 
+test('a long condition, client and asset are truncated', async () => {
+  const name = 'x'.repeat(91);
+  await postEvents({ condition: name, client: name, asset: name });
+  const { condition, clientName, assetName } = await getOnlyItem();
+  assert.deepEqual([condition.length, clientName.length, assetName.length], [90, 90, 90]);
+});
+
+test('an item tracks at most 100 series', async () => {
+  await postEvents(Array.from({ length: 101 }, (_, index) => ({ ...DISK_EVENT, seriesKey: `disk${index}` })));
+  assert.equal((await getOnlyItem()).seriesKeys.length, 100);
+});
+
 test('an Alertmanager notification is linked to its client and asset', async () => {
   await postEvents({ version: '4', alerts: [buildAlertmanagerAlert('firing', 'a1')] });
   const { clientId, assetId, severity, summary } = await getOnlyItem();
@@ -119,6 +131,31 @@ test('a recovery with no item stores nothing', async () => {
 test('a flapping condition pushes once', async () => {
   for (const event of [DISK_EVENT, RECOVERY_EVENT, DISK_EVENT]) await postEvents(event);
   assert.equal((await listTechPushes()).length, 1);
+});
+
+test('an incident that began during the cooldown pushes when it ends, with no repeat', async () => {
+  for (const event of [DISK_EVENT, RECOVERY_EVENT, DISK_EVENT]) await postEvents(event);
+  await workspace.drainJobs();
+
+  await workspace.sweep(Date.now() + HOUR_MS);
+
+  assert.equal((await listTechPushes()).length, 2);
+});
+
+test('an incident that has pushed does not push again when the cooldown ends', async () => {
+  await postEvents(DISK_EVENT);
+  await workspace.drainJobs();
+
+  await workspace.sweep(Date.now() + HOUR_MS);
+
+  assert.equal((await listTechPushes()).length, 1);
+});
+
+test('a mute lasts at most a week', async () => {
+  await postEvents(DISK_EVENT);
+  await setStatus(await getOnlyItem(), { status: 'muted', mutedUntil: Date.now() + 30 * DAY_MS });
+  const { mutedUntil, statusChangedAt } = await getOnlyItem();
+  assert.equal(mutedUntil - statusChangedAt, 7 * DAY_MS);
 });
 
 test('a repeat leaves an acknowledgement in place', async () => {

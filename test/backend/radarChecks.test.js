@@ -57,3 +57,19 @@ test('a finding that a member resolved does not return', async () => {
   await workspace.run('tech', radarCommands.setStatus, { itemId, firstSeenAt, status: 'resolved' });
   assert.deepEqual(await sweepAndListItems(NOW + 2 * HOUR_MS), [['Warranty ending', 'resolved']]);
 });
+
+test('a muted SLA item stays muted when its deadline passes', async () => {
+  await workspace.seed({ 'tickets/t1': TICKET_AT_RISK });
+  await workspace.sweep(NOW);
+  const [{ id: itemId, firstSeenAt }] = await workspace.list('radarItems');
+  const input = { itemId, firstSeenAt, status: 'muted', mutedUntil: NOW + 4 * HOUR_MS };
+  await workspace.run('tech', radarCommands.setStatus, input, { now: NOW });
+
+  assert.deepEqual(await sweepAndListItems(NOW + HOUR_MS), [['SLA breached: #1001 Printer', 'muted']]);
+});
+
+test('a check lists at most 100 findings', async () => {
+  const entries = Array.from({ length: 101 }, (_, index) => [`assets/a${index}`, ASSET]);
+  await workspace.seed(Object.fromEntries(entries));
+  assert.equal((await sweepAndListItems(NOW)).length, 100);
+});

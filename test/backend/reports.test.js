@@ -198,6 +198,17 @@ test('the sweep replaces a report that was generated before its period ended', a
   assert.equal((await workspace.get(MARCH_REPORT_PATH)).figures.summary.openedCount, 1);
 });
 
+test('the sweep completes a partial report of all clients', async () => {
+  const { reportId } = await generateReport(
+    { ...MARCH_REPORT, clientId: null },
+    { now: Date.parse('2024-03-15') },
+  );
+
+  await workspace.sweep(NOW);
+
+  assert.equal((await workspace.get(`reports/${reportId}`)).to, '2024-03-31');
+});
+
 test('the sweep keeps a complete report that a member generated', async () => {
   await seedTicket('t1', '2024-03-05');
   await generateReport(MARCH_REPORT);

@@ -71,6 +71,23 @@ test('a correction replaces the times and is recorded', async () => {
   assert.equal((await workspace.get('shifts/s1')).correctedAt, NOW);
 });
 
+test('correcting the start of an open shift leaves it open', async () => {
+  await clockIn('s1', 11);
+
+  await runCommand('correct', { shiftId: 's1', start: getInstant(9), end: null });
+
+  assert.deepEqual(await getShiftHours('s1'), [9, null]);
+});
+
+test('correcting only the start keeps a clock-out from another device', async () => {
+  await clockIn('s1', 11);
+  await clockOut('s1', 17);
+
+  await runCommand('correct', { shiftId: 's1', start: getInstant(9), end: null });
+
+  assert.deepEqual(await getShiftHours('s1'), [9, 17]);
+});
+
 test('a correction that is reversed, over 24 hours or in the future is rejected', async () => {
   await clockIn('s1', 9);
 

@@ -15,6 +15,11 @@ export const memberCommands = {
       role: roleSchema,
     }),
   }),
+  listPendingInvites: defineCommand({
+    name: 'member.listPendingInvites',
+    mode: 'read',
+    schema: z.object({}),
+  }),
   resendInvite: defineCommand({
     name: 'member.resendInvite',
     mode: 'online',

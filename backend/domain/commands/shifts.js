@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { createRecord, deleteRecord, updateRecord } from '../patches.js';
 import { idSchema, instantSchema } from '../schemas.js';
-import { buildShiftTimes, getClockOutTime, MAX_SHIFT_MS } from '../shifts.js';
+import { buildShiftTimes, getClockOutTime, getCorrectionFields, MAX_SHIFT_MS } from '../shifts.js';
 import { defineCommand } from './defineCommand.js';
 
 // `at` is the time of the tap, which is earlier than the command's arrival when the device is offline.
@@ -33,14 +33,16 @@ export const shiftCommands = {
     name: 'shift.correct',
     mode: 'queued',
     schema: z
-      .object({ shiftId: idSchema, start: instantSchema, end: instantSchema })
-      .refine(({ start, end }) => end > start && end - start <= MAX_SHIFT_MS, {
+      .object({ shiftId: idSchema, start: instantSchema, end: instantSchema.nullable() })
+      .refine(({ start, end }) => end === null || (end > start && end - start <= MAX_SHIFT_MS), {
         path: ['end'],
         message: 'A shift ends after it starts, and lasts at most 24 hours.',
       }),
-    getPatches: ({ shiftId, ...times }, { workspace, now }) => [
-      updateRecord(`shifts/${shiftId}`, { ...buildShiftTimes(times, workspace.timeZone), correctedAt: now }),
-    ],
+    getPatches(input, context) {
+      const path = `shifts/${input.shiftId}`;
+      const shift = context.getRecord(path);
+      return shift ? [updateRecord(path, getCorrectionFields(shift, input, context))] : [];
+    },
   }),
   remove: defineCommand({
     name: 'shift.remove',

@@ -54,6 +54,18 @@ export const queryTimeOffByStatus = defineQuery({
   }),
 });
 
+export const queryUndecidedTimeOff = defineQuery({
+  permission: null,
+  samples: TEAMMATE_SAMPLES,
+  build: ({ memberId }) => ({
+    collection: 'timeOff',
+    where: [
+      ['memberId', '==', memberId],
+      ['status', '==', 'requested'],
+    ],
+  }),
+});
+
 export const queryOverlappingTimeOff = defineQuery({
   permission: null,
   samples: [{ memberId: 'teammate', from: SAMPLE_DATE, to: SAMPLE_DATE }],

@@ -30,10 +30,13 @@ export const queryUnresolvedRadarItems = defineQuery({
   }),
 });
 
-export const queryExpiredMutes = defineQuery({
+/** The fields that hold back an item's alert until the instant in them. */
+export const SUPPRESSION_FIELDS = ['cooldownUntil', 'mutedUntil'];
+
+export const queryExpiredSuppressions = defineQuery({
   permission: null,
-  samples: [{ now: 0 }],
-  build: ({ now }) => ({ collection: 'radarItems', where: [['mutedUntil', '<=', now]], limit: 100 }),
+  samples: SUPPRESSION_FIELDS.map((field) => ({ field, now: 0 })),
+  build: ({ field, now }) => ({ collection: 'radarItems', where: [[field, '<=', now]], limit: 100 }),
 });
 
 export const queryTicketsAtRisk = defineQuery({

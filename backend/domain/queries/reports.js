@@ -25,6 +25,20 @@ export const queryClientBatch = defineQuery({
   build: () => ({ collection: 'clients', where: [['archived', '==', false]], limit: SWEEP_CLIENT_COUNT }),
 });
 
+export const queryPartialReports = defineQuery({
+  permission: null,
+  samples: [{ kind: 'qbr', month: '2030-01' }],
+  build: ({ kind, month }) => ({
+    collection: 'reports',
+    where: [
+      ['kind', '==', kind],
+      ['month', '==', month],
+      ['isPartial', '==', true],
+    ],
+    limit: SWEEP_CLIENT_COUNT,
+  }),
+});
+
 /** A client's assets in use whose `dateField` is earlier than `beforeDate`, earliest first. */
 export const queryAssetsDatedBefore = defineQuery({
   permission: null,

@@ -1,7 +1,7 @@
 import { shiftCommands } from '@rovedesk/backend/domain/commands/shifts.js';
 import { addDays } from '@rovedesk/backend/domain/dates.js';
 import { clockTimeSchema, dateSchema } from '@rovedesk/backend/domain/schemas.js';
-import { assertShiftHasEnded } from '@rovedesk/backend/domain/shifts.js';
+import { assertShiftIsInPast } from '@rovedesk/backend/domain/shifts.js';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { useSession } from '../../context/session';
 import { useCommands } from '../../hooks/useCommands';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
-const formSchema = z.object({ date: dateSchema, start: clockTimeSchema, end: clockTimeSchema });
+const formSchema = z.object({ date: dateSchema, start: clockTimeSchema, end: clockTimeSchema.nullable() });
 
 const toDeviceInstant = (date, clockTime) => parseISO(`${date}T${clockTime}`).getTime();
 
@@ -32,9 +32,9 @@ export function ShiftSheet({ shift, onClose }) {
     const input = {
       shiftId: shift.id,
       start: toDeviceInstant(date, start),
-      end: toDeviceInstant(end < start ? addDays(date, 1) : date, end),
+      end: end && toDeviceInstant(end < start ? addDays(date, 1) : date, end),
     };
-    assertShiftHasEnded(input, Date.now());
+    assertShiftIsInPast(input, Date.now());
     await session.submit(shiftCommands.correct, input, { summary: t('hr.shifts.correct') });
   }
 
@@ -55,7 +55,13 @@ export function ShiftSheet({ shift, onClose }) {
       <DateField form={form} name="date" label={t('hr.shifts.date')} />
       <Row align="flex-start">
         <TimeField grow form={form} name="start" label={t('hr.shifts.start')} />
-        <TimeField grow form={form} name="end" label={t('hr.shifts.end')} />
+        <TimeField
+          grow
+          form={form}
+          name="end"
+          label={t('hr.shifts.end')}
+          placeholder={t('hr.shifts.inProgress')}
+        />
       </Row>
       <Row>
         <Button variant="danger" icon="trash-outline" label={t('hr.shifts.delete')} onPress={removeShift} />
