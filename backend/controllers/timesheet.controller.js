@@ -1,9 +1,14 @@
 import { canDecideFor } from '../domain/approvals.js';
 import { CommandError } from '../domain/errors.js';
 import { queryMemberWeekEntries } from '../domain/queries/time.js';
-import { MAX_ENTRY_MINUTES } from '../domain/time.js';
 import { sumEntries } from '../domain/timeEntries.js';
-import { getTimesheetPath, getWeekStatus, isWeekLocked, MAX_WEEK_ENTRY_COUNT } from '../domain/timesheets.js';
+import {
+  findSubmitError,
+  getTimesheetPath,
+  getWeekStatus,
+  isWeekLocked,
+  MAX_WEEK_ENTRY_COUNT,
+} from '../domain/timesheets.js';
 import { alertRole, createAlerts } from '../services/alerts.js';
 import { formatLongDate } from '../services/formatLongDate.js';
 
@@ -49,22 +54,14 @@ function alertMember(context, { memberId, weekStart }, { title, reason }) {
   });
 }
 
-function assertSubmittable(entries) {
-  if (entries.length > MAX_WEEK_ENTRY_COUNT) {
-    throw new CommandError('too-many', `A week can have at most ${MAX_WEEK_ENTRY_COUNT} entries.`);
-  }
-  if (entries.some(({ minutes }) => minutes > MAX_ENTRY_MINUTES)) {
-    throw new CommandError('too-long', 'An entry in that week is over 24 hours. Correct its end first.');
-  }
-}
-
 export async function submitWeek(context, { weekStart }) {
   const { store, member } = context;
   const week = { memberId: member.id, weekStart };
   const path = getTimesheetPath(member.id, weekStart);
   if (isWeekLocked(await store.get(path))) return;
   const entries = await findWeekEntries(store, week);
-  assertSubmittable(entries);
+  const error = findSubmitError(entries);
+  if (error) throw error;
 
   saveWeek(context, week, entries, { status: 'submitted' });
   await alertRole(context, 'workspace.manage', {

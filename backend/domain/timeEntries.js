@@ -1,6 +1,6 @@
 import { Big } from 'big.js';
 import { getWeekStart, getZonedDate, MINUTE_MS } from './dates.js';
-import { roundedMinutes } from './time.js';
+import { MAX_ENTRY_MINUTES, roundedMinutes } from './time.js';
 
 /** The fields that an entry or a timer copies from its `ticket`, which may be `null`. */
 export function getTicketFields(ticket) {
@@ -61,6 +61,11 @@ export function getEntryChanges(entry, { period, ticketId, ...details }, { ticke
     ...(ticketId !== undefined && getTicketFields(ticket)),
   };
   return { ...fields, billableMinutes: getBillableMinutes({ ...entry, ...fields }) };
+}
+
+/** Only a timer that was left running can exceed MAX_ENTRY_MINUTES. `entry` may be `null`. */
+export function isOverlong(entry) {
+  return entry?.minutes > MAX_ENTRY_MINUTES;
 }
 
 /** An entry that is still in the outbox has not had its rate looked up. */

@@ -1,4 +1,6 @@
 import { addDays } from './dates.js';
+import { CommandError } from './errors.js';
+import { isOverlong } from './timeEntries.js';
 
 export const MAX_WEEK_ENTRY_COUNT = 500;
 
@@ -23,4 +25,26 @@ export function isWeekLocked(timesheet) {
 export function getLockReason(entry, timesheet) {
   if (entry.invoiceId) return 'invoiced';
   return isWeekLocked(timesheet) ? timesheet.status : null;
+}
+
+/** Returns the changes to a locked `timesheet` when the late entry `added` replaces `removed`. Both are optional. */
+export function getLateEntryChanges(timesheet, { added, removed }) {
+  const getTotal = (field) => timesheet[field] + (added?.[field] ?? 0) - (removed?.[field] ?? 0);
+  return {
+    minutes: getTotal('minutes'),
+    billableMinutes: getTotal('billableMinutes'),
+    hasLateEntries: true,
+    awaitsApproval: true,
+  };
+}
+
+/** Returns the CommandError that prevents a week of `entries` from being submitted, or `null`. */
+export function findSubmitError(entries) {
+  if (entries.length > MAX_WEEK_ENTRY_COUNT) {
+    return new CommandError('too-many', `A week can have at most ${MAX_WEEK_ENTRY_COUNT} entries.`);
+  }
+  if (entries.some(isOverlong)) {
+    return new CommandError('too-long', 'An entry in that week is over 24 hours. Correct its end first.');
+  }
+  return null;
 }

@@ -1,6 +1,6 @@
 import { buildTimeEntry, getPeriodEndingAt, getTicketFields } from '../domain/timeEntries.js';
 import { buildIdleTimer, buildTimerEntry, getTimerPath } from '../domain/timers.js';
-import { getTimesheetPath, isWeekLocked } from '../domain/timesheets.js';
+import { getLateEntryChanges, getTimesheetPath, isWeekLocked } from '../domain/timesheets.js';
 import { getRateFields } from './rates.js';
 
 export function getEntryTicket(store, ticketId) {
@@ -8,18 +8,12 @@ export function getEntryTicket(store, ticketId) {
 }
 
 /** Saves `entry` with its rate. One that reaches a locked week is kept, and the week goes back for review. */
-export async function createTimeEntry({ store }, id, entry) {
+async function createTimeEntry({ store }, id, entry) {
   const timesheetPath = getTimesheetPath(entry.memberId, entry.weekStart);
   const [timesheet, rateFields] = await Promise.all([store.get(timesheetPath), getRateFields(store, entry)]);
   const isLate = isWeekLocked(timesheet);
   store.create(`timeEntries/${id}`, { ...entry, ...rateFields, locked: isLate, needsReview: isLate });
-  if (!isLate) return;
-  store.update(timesheetPath, {
-    minutes: timesheet.minutes + entry.minutes,
-    billableMinutes: timesheet.billableMinutes + entry.billableMinutes,
-    hasLateEntries: true,
-    awaitsApproval: true,
-  });
+  if (isLate) store.update(timesheetPath, getLateEntryChanges(timesheet, { added: entry }));
 }
 
 /** Saves the entry of a `running` timer, with its ticket's current client. */

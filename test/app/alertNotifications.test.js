@@ -64,7 +64,7 @@ function startApp() {
     },
     connection: { isOffline: () => false },
     deviceValues: { getValue: () => 'token' },
-    sendRequest: () => new Promise(() => {}),
+    sendRequest: jest.fn(() => new Promise(() => {})),
     createId: () => 'generated',
   };
   const session = { ...parts, ...createCommandClient(parts) };
@@ -74,6 +74,7 @@ function startApp() {
 
   return {
     listCommands: () => items.filter(({ name }) => name !== null),
+    sendRequest: parts.sendRequest,
     receivePush: push.onReceive.mock.lastCall[0],
     callListener: Notifications.addNotificationResponseReceivedListener.mock.lastCall[0],
     runTask: (data) => defineTask.mock.lastCall[1]({ data }),
@@ -199,4 +200,16 @@ test('sign-out ends when the server never answers', async () => {
   const signOutPromise = startApp().signOut();
   await jest.advanceTimersByTimeAsync(UNREGISTER_TIMEOUT_MS);
   await expect(signOutPromise).resolves.toBeUndefined();
+});
+
+test('sign-out unregisters the device', async () => {
+  jest.useFakeTimers();
+  const app = startApp();
+
+  app.signOut();
+  await jest.runAllTimersAsync();
+
+  expect(app.sendRequest.mock.calls).toMatchObject([
+    [{ name: 'alert.unregisterDevice', input: { token: 'token' } }],
+  ]);
 });

@@ -7,18 +7,23 @@ import { presentAlert } from '../../frontend/src/services/alerts/alertDelivery';
 jest.mock('../../frontend/src/hooks/useMember', () => ({ useMember: jest.fn() }));
 jest.mock('../../frontend/src/services/alerts/alertDelivery', () => ({ presentAlert: jest.fn() }));
 
-const ALERTS = [1, 2].map((createdAt) => ({ id: `alert-${createdAt}`, type: 'assigned', createdAt }));
+const buildAlert = (createdAt, urgent = false) => ({
+  id: `alert-${createdAt}`,
+  type: 'assigned',
+  createdAt,
+  urgent,
+});
 
-/** Starts with one unread alert, receives another, and returns the ids that were raised. */
-function listRaisedIds({ push = null, prefs = {} }) {
+/** Starts with one unread alert, receives `newAlerts` in one snapshot, and returns the ids that were raised. */
+function listRaisedIds({ push = null, prefs = {}, newAlerts = [buildAlert(2)] }) {
   presentAlert.mockReset().mockResolvedValue();
   useMember.mockReturnValue({ id: 'tess', status: 'available', prefs });
   const { rerender } = renderHook((records) => useLocalNotifications({ records, isSynced: true }), {
-    initialProps: [ALERTS[0]],
+    initialProps: [buildAlert(1)],
     wrapper: ({ children }) => <ServicesContext value={{ push }}>{children}</ServicesContext>,
   });
-  rerender([ALERTS[1], ALERTS[0]]);
-  rerender([ALERTS[1], ALERTS[0]]);
+  rerender([...newAlerts, buildAlert(1)]);
+  rerender([...newAlerts, buildAlert(1)]);
   return presentAlert.mock.calls.map(([, alert]) => alert.id);
 }
 
@@ -32,4 +37,9 @@ test('with no PushService, Do not disturb still holds alerts back', () => {
 
 test('with a PushService, the list raises nothing', () => {
   expect(listRaisedIds({ push: {} })).toEqual([]);
+});
+
+test('a batch of missed alerts raises three notifications: urgent first, then newest', () => {
+  const newAlerts = [buildAlert(5), buildAlert(4), buildAlert(3), buildAlert(2, true)];
+  expect(listRaisedIds({ newAlerts })).toEqual(['alert-2', 'alert-5', 'alert-4']);
 });

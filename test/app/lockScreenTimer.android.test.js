@@ -86,3 +86,11 @@ test('a tap on the notification itself does not stop the timer', async () => {
   await sendBackgroundEvent(EventType.PRESS, getNotification().android.pressAction);
   expect(getEntry()).toBeNull();
 });
+
+test('a Stop is sent when the cache is empty', async () => {
+  const { recordCache, sentItems } = await openTimerSession(createMemoryStorage(), { isOffline: false });
+  await recordCache.clear();
+  await pressStop();
+
+  expect(sentItems).toMatchObject([{ name: 'timer.stop', input: { stoppedAt: TAPPED_AT } }]);
+});

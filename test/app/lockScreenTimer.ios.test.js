@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
-import { Linking, TurboModuleRegistry } from 'react-native';
+import { getLinkingURL } from 'expo-linking';
+import { AppState, Linking, TurboModuleRegistry } from 'react-native';
 import { HOUR_MS } from '../../backend/domain/dates.js';
 import { connectLockScreenTimer } from '../../frontend/src/services/timer/connectLockScreenTimer';
 import { createLockScreenTimer } from '../../frontend/src/services/timer/lockScreenTimer';
@@ -11,6 +12,7 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { executionEnvironment: 'bare', expoConfig: { scheme: 'rovedesk' } },
 }));
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn() }));
 jest.mock('../../frontend/src/services/authState', () => ({
   waitForSession: jest.fn(),
   addSignOutHandler: jest.fn(),
@@ -32,13 +34,15 @@ jest
 
 beforeEach(() => {
   jest.clearAllMocks();
+  AppState.currentState = 'active';
+  nativeVoltra.isLiveActivityActive.mockReturnValue(false);
   jest.useFakeTimers({ now: TAPPED_AT });
 });
 
 afterEach(() => jest.useRealTimers());
 
 async function launchApp(initialUrl) {
-  Linking.getInitialURL.mockResolvedValue(initialUrl);
+  getLinkingURL.mockReturnValue(initialUrl);
   connectLockScreenTimer(createLockScreenTimer());
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -57,8 +61,17 @@ test('the timer is a Live Activity for the lock screen and the Dynamic Island, w
   expect(payload).toContain(STOP_URL);
 });
 
-test('an activity that is already showing is updated, not started again', async () => {
-  nativeVoltra.isLiveActivityActive.mockReturnValueOnce(true);
+test('in the foreground an existing activity is replaced, since iOS may have ended it', async () => {
+  nativeVoltra.isLiveActivityActive.mockReturnValue(true);
+  await createLockScreenTimer().show(LOCK_SCREEN_CONTENT);
+
+  expect(nativeVoltra.endAllLiveActivities).toHaveBeenCalled();
+  expect(nativeVoltra.startLiveActivity).toHaveBeenCalled();
+});
+
+test('in the background an existing activity is updated', async () => {
+  AppState.currentState = 'background';
+  nativeVoltra.isLiveActivityActive.mockReturnValue(true);
   await createLockScreenTimer().show(LOCK_SCREEN_CONTENT);
 
   expect(nativeVoltra.updateLiveActivity).toHaveBeenCalled();

@@ -59,5 +59,10 @@ export async function openTimerSession(storage, { isOffline }) {
     recordCache,
     deviceValues: { setValue: jest.fn() },
   });
-  return { outbox, sentItems, getEntry: () => recordCache.getRecord(`timeEntries/${TIMER.entryId}`) };
+  return {
+    outbox,
+    recordCache,
+    sentItems,
+    getEntry: () => recordCache.getRecord(`timeEntries/${TIMER.entryId}`),
+  };
 }

@@ -182,3 +182,44 @@ test("a member cannot unregister a colleague's device", async () => {
   await workspace.run('tech2', alertCommands.unregisterDevice, { token: 'phone/1' });
   assert.equal((await workspace.list('devices')).length, 1);
 });
+
+test('a member unregisters their own device', async () => {
+  await workspace.run('tech', alertCommands.registerDevice, { token: 'phone/1' });
+  await workspace.run('tech', alertCommands.unregisterDevice, { token: 'phone/1' });
+  assert.deepEqual(await workspace.list('devices'), []);
+});
+
+test('a push token of over 4,096 characters is refused', () => {
+  assert.equal(alertCommands.registerDevice.schema.safeParse({ token: 'x'.repeat(4097) }).success, false);
+});
+
+test('a registration expires after 60 days', async () => {
+  await workspace.run('tech', alertCommands.registerDevice, { token: 'phone/1' });
+  const [{ registeredAt, expiresAt }] = await workspace.list('devices');
+  assert.equal(expiresAt.toMillis() - registeredAt, 60 * DAY_MS);
+});
+
+test("a push goes to the member's 10 newest devices", async (context) => {
+  const send = context.mock.fn(async () => {});
+  workspace = await backend.createWorkspace({}, { push: { send } });
+  const tokens = Array.from({ length: 11 }, (_, index) => `phone-${index}`);
+  for (const token of tokens) await workspace.run('tech', alertCommands.registerDevice, { token });
+
+  await raiseAlerts(['tech'], [{}]);
+  await workspace.drainJobs();
+
+  const [, , deviceTokens] = send.mock.calls[0].arguments;
+  assert.deepEqual(deviceTokens, tokens.slice(1).reverse());
+});
+
+test('an alert expires after 90 days', async () => {
+  await raiseAlerts(['tech'], [{}]);
+  const [{ createdAt, expiresAt }] = await listAlerts('tech');
+  assert.equal(expiresAt.toMillis() - createdAt, 90 * DAY_MS);
+});
+
+test("an alert's title and body are truncated to 160 characters", async () => {
+  await raiseAlerts(['tech'], [{ title: 'x'.repeat(500), body: 'y'.repeat(500) }]);
+  const [{ title, body }] = await listAlerts('tech');
+  assert.deepEqual([title.length, body.length], [160, 160]);
+});

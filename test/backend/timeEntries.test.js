@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { exportTime } from '../../backend/controllers/timeExport.controller.js';
 import { rateCommands } from '../../backend/domain/commands/rates.js';
 import { timeEntryCommands } from '../../backend/domain/commands/time.js';
 import { timesheetCommands } from '../../backend/domain/commands/timesheets.js';
@@ -141,5 +142,12 @@ test("a technician cannot export the team's time", async () => {
 test('an export of more than a year is refused', async () => {
   await assert.rejects(workspace.run('tech', timesheetCommands.export, { ...JUNE, toDate: '2027-06-02' }), {
     field: 'toDate',
+  });
+});
+
+test('an export of more than 20,000 entries is refused', async () => {
+  const context = { store: { find: async () => Array(20_001).fill({}) }, member: workspace.members.tech };
+  await assert.rejects(exportTime(context, { fromDate: '2026-01-01', toDate: '2026-12-31' }), {
+    code: 'too-many',
   });
 });

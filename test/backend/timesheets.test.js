@@ -133,3 +133,35 @@ test('an invoiced entry stays locked when its week is reopened', async () => {
   assert.equal((await workspace.get('timeEntries/entry')).locked, true);
   await assert.rejects(editNote(), /has been invoiced/);
 });
+
+async function addLateEntry() {
+  await submitWeek();
+  await addEntry(workspace, { id: 'late', start, minutes: 30 });
+}
+
+const updateLateEntry = (changes) => workspace.run('tech', timeEntryCommands.update, { id: 'late', changes });
+
+test("correcting a late entry before its review updates the week's total", async () => {
+  await addLateEntry();
+  await updateLateEntry({ period: { start, minutes: 12 } });
+  assert.equal((await getTimesheet()).minutes, 72);
+});
+
+test("deleting a late entry before its review updates the week's total", async () => {
+  await addLateEntry();
+  await workspace.run('tech', timeEntryCommands.remove, { id: 'late' });
+  assert.equal((await getTimesheet()).minutes, 60);
+});
+
+test('a late entry cannot be moved out of its locked week', async () => {
+  await addLateEntry();
+  await assert.rejects(updateLateEntry({ period: { start: start + 7 * DAY_MS, minutes: 30 } }), {
+    code: 'locked',
+  });
+});
+
+test('a late entry cannot be corrected once it is approved', async () => {
+  await addLateEntry();
+  await approveWeek('admin', { seenMinutes: 90 });
+  await assert.rejects(updateLateEntry({ note: 'Edited' }), { code: 'locked' });
+});

@@ -3,10 +3,12 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { rateCommands } from '../../backend/domain/commands/rates.js';
 import { durationSchema, entryDetailsSchema } from '../../backend/domain/commands/time.js';
+import { timesheetCommands } from '../../backend/domain/commands/timesheets.js';
 import { DAY_MS, getZonedDate, HOUR_MS, MINUTE_MS } from '../../backend/domain/dates.js';
 import { parseDuration, roundedMinutes, TIME_INCREMENTS } from '../../backend/domain/time.js';
 import { findOverlappingEntry, sumEntries } from '../../backend/domain/timeEntries.js';
 import { resolveRangePeriod, resolveTypedPeriod } from '../../backend/domain/timePeriods.js';
+import { findSubmitError } from '../../backend/domain/timesheets.js';
 
 const PROPERTY_OPTIONS = { seed: 4102, numRuns: 500 };
 const NEW_YORK = 'America/New_York';
@@ -171,6 +173,16 @@ test('a note of over 2,000 characters is refused', () => {
   assert.equal(entryDetailsSchema.safeParse(details).success, false);
 });
 
+test('a reason for reopening of over 500 characters is refused', () => {
+  const input = { memberId: 'tech', weekStart: '2026-06-01', reason: 'x'.repeat(501) };
+  assert.equal(timesheetCommands.reopen.schema.safeParse(input).success, false);
+});
+
+test('a week can be submitted with at most 500 entries', () => {
+  const getErrorCode = (entryCount) => findSubmitError(Array(entryCount).fill({ minutes: 6 }))?.code;
+  assert.deepEqual([500, 501].map(getErrorCode), [undefined, 'too-many']);
+});
+
 describe('rate settings', () => {
   const listNames = (length) => Array.from({ length }, (_, index) => `Name ${index}`);
 
@@ -184,6 +196,7 @@ describe('rate settings', () => {
   const settingsByProblem = {
     'an eleventh tier': { tiers: listNames(11) },
     'a tier named twice': { tiers: ['Gold', 'gold'] },
+    'a name of 61 characters': { tiers: ['x'.repeat(61)] },
     'a thirty-first work type': { workTypeCount: 31 },
     'a rate over 100,000': { rate: '100000.01' },
     'an increment of 7 minutes': { timeIncrement: 7 },

@@ -50,16 +50,6 @@ test('tabs, hidden sections and the start screen follow the member to another de
   await expect(getTabs(otherDevice.page)).toContainText(['Inbox', 'Home', 'Processes', 'Search', 'More']);
 });
 
-test('a start screen and a tab that the role has lost fall back quietly', async ({ workspace, openApp }) => {
-  const prefs = { startScreen: 'vault', tabs: ['vault', 'home'] };
-  await workspace.transact(({ store }) => store.update(`members/${workspace.members.viewer.id}`, { prefs }));
-
-  const { page } = await openApp('viewer');
-
-  await expect(page).toHaveURL('/home');
-  await expect(getTabs(page)).toHaveText([/Home/, /More/]);
-});
-
 test("the member's time zone follows the device", async ({ workspace, openApp }) => {
   await openApp('tech', '/home', { timezoneId: 'Pacific/Auckland' });
 

@@ -57,6 +57,8 @@ function getCachedTicket(ticketId, { getRecord }) {
 }
 
 function getStopPatches({ entryId, ...stop }, context) {
+  // A lock-screen Stop can launch the app with an empty cache, and must still be queued.
+  if (!context.member || !context.workspace) return [];
   const timerPath = getTimerPath(context.member.id);
   const running = context.getRecord(timerPath)?.running;
   if (running?.entryId !== entryId) return [];

@@ -7,9 +7,9 @@ import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
 import { useHasStartScreenOpened } from '../../hooks/useHasStartScreenOpened';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { markAlertsRead } from '../../services/alerts/alertActions';
 import { alertResponseStore } from '../../services/alerts/alertDelivery';
 import { registerDevice } from '../../services/alerts/deviceRegistration';
+import { AlertReadMarker } from './AlertReadMarker';
 import { useLocalNotifications } from './useLocalNotifications';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useUnreadAlerts } from './useUnreadAlerts';
@@ -38,19 +38,6 @@ function useNotificationCleanup({ records }) {
     for (const id of readIds) notifications.dismiss(id).catch(console.warn);
     notifications.setBadgeCount(ids.length).catch(console.warn);
   }, [notifications, records]);
-}
-
-/** Opening a record by any route reads the alerts that point at it. */
-function useReadOnVisit({ records }) {
-  const session = useSession();
-  const pathname = usePathname();
-
-  const readAlertsOfPath = useEffectEvent((path) => {
-    const alerts = records.filter((alert) => alert.path === path);
-    if (alerts.length > 0 && path !== '/alerts') markAlertsRead(session, alerts);
-  });
-
-  useEffect(() => readAlertsOfPath(pathname), [pathname]);
 }
 
 function useResponseOutcome() {
@@ -85,11 +72,11 @@ function useResponseOutcome() {
 }
 
 export function AlertEffects() {
+  const pathname = usePathname();
   const unreadAlerts = useUnreadAlerts();
   useDeviceRegistration();
   useLocalNotifications(unreadAlerts);
   useNotificationCleanup(unreadAlerts);
-  useReadOnVisit(unreadAlerts);
   useResponseOutcome();
-  return null;
+  return pathname !== '/alerts' && <AlertReadMarker path={pathname} />;
 }

@@ -2,14 +2,12 @@ import { MINUTE_MS } from '@rovedesk/backend/domain/dates.js';
 import { queryViewTickets } from '@rovedesk/backend/domain/queries/tickets.js';
 import { getSlaState } from '@rovedesk/backend/domain/sla.js';
 import { filterViewTickets } from '@rovedesk/backend/domain/ticketViews.js';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
-import { Card, formatCount, Icon, MAX_SHOWN_COUNT, Row, Text } from '../../components';
+import { formatCount, MAX_SHOWN_COUNT } from '../../components';
 import { useSession } from '../../context/session';
 import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
-import { CardSummary } from '../time/HomeCards';
+import { SummaryCard } from './SummaryCard';
 
 function useOpenTickets(view) {
   const { memberId } = useSession();
@@ -18,30 +16,14 @@ function useOpenTickets(view) {
 
 const getCountValues = ({ length }) => ({ count: length, shownCount: formatCount(length) });
 
-function TicketCountCard({ view, status, count, hint, ...summaryProps }) {
-  const { t } = useTranslation();
-  const isReady = status === 'ready';
-  return (
-    <Card onPress={() => router.navigate(`/inbox?view=${view}`)}>
-      <Row>
-        <CardSummary {...summaryProps} hint={isReady ? hint : t(`home.statuses.${status}`)}>
-          {isReady && <Text variant="figure">{formatCount(count)}</Text>}
-          {status === 'loading' && <ActivityIndicator size={20} aria-label={t('common.loading')} />}
-        </CardSummary>
-        <Icon name="chevron-forward" size={18} color="textMuted" />
-      </Row>
-    </Card>
-  );
-}
-
 export function MyTicketsCard() {
   const { t } = useTranslation();
   const { records, status } = useOpenTickets('mine');
   return (
-    <TicketCountCard
-      view="mine"
+    <SummaryCard
+      path="/inbox?view=mine"
       status={status}
-      count={records.length}
+      figure={formatCount(records.length)}
       icon="file-tray"
       tone="blue"
       label={t('home.cards.myTickets')}
@@ -57,10 +39,10 @@ export function SlaRiskCard() {
   const tickets = filterViewTickets(records, { view: 'slaRisk', tab: 'open' }, now);
   const breachedTickets = tickets.filter((ticket) => getSlaState(ticket, now) === 'breached');
   return (
-    <TicketCountCard
-      view="slaRisk"
+    <SummaryCard
+      path="/inbox?view=slaRisk"
       status={status}
-      count={tickets.length}
+      figure={formatCount(tickets.length)}
       icon="hourglass"
       tone={tickets.length > 0 ? 'red' : 'grey'}
       label={t('home.cards.slaRisk')}

@@ -1,8 +1,8 @@
 import { getPrefs } from '@rovedesk/backend/domain/members.js';
 import { hasPermission } from '@rovedesk/backend/domain/roles.js';
-import { RunningTimerCard, TodayHoursCard } from '../time/HomeCards';
 import { FavouritesCard } from './FavouritesCard';
 import { MyTicketsCard, SlaRiskCard } from './TicketCards';
+import { RunningTimerCard, TodayHoursCard } from './TimeCards';
 
 const HOME_CARDS = [
   { id: 'myTickets', icon: 'file-tray', tone: 'blue', permission: 'desk.work', Component: MyTicketsCard },

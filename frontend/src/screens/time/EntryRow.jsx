@@ -1,5 +1,4 @@
-import { MAX_ENTRY_MINUTES } from '@rovedesk/backend/domain/time.js';
-import { isRateMissing } from '@rovedesk/backend/domain/timeEntries.js';
+import { isOverlong, isRateMissing } from '@rovedesk/backend/domain/timeEntries.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Row, Text, Touchable } from '../../components';
@@ -12,7 +11,7 @@ function getBadges(entry, isOverlapping) {
   return [
     isFailed && { name: 'failed', tone: 'red', icon: 'alert-circle' },
     entry.pending?.state === 'queued' && { name: 'waiting', tone: 'amber', icon: 'cloud-upload-outline' },
-    entry.minutes > MAX_ENTRY_MINUTES && { name: 'tooLong', tone: 'red', icon: 'alert-circle' },
+    isOverlong(entry) && { name: 'tooLong', tone: 'red', icon: 'alert-circle' },
     isOverlapping && { name: 'overlap', tone: 'amber', icon: 'warning' },
     entry.needsReview && { name: 'needsReview', tone: 'purple' },
     isRateMissing(entry) && { name: 'noRate', tone: 'amber' },

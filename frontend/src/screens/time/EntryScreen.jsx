@@ -1,28 +1,24 @@
-import { timeEntryCommands } from '@rovedesk/backend/domain/commands/time.js';
 import { getWeekStart } from '@rovedesk/backend/domain/dates.js';
 import { dateSchema } from '@rovedesk/backend/domain/schemas.js';
 import { getEntryChanges, isRateMissing, sumEntries } from '@rovedesk/backend/domain/timeEntries.js';
 import { getLockReason } from '@rovedesk/backend/domain/timesheets.js';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField, FormScreen, IconButton, Notice, RowGroup, Screen, StateScreen } from '../../components';
-import { useDialogs } from '../../context/DialogProvider';
-import { useCommands } from '../../hooks/useCommands';
 import { useEditedOutboxItem } from '../../hooks/useEditedOutboxItem';
 import { useMember, useWorkspace } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
-import { formatDate, formatDuration, formatMoney } from '../../utils/format';
+import { useToday } from '../../hooks/useToday';
+import { formatDate, formatMoney } from '../../utils/format';
 import { navigateBack } from '../../utils/navigation';
 import { TicketField } from '../ticket/TicketField';
 import { DetailFields, PeriodFields } from './EntryFields';
 import { EntryRow } from './EntryRow';
-import { formatTicketTitle } from './timeFormat';
 import { useDefaultWorkType } from './useDefaultWorkType';
+import { useDeleteEntry } from './useDeleteEntry';
 import { useEntryForm } from './useEntryForm';
 import { useOwnWeek } from './useOwnWeek';
-import { useToday } from '../../hooks/useToday';
 import { WeekLockNotice } from './WeekLockNotice';
 
 /** Lays the input of an unsent add or update over `draft`. */
@@ -106,28 +102,12 @@ export function EntryScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
   const member = useMember();
-  const dialogs = useDialogs();
-  const commands = useCommands();
   const result = useRecord(`timeEntries/${id}`);
-  const [isDeleting, setIsDeleting] = useState(false);
   const entry = result.record;
-
-  async function deleteEntry() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('time.entry.deleteTitle'),
-      message: t('time.entry.deleteMessage', { duration: formatDuration(entry.minutes) }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    setIsDeleting(true); // Unmounts the form, whose guard would otherwise ask about unsaved edits.
-    const summary = t('time.summaries.remove', { title: formatTicketTitle(entry) });
-    const { ok } = await commands.submit(timeEntryCommands.remove, { id }, { summary });
-    if (ok) navigateBack();
-    else setIsDeleting(false);
-  }
+  const { isDeleting, deleteEntry } = useDeleteEntry(entry, navigateBack);
 
   const title = t('time.entry.title');
+  // Unmounts the form, whose guard would otherwise ask about unsaved edits.
   if (isDeleting) return <Screen title={title} />;
   if (!entry) return <StateScreen title={title} result={result} />;
   if (entry.memberId !== member.id) return <StateScreen title={title} result={{ status: 'missing' }} />;

@@ -1,15 +1,17 @@
 import { TIMER_REMINDER_DELAY_MS } from '@rovedesk/backend/domain/timers.js';
 import { useTranslation } from 'react-i18next';
-import { Column, FormSheet, IconTile, Notice, Row, Text, TimeField } from '../../components';
+import { Button, Column, FormSheet, IconTile, Notice, Row, Text, TimeField } from '../../components';
 import { formatDate, formatDuration } from '../../utils/format';
 import { DetailFields, RangeSummary } from './EntryFields';
 import { formatTicketTitle } from './timeFormat';
+import { useDeleteEntry } from './useDeleteEntry';
 import { useEntryForm } from './useEntryForm';
 
 /** Edits the entry that a stop has already saved, so closing the sheet loses no time. */
 export function StopSheet({ entry, onClose }) {
   const { t } = useTranslation();
   const { form, saveEntry } = useEntryForm(entry);
+  const { deleteEntry } = useDeleteEntry(entry, onClose);
   const duration = formatDuration(entry.minutes);
 
   return (
@@ -46,6 +48,7 @@ export function StopSheet({ entry, onClose }) {
         <RangeSummary form={form} entry={entry} />
       </Column>
       <DetailFields form={form} />
+      <Button variant="text" icon="trash-outline" label={t('time.entry.delete')} onPress={deleteEntry} />
     </FormSheet>
   );
 }

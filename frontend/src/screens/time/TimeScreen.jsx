@@ -6,12 +6,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, ResultState, Screen, Segments, SplitView } from '../../components';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { useToday } from '../../hooks/useToday';
 import { formatDuration } from '../../utils/format';
 import { DayView } from './DayView';
 import { ExportSheet } from './ExportSheet';
 import { formatWeek } from './timeFormat';
 import { useOwnWeek } from './useOwnWeek';
-import { useToday } from '../../hooks/useToday';
 import { WeekDetails } from './WeekDetails';
 import { WeekLockNotice } from './WeekLockNotice';
 import { DayStrip, WeekNavigator } from './WeekNavigator';
@@ -69,7 +69,7 @@ export function TimeScreen() {
     </>
   );
   const submitButton = status === 'open' && entries.length > 0 && (
-    <Button icon="checkmark-done" label={t('time.week.submit')} onPress={week.submit} />
+    <Button icon="checkmark-done" label={t('time.week.submit')} onPress={week.submitWeek} />
   );
   const weekDetails = (
     <WeekDetails

@@ -6,10 +6,10 @@ import { useTeam } from '../../hooks/useTeam';
 export function WeekLockNotice({ week }) {
   const { t } = useTranslation();
   const { getMemberName } = useTeam();
-  const { status, timesheet, recall } = week;
+  const { status, timesheet, recallWeek } = week;
 
   if (status !== 'open') {
-    const actions = status === 'submitted' ? [{ label: t('time.week.recall'), onPress: recall }] : [];
+    const actions = status === 'submitted' ? [{ label: t('time.week.recall'), onPress: recallWeek }] : [];
     const tone = status === 'approved' ? 'green' : 'blue';
     return <Notice tone={tone} icon="lock-closed" message={t(`time.locks.${status}`)} actions={actions} />;
   }

@@ -1,7 +1,7 @@
 import { entryDetailsSchema, periodSchema } from '@rovedesk/backend/domain/commands/time.js';
 import { getZonedParts } from '@rovedesk/backend/domain/dates.js';
 import { clockTimeSchema, dateSchema, idSchema } from '@rovedesk/backend/domain/schemas.js';
-import { MAX_ENTRY_MINUTES } from '@rovedesk/backend/domain/time.js';
+import { isOverlong } from '@rovedesk/backend/domain/timeEntries.js';
 import { resolveRangePeriod, resolveTypedPeriod } from '@rovedesk/backend/domain/timePeriods.js';
 import isEqual from 'fast-deep-equal';
 import * as z from 'zod';
@@ -17,10 +17,6 @@ const valuesSchema = entryDetailsSchema.extend({
   startTime: clockTimeSchema.nullable(),
   endTime: clockTimeSchema.nullable(),
 });
-
-function isOverlong(entry) {
-  return entry?.minutes > MAX_ENTRY_MINUTES;
-}
 
 /** The end of a timer that was left running is blank, so that any time picked is a correction. */
 export function getEntryFormValues(entry, timeZone) {

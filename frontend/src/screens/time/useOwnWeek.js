@@ -1,6 +1,6 @@
 import { timesheetCommands } from '@rovedesk/backend/domain/commands/timesheets.js';
 import { queryOwnWeekEntries } from '@rovedesk/backend/domain/queries/time.js';
-import { getTimesheetPath, getWeekStatus } from '@rovedesk/backend/domain/timesheets.js';
+import { findSubmitError, getTimesheetPath, getWeekStatus } from '@rovedesk/backend/domain/timesheets.js';
 import { t } from 'i18next';
 import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
@@ -18,15 +18,20 @@ export function useOwnWeek(weekStart) {
   const { record: timesheet } = useRecord(getTimesheetPath(memberId, weekStart));
   const week = formatWeek(weekStart);
 
-  function recall() {
+  function recallWeek() {
     const summary = t('time.summaries.recall', { week });
     return commands.submit(timesheetCommands.recall, { weekStart }, { summary });
   }
 
-  async function submit() {
+  async function submitWeek() {
+    const error = findSubmitError(result.records);
+    if (error) {
+      toaster.showError(error);
+      return;
+    }
     const summary = t('time.summaries.submit', { week });
     const { ok } = await commands.submit(timesheetCommands.submit, { weekStart }, { summary });
-    const undoAction = { label: t('common.undo'), onPress: recall };
+    const undoAction = { label: t('common.undo'), onPress: recallWeek };
     if (ok) toaster.show({ tone: 'green', message: t('time.week.submitted'), actions: [undoAction] });
   }
 
@@ -36,7 +41,7 @@ export function useOwnWeek(weekStart) {
     entries: result.records,
     timesheet,
     status: getWeekStatus(timesheet),
-    submit,
-    recall,
+    submitWeek,
+    recallWeek,
   };
 }

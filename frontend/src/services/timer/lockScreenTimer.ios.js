@@ -4,7 +4,8 @@ import {
   startLiveActivity,
   updateLiveActivity,
 } from '@use-voltra/ios-client';
-import { addEventListener, createURL, getInitialURL } from 'expo-linking';
+import { addEventListener, createURL, getLinkingURL } from 'expo-linking';
+import { AppState } from 'react-native';
 import { buildLiveActivity } from './liveActivityLayout';
 
 const STOP_URL_PATTERN = /[?&]stopTimer=([\w-]+)/;
@@ -19,7 +20,9 @@ export function createLockScreenTimer() {
   async function show({ entryId, path, ...content }) {
     const stopUrl = createURL('time', { queryParams: { stopTimer: entryId } });
     const activity = buildLiveActivity({ ...content, stopUrl });
-    if (isLiveActivityActive(entryId)) {
+    // iOS ends an activity after 8 hours, and Voltra reports it as active until it is dismissed. So in the
+    // foreground, the only state in which one can start, it is replaced.
+    if (AppState.currentState !== 'active' && isLiveActivityActive(entryId)) {
       await updateLiveActivity(entryId, activity);
       return;
     }
@@ -33,7 +36,8 @@ export function createLockScreenTimer() {
       if (entryId) await handleStop({ entryId, stoppedAt: Date.now() });
     }
     addEventListener('url', ({ url }) => handleUrl(url).catch(console.warn));
-    getInitialURL().then(handleUrl).catch(console.warn);
+    // `getInitialURL` reads only the launch options. It misses a link that opens while the bundle loads.
+    handleUrl(getLinkingURL()).catch(console.warn);
   }
 
   return { show, hide: endAllLiveActivities, setStopHandler };

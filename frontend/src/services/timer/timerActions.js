@@ -18,14 +18,17 @@ function submitStop(session, stop) {
 export async function stopTimer(session, { entryId, stoppedAt }) {
   const wasRunning = getRunningTimer(session)?.entryId === entryId;
   // The cache may not know the timer, so the stop is always sent. The server ignores a repeat.
-  await submitStop(session, { entryId, stoppedAt });
-  if (wasRunning) await session.deviceValues.setValue(STOPPED_ENTRY_KEY, entryId);
+  await Promise.all([
+    submitStop(session, { entryId, stoppedAt }),
+    wasRunning && session.deviceValues.setValue(STOPPED_ENTRY_KEY, entryId),
+  ]);
 }
 
 /** Starts a timer on `ticketId`. Returns the timer that it stopped and saved, or `null`. */
 export async function startTimer(session, { ticketId, workType }) {
   const now = Date.now();
   const previous = getRunningTimer(session);
+  if (previous?.ticketId === ticketId) return null;
   if (previous) await submitStop(session, { entryId: previous.entryId, stoppedAt: now });
   const input = { entryId: createId(), ticketId, workType, startedAt: now };
   await session.submit(timerCommands.start, input, { summary: t('time.summaries.start') });

@@ -23,10 +23,10 @@ import {
 import { useColor } from '../../../context/theme';
 import { useQuery } from '../../../hooks/useQuery';
 import { useTeam } from '../../../hooks/useTeam';
+import { useToday } from '../../../hooks/useToday';
 import { formatDuration } from '../../../utils/format';
 import { ExportSheet } from '../ExportSheet';
 import { formatWeek } from '../timeFormat';
-import { useToday } from '../../../hooks/useToday';
 import { TimesheetDetail } from './TimesheetScreen';
 
 const QUERIES_BY_TAB = { waiting: queryTimesheetsAwaitingApproval, approved: queryApprovedTimesheets };

@@ -4,44 +4,28 @@ import { sumEntries } from '@rovedesk/backend/domain/timeEntries.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Icon, IconButton, IconTile, Row, Text, Touchable } from '../../components';
+import { Card, IconButton, Touchable } from '../../components';
 import { useMember } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
-import { formatDuration } from '../../utils/format';
-import { ElapsedTime } from './ElapsedTime';
-import { formatTicketTitle } from './timeFormat';
-import { useTimer } from './useTimer';
 import { useToday } from '../../hooks/useToday';
-
-export function CardSummary({ icon, tone, label, hint, children }) {
-  return (
-    <Row gap={12} grow>
-      <IconTile name={icon} tone={tone} size={44} />
-      <Column grow>
-        <Text variant="bodyStrong">{label}</Text>
-        <Text variant="small" color="textMuted" numberOfLines={2}>
-          {hint}
-        </Text>
-      </Column>
-      {children}
-    </Row>
-  );
-}
+import { formatDuration } from '../../utils/format';
+import { ElapsedTime } from '../time/ElapsedTime';
+import { formatTicketTitle } from '../time/timeFormat';
+import { useTimer } from '../time/useTimer';
+import { CardSummary, SummaryCard } from './SummaryCard';
 
 export function RunningTimerCard() {
   const { t } = useTranslation();
   const { running, stop } = useTimer();
   if (!running) {
     return (
-      <Card onPress={() => router.navigate('/time')} style={styles.card}>
-        <CardSummary
-          icon="stopwatch"
-          tone="grey"
-          label={t('time.home.idle')}
-          hint={t('time.home.idleHint')}
-        />
-        <Icon name="chevron-forward" size={18} color="textMuted" />
-      </Card>
+      <SummaryCard
+        path="/time"
+        icon="stopwatch"
+        tone="grey"
+        label={t('home.noTimer')}
+        hint={t('home.noTimerHint')}
+      />
     );
   }
   return (
@@ -66,24 +50,19 @@ export function TodayHoursCard() {
     queryOwnWeekEntries({ memberId: useMember().id, weekStart: getWeekStart(today) }),
   );
   const totals = sumEntries(records.filter((entry) => entry.date === today));
-  const hint = t('time.home.todayHint', {
-    billable: formatDuration(totals.billableMinutes),
-    week: formatDuration(sumEntries(records).minutes),
-  });
-  const isReady = status === 'ready';
-
   return (
-    <Card onPress={() => router.navigate('/time')} style={styles.card}>
-      <CardSummary
-        icon="time"
-        tone="green"
-        label={t('time.home.today')}
-        hint={isReady ? hint : t('sectionHints.time')}
-      >
-        {isReady && <Text variant="figure">{formatDuration(totals.minutes)}</Text>}
-      </CardSummary>
-      <Icon name="chevron-forward" size={18} color="textMuted" />
-    </Card>
+    <SummaryCard
+      path="/time?view=day&date="
+      status={status}
+      figure={formatDuration(totals.minutes)}
+      icon="time"
+      tone="green"
+      label={t('home.cards.hours')}
+      hint={t('home.hoursHint', {
+        billable: formatDuration(totals.billableMinutes),
+        week: formatDuration(sumEntries(records).minutes),
+      })}
+    />
   );
 }
 
