@@ -16,6 +16,7 @@ import {
 import { useServerRead } from '../../hooks/useFetchedValue';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useMember } from '../../hooks/useMember';
+import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import { formatListTime } from '../../utils/format';
 import { formatDateRange } from '../hr/timeOffFormat';
 import { ClientFilterPill } from '../reports/ClientFilterPill';
@@ -24,7 +25,6 @@ import { BacklogCard, PipelineCard, WorkloadCard, WorkTypeCard } from './Breakdo
 import { createFigureLinks } from './figureLists';
 import { SummaryTiles } from './SummaryTiles';
 import { TrendCard } from './TrendCard';
-import { useRefocusEffect } from './useRefocusEffect';
 
 function PeriodPill({ value, onChange }) {
   const { t } = useTranslation();

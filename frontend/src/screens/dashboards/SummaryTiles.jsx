@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, IconTile, Row, Text } from '../../components';
+import { Card, Icon, IconTile, Row, Text } from '../../components';
 import { LIST_GAP } from '../../config/theme';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { formatDuration, formatNumber } from '../../utils/format';
@@ -26,17 +26,23 @@ const TILES = [
 export function SummaryTiles({ dashboard: { summary }, getPressHandler }) {
   const { t } = useTranslation();
   const tileStyle = useIsTablet() ? styles.quarterWidth : styles.halfWidth;
+  const tiles = TILES.map((tile) => ({ ...tile, onPress: getPressHandler(tile.figure) }));
   return (
     <Row wrap align="stretch" gap={LIST_GAP}>
-      {TILES.map(({ figure, field, format, icon, tone }) => (
-        <Card key={figure} gap={6} onPress={getPressHandler(figure)} style={tileStyle}>
+      {tiles.map(({ figure, field, format, icon, tone, onPress }) => (
+        <Card key={figure} gap={6} onPress={onPress} style={tileStyle}>
           <Row>
             <IconTile size={26} name={icon} tone={tone} />
-            <Text variant="smallStrong" color="textSecondary" style={styles.label}>
+            <Text variant="smallStrong" color="textSecondary" style={styles.text}>
               {t(`dashboards.figures.${figure}`)}
             </Text>
           </Row>
-          <Text variant="figure">{format(summary[field])}</Text>
+          <Row gap={0}>
+            <Text variant="figure" style={styles.text}>
+              {format(summary[field])}
+            </Text>
+            {onPress && <Icon name="chevron-forward" size={16} color="textMuted" />}
+          </Row>
         </Card>
       ))}
     </Row>
@@ -46,5 +52,5 @@ export function SummaryTiles({ dashboard: { summary }, getPressHandler }) {
 const styles = StyleSheet.create({
   halfWidth: { flexGrow: 1, flexBasis: '40%' },
   quarterWidth: { flexGrow: 1, flexBasis: '22%' },
-  label: { flex: 1 },
+  text: { flex: 1 },
 });

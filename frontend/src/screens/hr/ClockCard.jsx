@@ -1,6 +1,7 @@
 import { shiftCommands } from '@rovedesk/backend/domain/commands/shifts.js';
 import { getWeekStart, getZonedDate, MINUTE_MS } from '@rovedesk/backend/domain/dates.js';
 import { countShiftMinutes } from '@rovedesk/backend/domain/shifts.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, IconTile, Row, Text } from '../../components';
 import { useCommands } from '../../hooks/useCommands';
@@ -8,6 +9,9 @@ import { useWorkspace } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { createId } from '../../services/ids';
 import { formatDateTime, formatDuration } from '../../utils/format';
+
+// The button reverses its action after a tap, so the second tap of a double tap would undo the first.
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 function Total({ label, minutes }) {
   return (
@@ -24,6 +28,7 @@ function Total({ label, minutes }) {
 export function ClockCard({ shifts }) {
   const { t } = useTranslation();
   const { submit } = useCommands();
+  const [isDisabled, setIsDisabled] = useState(false);
   const now = useNow(MINUTE_MS / 4);
   const today = getZonedDate(now, useWorkspace().timeZone);
   const openShift = shifts.find(({ end }) => end === null);
@@ -36,6 +41,8 @@ export function ClockCard({ shifts }) {
   }
 
   function handlePress() {
+    setIsDisabled(true);
+    setTimeout(() => setIsDisabled(false), DOUBLE_TAP_INTERVAL_MS);
     const input = { shiftId: openShift?.id ?? createId(), at: Date.now() };
     submit(shiftCommands[action], input, { summary: t(`hr.clock.${action}`) });
   }
@@ -59,6 +66,7 @@ export function ClockCard({ shifts }) {
         variant={openShift ? 'secondary' : 'primary'}
         icon={openShift ? 'log-out-outline' : 'log-in-outline'}
         label={t(`hr.clock.${action}`)}
+        disabled={isDisabled}
         onPress={handlePress}
       />
     </Card>

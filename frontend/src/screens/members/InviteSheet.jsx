@@ -7,7 +7,7 @@ import { useMember } from '../../hooks/useMember';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { getRoleOptions } from './roleOptions';
 
-export function InviteSheet({ onClose }) {
+export function InviteSheet({ onInvited, onClose }) {
   const { t } = useTranslation();
   const session = useSession();
   const toaster = useToaster();
@@ -16,6 +16,7 @@ export function InviteSheet({ onClose }) {
 
   async function sendInvite(values) {
     await session.call(memberCommands.invite, values);
+    onInvited();
     toaster.show({ message: t('members.invited', { email: values.email }) });
   }
 

@@ -1,4 +1,5 @@
 import { memberCommands } from '@rovedesk/backend/domain/commands/members.js';
+import { hasPermission } from '@rovedesk/backend/domain/roles.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ function MemberActions({ member }) {
     const values = { name: member.name, role: t(`roles.${role}`) };
     const isConfirmed = await dialogs.confirm({
       title: t('members.roleTitle', values),
-      message: t(`members.roleHints.${role}`),
+      message: t(hasPermission(role, 'desk.work') ? `members.roleHints.${role}` : 'members.readOnlyWarning'),
       confirmLabel: t('members.changeRole'),
     });
     if (!isConfirmed) return;

@@ -1,7 +1,10 @@
+import { memberCommands } from '@rovedesk/backend/domain/commands/members.js';
+import { queryMembers } from '@rovedesk/backend/domain/queries/members.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
+  Badge,
   IconButton,
   ListRow,
   ResultState,
@@ -10,14 +13,20 @@ import {
   SplitView,
   useSplitSelection,
 } from '../../components';
-import { useTeam } from '../../hooks/useTeam';
+import { useServerRead } from '../../hooks/useFetchedValue';
+import { useQuery } from '../../hooks/useQuery';
+import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import { InviteSheet } from './InviteSheet';
 import { MemberDetail } from './MemberScreen';
 import { PlanGroup } from './PlanGroup';
 
 export function MembersScreen() {
   const { t } = useTranslation();
-  const { activeMembers, status } = useTeam();
+  const result = useQuery(queryMembers());
+  const activeMembers = result.records.filter((member) => member.active);
+  const pendingInvites = useServerRead(memberCommands.listPendingInvites, {});
+  const invitedIds = pendingInvites.value?.memberIds ?? [];
+  useRefocusEffect(pendingInvites.retry);
   const { selectedId, openRecord } = useSplitSelection('/member');
   const [isInviting, setIsInviting] = useState(false);
 
@@ -42,7 +51,7 @@ export function MembersScreen() {
           />
         }
       >
-        {status === 'ready' ? (
+        {result.status === 'ready' ? (
           <RowGroup>
             {activeMembers.map(({ id, name, email, role }) => (
               <ListRow
@@ -50,15 +59,18 @@ export function MembersScreen() {
                 leading={<Avatar name={name} />}
                 label={name}
                 hint={`${t(`roles.${role}`)} · ${email}`}
+                trailing={
+                  invitedIds.includes(id) ? <Badge tone="amber" label={t('members.pending')} /> : undefined
+                }
                 onPress={() => openRecord(id)}
               />
             ))}
           </RowGroup>
         ) : (
-          <ResultState status={status} />
+          <ResultState {...result} />
         )}
         <PlanGroup memberCount={activeMembers.length} />
-        {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
+        {isInviting && <InviteSheet onInvited={pendingInvites.retry} onClose={() => setIsInviting(false)} />}
       </Screen>
     </SplitView>
   );

@@ -1,3 +1,4 @@
+import { buildContactLinks } from '@rovedesk/backend/domain/clients.js';
 import { addDays } from '@rovedesk/backend/domain/dates.js';
 import { queryAbsences } from '@rovedesk/backend/domain/queries/hr.js';
 import { hasPermission } from '@rovedesk/backend/domain/roles.js';
@@ -47,7 +48,7 @@ function PersonLinks({ person }) {
   const canManage = usePermission('workspace.manage');
 
   function openMailApp() {
-    openURL(`mailto:${encodeURIComponent(person.email)}`).catch(() =>
+    openURL(buildContactLinks(person).email).catch(() =>
       toaster.show({ tone: 'red', message: t('hr.people.noMailApp') }),
     );
   }

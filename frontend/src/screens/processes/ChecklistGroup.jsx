@@ -47,7 +47,6 @@ export function ChecklistGroup({ ticketId, clientId }) {
       {isSheetOpen && (
         <TemplateSheet
           onSelect={(template) => startChecklist(template, target)}
-
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -8,7 +8,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDateTime } from '../../utils/format';
 import { navigateBack } from '../../utils/navigation';
-import { LinkedTicket } from '../radar/LinkedTicket';
+import { LinkedTicket } from '../ticket/LinkedTicket';
 import { ChecklistProgress } from './ChecklistProgress';
 import { useDeleteAction } from './useDeleteAction';
 

@@ -1,6 +1,6 @@
 import { radarCommands } from '@rovedesk/backend/domain/commands/radar.js';
 import { DAY_MS, HOUR_MS } from '@rovedesk/backend/domain/dates.js';
-import { getRadarTitle } from '@rovedesk/backend/domain/radar.js';
+import { getRadarTitle, MAX_MUTE_MS } from '@rovedesk/backend/domain/radar.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { useToaster } from '../../context/ToastProvider';
 import { useCommands } from '../../hooks/useCommands';
 import { createId } from '../../services/ids';
 
-const MUTE_DURATIONS_MS = { hour: HOUR_MS, fourHours: 4 * HOUR_MS, day: DAY_MS, week: 7 * DAY_MS };
+const MUTE_DURATIONS_MS = { hour: HOUR_MS, fourHours: 4 * HOUR_MS, day: DAY_MS, week: MAX_MUTE_MS };
 
 const STATUSES_BY_ACTION = {
   acknowledge: 'acknowledged',

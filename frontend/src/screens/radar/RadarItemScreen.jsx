@@ -6,7 +6,7 @@ import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDateTime } from '../../utils/format';
-import { LinkedTicket } from './LinkedTicket';
+import { LinkedTicket } from '../ticket/LinkedTicket';
 import { RadarItemActions } from './RadarItemActions';
 import { RadarItemCard } from './RadarItemCard';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
-import { formatSubject, formatTicketNumber } from '../ticket/ticketLabels';
+import { formatSubject, formatTicketNumber } from './ticketLabels';
 
 export function LinkedTicket({ ticketId }) {
   const { t } = useTranslation();
