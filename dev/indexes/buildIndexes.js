@@ -1,6 +1,5 @@
+import { listRangeFields } from '@rovedesk/backend/domain/queries/defineQuery.js';
 import { loadSampleQueries } from './queryCatalogue.js';
-
-const RANGE_OPERATORS = ['<', '<=', '>', '>='];
 
 // Large values that no query filters on.
 const UNINDEXED_FIELDS = {
@@ -35,15 +34,13 @@ const MEMBER_EMAIL_INDEX = {
 };
 
 /** Returns the composite index that `query` needs, or `null` when single-field indexes serve it. */
-export function deriveIndex({ collection, where, orderBy, sum }) {
-  const equalityFilters = where.filter(([, operator]) => !RANGE_OPERATORS.includes(operator));
-  const rangeFields = where
-    .filter(([, operator]) => RANGE_OPERATORS.includes(operator))
-    .map(([field]) => field);
+export function deriveIndex({ collection, where, orderBy }) {
+  const rangeFields = listRangeFields(where);
+  const equalityFilters = where.filter(([field]) => !rangeFields.includes(field));
 
-  // Firestore orders by any range field that `orderBy` omits, and a summed field must be in the index.
+  // Firestore orders by any range field that `orderBy` omits.
   const directionsByField = new Map(orderBy);
-  for (const field of [...rangeFields.sort(), ...[...sum].sort()]) {
+  for (const field of rangeFields) {
     if (!directionsByField.has(field)) directionsByField.set(field, orderBy.at(-1)?.[1] ?? 'asc');
   }
   if (directionsByField.size === 0) return null;

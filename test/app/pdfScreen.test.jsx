@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import Pdf from 'react-native-pdf';
 import { createStore } from 'zustand/vanilla';
 import { reportCommands } from '../../backend/domain/commands/reports';
-import { PdfScreen } from '../../frontend/src/screens/reports/PdfScreen';
+import { PdfScreen } from '../../frontend/src/components/PdfScreen';
 import { shareFile } from '../../frontend/src/services/shareFile';
 import { renderWithProviders } from './renderWithProviders';
 

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { defineQuery } from '../../backend/domain/queries/defineQuery.js';
 import { buildIndexes, deriveIndex } from '../../dev/indexes/buildIndexes.js';
 
-const buildQuery = (parts) => ({ collection: 'tickets', where: [], orderBy: [], sum: [], ...parts });
+const buildQuery = defineQuery({ permission: null, build: (parts) => ({ collection: 'tickets', ...parts }) });
 
 test('firestore.indexes.json matches the query catalogue (run "npm run indexes")', async () => {
   const committed = JSON.parse(

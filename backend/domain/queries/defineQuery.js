@@ -3,6 +3,29 @@ export const DEFAULT_PAGE_SIZE = 30;
 /** In `samples`, stands for the id of the member who runs the query. */
 export const SAMPLE_MEMBER_ID = 'sample-member';
 
+const RANGE_OPERATORS = ['<', '<=', '>', '>='];
+
+/** Returns the fields that have a range filter, in the order in which Firestore sorts by them. */
+export function listRangeFields(where) {
+  return where
+    .filter(([, operator]) => RANGE_OPERATORS.includes(operator))
+    .map(([field]) => field)
+    .sort();
+}
+
+// Firestore does not document where a summed field goes in an index, so the order is made explicit.
+// A document that lacks any summed field is left out of the count and of every sum.
+function appendSummedFields({ where, orderBy, sum }) {
+  if (sum.length === 0) return orderBy;
+  const direction = orderBy.at(-1)?.[1] ?? 'asc';
+  const orderedFields = orderBy.map(([field]) => field);
+  const fields = new Set([...listRangeFields(where), ...[...sum].sort()]);
+  return [
+    ...orderBy,
+    ...[...fields].filter((field) => !orderedFields.includes(field)).map((field) => [field, direction]),
+  ];
+}
+
 /**
  * Adds a query to the catalogue and returns its builder.
  *
@@ -13,7 +36,8 @@ export const SAMPLE_MEMBER_ID = 'sample-member';
  */
 export function defineQuery({ permission, samples = [{}], build }) {
   function buildQuery(parameters = {}) {
-    return { where: [], orderBy: [], limit: DEFAULT_PAGE_SIZE, sum: [], ...build(parameters), permission };
+    const query = { where: [], orderBy: [], limit: DEFAULT_PAGE_SIZE, sum: [], ...build(parameters) };
+    return { ...query, orderBy: appendSummedFields(query), permission };
   }
   buildQuery.samples = samples;
   return buildQuery;

@@ -2,8 +2,9 @@ import { View } from 'react-native';
 import { defineStyles } from '../context/theme';
 import { Touchable } from './Touchable';
 
-export function Card({ onPress, gap = 8, style, ...props }) {
-  const cardStyle = [useStyles().card, { gap }, style];
+export function Card({ onPress, gap = 8, isSelected = false, style, ...props }) {
+  const styles = useStyles();
+  const cardStyle = [styles.card, isSelected && styles.selected, { gap }, style];
   return onPress ? (
     <Touchable {...props} onPress={onPress} style={cardStyle} />
   ) : (
@@ -12,6 +13,7 @@ export function Card({ onPress, gap = 8, style, ...props }) {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
+  selected: { borderColor: colors.primary },
   card: {
     padding: 14,
     borderRadius: 16,

@@ -7,6 +7,9 @@ import { t } from 'i18next';
 export const DEVICE_LOCALE = getLocales()[0].languageTag;
 const { uses24hourClock } = getCalendars()[0];
 
+// Creating a formatter is a slow native call on Hermes.
+const numberFormatters = new Map();
+
 const createFormatter = (options) => new Intl.DateTimeFormat(DEVICE_LOCALE, options);
 const timeFormatter = createFormatter({
   hour: 'numeric',
@@ -27,6 +30,12 @@ const DATE_FORMATTERS = {
  */
 export function formatDate(value, style = 'full') {
   return DATE_FORMATTERS[style].format(typeof value === 'string' ? parseISO(value) : value);
+}
+
+export function formatDateRange({ from, to }) {
+  if (from === to) return formatDate(from);
+  const isSameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${formatDate(from, isSameYear ? 'short' : 'full')} – ${formatDate(to)}`;
 }
 
 /** Formats an instant in the device's zone, or an `HH:mm` clock time. */
@@ -57,11 +66,13 @@ export function formatDuration(totalMinutes) {
 
 /** `amount` is a decimal string, such as `380.00`. */
 export function formatMoney(amount, currency) {
-  return new Intl.NumberFormat(DEVICE_LOCALE, { style: 'currency', currency }).format(Number(amount));
+  return formatNumber(Number(amount), { style: 'currency', currency });
 }
 
 export function formatNumber(value, options) {
-  return new Intl.NumberFormat(DEVICE_LOCALE, options).format(value);
+  const key = JSON.stringify(options);
+  if (!numberFormatters.has(key)) numberFormatters.set(key, new Intl.NumberFormat(DEVICE_LOCALE, options));
+  return numberFormatters.get(key).format(value);
 }
 
 export function formatFileSize(byteCount) {

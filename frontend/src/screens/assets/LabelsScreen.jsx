@@ -1,7 +1,7 @@
 import { assetCommands } from '@rovedesk/backend/domain/commands/assets.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { PdfScreen } from '../reports/PdfScreen';
+import { PdfScreen } from '../../components/PdfScreen';
 
 export function LabelsScreen() {
   const { t } = useTranslation();

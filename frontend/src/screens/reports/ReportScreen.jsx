@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StateScreen } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
-import { PdfScreen } from './PdfScreen';
+import { PdfScreen } from '../../components/PdfScreen';
 import { formatReportClient, formatReportName } from './reportFormat';
 
 export function ReportDetail({ reportId }) {

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { PdfScreen } from '../../reports/PdfScreen';
+import { PdfScreen } from '../../../components/PdfScreen';
 import { RECORD_TYPES, useRouteRecordType } from '../recordTypes';
 
 export function DocumentPdfScreen() {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useSession } from '../../context/session';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSession } from '../context/session';
+import { useIsOffline } from './useIsOffline';
 
 const STATUS_BY_ERROR_CODE = { forbidden: 'forbidden', 'not-found': 'missing', invalid: 'missing' };
 

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton, Screen, StateScreen } from '../../components';
-import { PdfView } from '../../components/PdfView';
-import { useToaster } from '../../context/ToastProvider';
-import { shareFile } from '../../services/shareFile';
-import { usePdfFile } from './usePdfFile';
+import { useToaster } from '../context/ToastProvider';
+import { usePdfFile } from '../hooks/usePdfFile';
+import { shareFile } from '../services/shareFile';
+import { IconButton } from './IconButton';
+import { PdfView } from './PdfView';
+import { Screen, StateScreen } from './Screen';
 
 /** Shows and shares the `{ fileName, base64 }` that the read `command` returns for `input`. */
 export function PdfScreen({ title, subtitle, command, input }) {
