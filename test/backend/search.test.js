@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildClient } from '../../backend/domain/clients.js';
 import { noteCommands } from '../../backend/domain/commands/notes.js';
+import { reportCommands } from '../../backend/domain/commands/reports.js';
 import { MAX_QUERY_LENGTH, MAX_RESULT_COUNT, searchCommands } from '../../backend/domain/commands/search.js';
 import { buildMessage } from '../../backend/domain/messages.js';
-import { getSearchCollection } from '../../backend/domain/queries/search.js';
+import { getSearchCollection, INDEXING_PAGE_SIZE } from '../../backend/domain/queries/search.js';
 import { buildTicket } from '../../backend/domain/tickets.js';
 import { reindexWorkspace } from '../../backend/services/search/reindexWorkspace.js';
 import { indexRecords } from '../../backend/services/search/indexRecords.js';
@@ -122,6 +123,23 @@ test('each role finds only the types that it may read', async () => {
   }
 });
 
+test('a generated report is found by its kind, period and client', async () => {
+  const workspace = await createWorkspaceWith({ 'clients/alder': buildClient({ name: 'Alder Dental' }) });
+  const input = { kind: 'qbr', month: '2026-04', clientId: 'alder' };
+  const { reportId } = await workspace.run('lead', reportCommands.generate, input, {
+    now: Date.UTC(2026, 7),
+  });
+
+  assert.deepEqual(await searchIds(workspace, 'qbr q2 2026 alder'), [reportId]);
+});
+
+test("a search does not find another workspace's records", async () => {
+  const otherWorkspace = await createWorkspaceWith({ 'clients/c': buildClient({ name: 'Alder' }) });
+  await otherWorkspace.drainJobs();
+
+  assert.deepEqual(await searchIds(await backend.createWorkspace(), 'alder'), []);
+});
+
 test('results are newest first and say when there are more', async () => {
   const workspace = await createWorkspaceWith(
     Object.fromEntries(
@@ -182,7 +200,7 @@ test('a job that read its record earlier does not overwrite a later one', async 
 
 test('reindexing covers every page of records and removes orphaned entries', async () => {
   const workspace = await backend.createWorkspace();
-  const entries = Array.from({ length: 501 }, (_, index) => [
+  const entries = Array.from({ length: INDEXING_PAGE_SIZE + 1 }, (_, index) => [
     `clients/c${index}`,
     buildClient({ name: `Firm ${index}` }),
   ]);
@@ -193,8 +211,8 @@ test('reindexing covers every page of records and removes orphaned entries', asy
 
   const recordCount = await reindexWorkspace(await workspace.openScope());
 
-  assert.equal(recordCount, 501);
-  assert.equal((await workspace.list(getSearchCollection('client'))).length, 501);
+  assert.equal(recordCount, INDEXING_PAGE_SIZE + 1);
+  assert.equal((await workspace.list(getSearchCollection('client'))).length, INDEXING_PAGE_SIZE + 1);
 });
 
 test('reindexing gives each ticket its own mail and notes', async () => {

@@ -1,7 +1,8 @@
 import { SEARCH_TYPES } from '../search/searchTypes.js';
 import { defineQuery } from './defineQuery.js';
 
-const INDEXING_PAGE_SIZE = 500;
+// The threads of one page of tickets are in memory together.
+export const INDEXING_PAGE_SIZE = 100;
 
 export function getSearchCollection(type) {
   return `searchIndex/${type}/searchEntries`;

@@ -2,7 +2,6 @@ import { getSearchCollection, querySearchEntriesOfRecord } from '../../domain/qu
 import { listRecordPassages } from '../../domain/search/passages.js';
 import { SEARCH_TYPES } from '../../domain/search/searchTypes.js';
 import { buildEntries, MAX_ENTRY_TERM_COUNT } from './buildEntries.js';
-import { loadThreads } from './loadThreads.js';
 import { loadThreadPassages } from './threadPassages.js';
 
 const LATEST_INSTANT = 9_999_999_999_999;
@@ -14,8 +13,7 @@ function getEntryPath(type, record, entryIndex) {
   return `${getSearchCollection(type)}/${LATEST_INSTANT - (record.createdAt ?? 0)}_${record.id}_${entryIndex}`;
 }
 
-async function buildRecordWrites(scope, { type, record, thread, indexedAt }) {
-  const threadPassages = thread ? await loadThreadPassages(scope, thread) : [];
+function buildRecordWrites({ type, record, threadPassages = [], indexedAt }) {
   const entries = buildEntries([...listRecordPassages(type, record), ...threadPassages]);
   return entries.map((entry, entryIndex) => ({
     record,
@@ -52,16 +50,21 @@ async function saveEntries(store, type, writes) {
   });
 }
 
-/** Rewrites the search entries of `records`. They and their `threads`, if any, were read no earlier than `indexedAt`. */
-export async function indexRecords(scope, { type, records, threads = [], indexedAt }) {
-  const writes = await Promise.all(
-    records.map((record, index) =>
-      buildRecordWrites(scope, { type, record, thread: threads[index], indexedAt }),
-    ),
-  );
-  for (const group of groupByTermCount(writes.flat())) {
+/** Rewrites the entries of `sources`, each a `{ record, threadPassages }` read no earlier than `indexedAt`. */
+export async function writeEntries(scope, { type, sources, indexedAt }) {
+  const writes = sources.flatMap((source) => buildRecordWrites({ ...source, type, indexedAt }));
+  for (const group of groupByTermCount(writes)) {
     await scope.transact(({ store }) => saveEntries(store, type, group));
   }
+}
+
+/** Rewrites the entries of `records`, which were read no earlier than `indexedAt`, with their threads. */
+export async function indexRecords(scope, { type, records, indexedAt }) {
+  async function loadSource(record) {
+    const threadPassages = SEARCH_TYPES[type].hasThread ? await loadThreadPassages(scope, record.id) : [];
+    return { record, threadPassages };
+  }
+  await writeEntries(scope, { type, sources: await Promise.all(records.map(loadSource)), indexedAt });
 }
 
 /** Deletes every search entry that `query` matches. */
@@ -76,9 +79,7 @@ export async function deleteEntries(scope, query) {
 export async function indexRecordsById(scope, type, recordIds) {
   const indexedAt = Date.now();
   const records = await scope.store.getMany(recordIds.map((id) => `${SEARCH_TYPES[type].collection}/${id}`));
-  const existingRecords = records.filter(Boolean);
-  const threads = SEARCH_TYPES[type].hasThread ? await loadThreads(scope, existingRecords) : [];
-  await indexRecords(scope, { type, records: existingRecords, threads, indexedAt });
+  await indexRecords(scope, { type, records: records.filter(Boolean), indexedAt });
   for (const recordId of recordIds.filter((_, index) => !records[index])) {
     await deleteEntries(scope, querySearchEntriesOfRecord({ type, recordId }));
   }

@@ -1,7 +1,6 @@
 import { querySearchableRecords, queryStaleSearchEntries } from '../../domain/queries/search.js';
-import { SEARCH_TYPE_NAMES, SEARCH_TYPES } from '../../domain/search/searchTypes.js';
+import { SEARCH_TYPE_NAMES } from '../../domain/search/searchTypes.js';
 import { deleteEntries, indexRecords } from './indexRecords.js';
-import { loadConsecutiveThreads } from './loadThreads.js';
 
 async function reindexType(scope, type) {
   const startedAt = Date.now();
@@ -11,9 +10,7 @@ async function reindexType(scope, type) {
   do {
     const indexedAt = Date.now();
     records = await scope.store.find(query, { after: records.at(-1) });
-    if (records.length === 0) break;
-    const threads = SEARCH_TYPES[type].hasThread ? await loadConsecutiveThreads(scope, records) : [];
-    await indexRecords(scope, { type, records, threads, indexedAt });
+    await indexRecords(scope, { type, records, indexedAt });
     recordCount += records.length;
   } while (records.length === query.limit);
 

@@ -1,6 +1,12 @@
 import { getNotePath } from '../../domain/notes.js';
 import { getMessagePath } from '../../domain/outboundMessages.js';
-import { listMessagePassages, listNotePassages } from '../../domain/search/passages.js';
+import { queryTicketMessages } from '../../domain/queries/messages.js';
+import { queryTicketNotes } from '../../domain/queries/notes.js';
+import {
+  listMessagePassages,
+  listNotePassages,
+  MAX_SEARCHED_THREAD_LENGTH,
+} from '../../domain/search/passages.js';
 import { loadFullMessage } from '../inbound/originalMail.js';
 
 async function loadMessagePassages(scope, message) {
@@ -8,7 +14,12 @@ async function loadMessagePassages(scope, message) {
 }
 
 /** Returns the passages of a ticket's mail and notes, oldest first. */
-export async function loadThreadPassages(scope, { messages, notes }) {
+export async function loadThreadPassages(scope, ticketId) {
+  const [messages, notes] = await Promise.all(
+    [queryTicketMessages, queryTicketNotes].map((buildQuery) =>
+      scope.store.find({ ...buildQuery({ ticketId }), limit: MAX_SEARCHED_THREAD_LENGTH }),
+    ),
+  );
   const passages = [];
   for (const message of messages.toReversed()) passages.push(...(await loadMessagePassages(scope, message)));
   return [...passages, ...notes.toReversed().flatMap(listNotePassages)];
