@@ -4,8 +4,8 @@ import { assetCommands } from '../domain/commands/assets.js';
 import { CommandError } from '../domain/errors.js';
 import { queryAssetsByLabel, queryClientAssets } from '../domain/queries/assets.js';
 import { allocateLabels } from '../services/assetLabels.js';
-import { getAsset, updatePasswordLink } from '../services/assets.js';
-import { getClient, getContact } from '../services/clients.js';
+import { assertUserBelongsToClient, getAsset, updatePasswordLink } from '../services/assets.js';
+import { getClient } from '../services/clients.js';
 import { renderLabelSheets } from '../services/labelSheets.js';
 import { getVaultEntry } from '../services/vault/entries.js';
 
@@ -19,12 +19,6 @@ async function resolveLabel(store, assetId, label) {
   return label;
 }
 
-async function assertUserBelongsToClient(store, { userContactId, clientId }) {
-  if (userContactId && (await getContact(store, userContactId)).clientId !== clientId) {
-    throw new CommandError('invalid', "Choose one of this client's contacts.", 'userContactId');
-  }
-}
-
 export async function createAsset({ store }, input) {
   const client = await getClient(store, input.clientId);
   await assertUserBelongsToClient(store, input);
@@ -36,7 +30,8 @@ export async function updateAsset({ store }, { id, changes }) {
   const changedAsset = { ...(await getAsset(store, id)), ...changes };
   const client = await getClient(store, changedAsset.clientId);
   await assertUserBelongsToClient(store, changedAsset);
-  const label = await resolveLabel(store, id, changedAsset.label);
+  const label =
+    changes.label === undefined ? changedAsset.label : await resolveLabel(store, id, changes.label);
   store.applyPatches(
     assetCommands.update.getPatches({ id, changes: { ...changes, label } }, { getRecord: () => client }),
   );

@@ -3,11 +3,11 @@ import { buildContact } from '../domain/clients.js';
 import { CommandError } from '../domain/errors.js';
 import { IMPORT_TYPES } from '../domain/imports/importTypes.js';
 import { queryAllRecords } from '../domain/queries/imports.js';
-import { allocateLabels } from '../services/assetLabels.js';
-import { getClient, getContact } from '../services/clients.js';
-import { findTakenLabels } from '../services/findTakenLabels.js';
+import { allocateLabels, findTakenLabels } from '../services/assetLabels.js';
+import { assertUserBelongsToClient } from '../services/assets.js';
+import { addClient, getClient } from '../services/clients.js';
+import { findOverlappingClients } from '../services/clientUniqueness.js';
 import { addVaultEntry } from '../services/vault/entries.js';
-import { createClient } from './client.controller.js';
 
 /** Returns one page of the stored fields from which the app tells new rows from those that exist. */
 export async function listImportKeys({ store }, { type, afterId }) {
@@ -43,7 +43,10 @@ async function createEach(records, createRecord) {
 
 export async function importClients(context, { records }) {
   const clients = await findUnsavedRecords(context.store, 'clients', records);
-  return createEach(clients, (client) => createClient(context, client));
+  const storedClients = await findOverlappingClients(context.store, clients);
+  return createEach(clients, async (client) => {
+    storedClients.push(addClient(context, client, storedClients));
+  });
 }
 
 export async function importContacts({ store }, { records }) {
@@ -52,38 +55,23 @@ export async function importContacts({ store }, { records }) {
   });
 }
 
-async function allocateLabelsExcept(store, count, excludedLabels) {
-  if (count === 0) return [];
-  const labels = (await allocateLabels(store, count)).filter((label) => !excludedLabels.includes(label));
-  return [...labels, ...(await allocateLabelsExcept(store, count - labels.length, excludedLabels))];
-}
-
 export async function importAssets({ store }, { records }) {
   const assets = await findUnsavedRecords(store, 'assets', records);
   const givenLabels = assets.map(({ label }) => label).filter(Boolean);
   const takenLabels = await findTakenLabels(store, givenLabels);
-  const newLabels = await allocateLabelsExcept(store, assets.length - givenLabels.length, givenLabels);
+  const newLabels = await allocateLabels(store, assets.length - givenLabels.length, givenLabels);
   const labelledAssets = assets.map((asset) => ({ ...asset, label: asset.label ?? newLabels.shift() }));
 
   return createEach(labelledAssets, async (asset) => {
     if (takenLabels.has(asset.label))
       throw new CommandError('exists', 'Another asset has this label.', 'label');
     takenLabels.add(asset.label);
-    if (asset.userContactId && (await getContact(store, asset.userContactId)).clientId !== asset.clientId) {
-      throw new CommandError('invalid', 'This contact belongs to another client.', 'userContactId');
-    }
+    await assertUserBelongsToClient(store, asset);
     store.create(`assets/${asset.id}`, buildAsset(asset, await getClient(store, asset.clientId)));
   });
 }
 
 export async function importPasswords(context, { records }) {
-  const { store } = context;
-  return createEach(await findUnsavedRecords(store, 'passwords', records), async ({ id, ...fields }) => {
-    await addVaultEntry(
-      context,
-      id,
-      fields,
-      fields.clientId ? await getClient(store, fields.clientId) : null,
-    );
-  });
+  const entries = await findUnsavedRecords(context.store, 'passwords', records);
+  return createEach(entries, ({ id, ...fields }) => addVaultEntry(context, id, fields));
 }

@@ -17,7 +17,7 @@ async function loadSecrets(context, entryId) {
 
 export async function createEntry(context, { id, assetId, ...fields }) {
   const { store } = context;
-  await addVaultEntry(context, id, fields, fields.clientId ? await getClient(store, fields.clientId) : null);
+  await addVaultEntry(context, id, fields);
   if (assetId) await updatePasswordLink(store, { id: assetId, entryId: id, linked: true });
 }
 

@@ -1,8 +1,10 @@
-/** Lower-cases `text` and strips its accents, for comparison and sorting. */
+/** Lower-cases `text`, strips its accents and makes its apostrophes and dashes ASCII, for comparison. */
 export function foldText(text) {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[\u2010-\u2015]/g, '-')
     .toLowerCase();
 }
 

@@ -1,7 +1,26 @@
+import { clientCommands } from '../domain/commands/clients.js';
+import { CommandError } from '../domain/errors.js';
+import { assertClientUnique } from './clientUniqueness.js';
+
 export function getClient(store, clientId) {
   return store.getExisting(`clients/${clientId}`, 'That client no longer exists.');
 }
 
 export function getContact(store, contactId) {
   return store.getExisting(`contacts/${contactId}`, 'That contact no longer exists.');
+}
+
+export function assertKnownTier(workspace, tier) {
+  if (!workspace.tiers.includes(tier)) {
+    throw new CommandError('invalid', `Choose a tier: ${workspace.tiers.join(', ')}.`, 'tier');
+  }
+}
+
+/** Creates the client `input` unless it conflicts with one of `storedClients`, and returns its record. */
+export function addClient(context, input, storedClients) {
+  if (input.tier) assertKnownTier(context.workspace, input.tier);
+  assertClientUnique(input, storedClients);
+  const patches = clientCommands.create.getPatches(input, context);
+  context.store.applyPatches(patches);
+  return { ...patches[0].fields, id: input.id };
 }

@@ -1,8 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import BackgroundTimer from 'react-native-background-timer';
 import notifee from 'react-native-notify-kit';
-import { copySecret } from '../../frontend/src/services/vault/secretClipboard';
 import { mockAppState } from './appState';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
@@ -22,19 +22,30 @@ jest.mock('react-native-notify-kit', () => ({
 
 let clipboardText;
 let setAppState;
+let secretClipboard;
 
 const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 
+/** Loads the module as a new process does: with no timers, listeners or state, but with the device's storage. */
+function launchProcess() {
+  jest.clearAllTimers();
+  setAppState = mockAppState();
+  jest.doMock('react-native', () => ({ AppState }));
+  jest.isolateModules(() => {
+    secretClipboard = jest.requireActual('../../frontend/src/services/vault/secretClipboard');
+  });
+}
+
 beforeEach(async () => {
   jest.useFakeTimers();
-  setAppState = mockAppState();
+  launchProcess();
   getStringAsync.mockImplementation(async () => clipboardText);
   setStringAsync.mockImplementation(async (text) => {
     clipboardText = text;
     return true;
   });
   jest.clearAllMocks();
-  await copySecret('first secret');
+  await secretClipboard.copySecret('first secret');
   await advanceSeconds(0);
 });
 
@@ -57,7 +68,7 @@ test('text copied at 30 seconds with the app in front is kept', async () => {
 
 test('a second secret copied at 40 seconds is cleared at 100', async () => {
   await advanceSeconds(40);
-  await copySecret('second secret');
+  await secretClipboard.copySecret('second secret');
 
   await advanceSeconds(59);
   expect(clipboardText).toBe('second secret');
@@ -117,6 +128,39 @@ test('once cleared in front, later switches of app leave the clipboard alone', a
   expect(clipboardText).toBe('hello');
 });
 
+test('a username copied after a secret outlasts its deadline', async () => {
+  await secretClipboard.copyPlainText('admin');
+  setAppState('background');
+
+  await advanceSeconds(61);
+
+  expect(clipboardText).toBe('admin');
+});
+
+test('the next launch clears a secret that a killed process left', async () => {
+  launchProcess();
+
+  await secretClipboard.clearAbandonedSecret();
+
+  expect(clipboardText).toBe('');
+});
+
+test('a launch after a completed clear leaves the clipboard alone', async () => {
+  await advanceSeconds(60);
+  clipboardText = 'hello';
+  launchProcess();
+
+  await secretClipboard.clearAbandonedSecret();
+
+  expect(clipboardText).toBe('hello');
+});
+
+test('a pending clear is stored as a flag only', async () => {
+  expect(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).toEqual([
+    ['clipboardClearPending', 'true'],
+  ]);
+});
+
 if (Platform.OS === 'ios') {
   test('the clear comes before iOS suspends the app, inside a background task', async () => {
     setAppState('background');
@@ -159,6 +203,19 @@ if (Platform.OS === 'android') {
 
     expect(clipboardText).toBe('');
     expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
+  });
+
+  test('the service restarts for a copy whose deadline is past its three-minute limit', async () => {
+    for (const secret of ['second secret', 'third secret', 'fourth secret']) {
+      await advanceSeconds(50);
+      await secretClipboard.copySecret(secret);
+    }
+    await advanceSeconds(1);
+
+    expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
+    expect(notifee.displayNotification.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
+      notifee.stopForegroundService.mock.invocationCallOrder[0],
+    );
   });
 
   test('text copied in another app after the clear is kept on return', async () => {

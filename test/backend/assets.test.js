@@ -6,6 +6,7 @@ import { buildAsset, MAX_LINKED_PASSWORD_COUNT } from '../../backend/domain/asse
 import { assetCommands } from '../../backend/domain/commands/assets.js';
 import { clientCommands } from '../../backend/domain/commands/clients.js';
 import { queryWarrantiesEnding } from '../../backend/domain/queries/assets.js';
+import { allocateLabels, findTakenLabels } from '../../backend/services/assetLabels.js';
 import { startTestBackend } from '../support/backend.js';
 import { seedSite } from '../support/site.js';
 
@@ -24,10 +25,13 @@ const retireFirewall = () =>
 const setLinked = (entryId, linked) =>
   workspace.run('tech', assetCommands.setPasswordLinked, { id: 'firewall', entryId, linked });
 
-function seedAssets(count) {
+function seedAssets(count, getLabel = (index) => `T-${index}`) {
   const entries = Array.from({ length: count }, (_, index) => [
     `assets/a${index}`,
-    buildAsset({ clientId: 'alder', name: `Asset ${index}`, label: `T-${index}` }, { name: 'Alder Dental' }),
+    buildAsset(
+      { clientId: 'alder', name: `Asset ${index}`, label: getLabel(index) },
+      { name: 'Alder Dental' },
+    ),
   ]);
   return workspace.seed(Object.fromEntries(entries));
 }
@@ -49,6 +53,24 @@ test('a blank label gets the next number that no asset has', async () => {
   await createAsset({ label: '' });
 
   assert.equal((await workspace.get('assets/new')).label, 'RD-1002');
+});
+
+test('a long run of imported labels is skipped in a few queries', async (context) => {
+  await seedAssets(300, (index) => `RD-${1001 + index}`);
+  const scope = await workspace.openScope();
+
+  const actual = await scope.transact(async ({ store }) => {
+    const find = context.mock.method(store, 'find');
+    return { labels: await allocateLabels(store, 1), queryCount: find.mock.callCount() };
+  });
+
+  assert.deepEqual(actual, { labels: ['RD-1301'], queryCount: 2 });
+});
+
+test('a taken label is found beyond the first page of its range', async () => {
+  await seedAssets(300);
+  const { store } = await workspace.openScope();
+  assert.deepEqual(await findTakenLabels(store, ['A', 'T-99', 'Z']), new Set(['T-99']));
 });
 
 test('a label stays reserved after its asset is retired', async () => {

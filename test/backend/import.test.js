@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { exportRecords } from '../../backend/controllers/recordExport.controller.js';
 import { importBatchCommands, importCommands } from '../../backend/domain/commands/imports.js';
 import { vaultCommands } from '../../backend/domain/commands/vault.js';
 import { IMPORT_BATCH_SIZE } from '../../backend/domain/imports/importTypes.js';
@@ -92,6 +93,36 @@ test("a row cannot take another client's mail domain", async () => {
   ]);
 });
 
+test('the server refuses a taken name or domain, stored or earlier in the batch', async () => {
+  const newClients = Array.from({ length: 35 }, (_, index) => ({
+    id: `new-${index}`,
+    name: `New ${index}`,
+    domains: [`new-${index}.example`],
+  }));
+  const conflictingClients = [
+    { id: 'stored-name', name: 'ALDER DENTAL' },
+    { id: 'stored-domain', name: 'Other', domains: ['alder.example'] },
+    { id: 'batch-name', name: 'new 0' },
+    { id: 'batch-domain', name: 'Another', domains: ['new-0.example'] },
+  ];
+  const { failures } = await workspace.run('admin', importBatchCommands.clients, {
+    records: [...newClients, ...conflictingClients],
+  });
+  assert.deepEqual(
+    failures.map(({ id }) => id),
+    conflictingClients.map(({ id }) => id),
+  );
+});
+
+test('a client is not doubled by a different apostrophe', async () => {
+  assert.equal((await importText('clients', "Name\nO'Hara Law")).storedCount, 1);
+});
+
+test('a display name is not extended by its last name', async () => {
+  await importText('contacts', 'Company,Display name,Last name\nAlder Dental,"Lee, Pat",Lee');
+  assert.equal((await workspace.list('contacts'))[0].name, 'Lee, Pat');
+});
+
 test('an allocated label never takes one that a later row names', async () => {
   await importText('assets', 'Client,Name,Label\nAlder Dental,Switch,\nAlder Dental,Router,RD-1001');
   assert.deepEqual(
@@ -162,6 +193,16 @@ test('an export imports into another workspace with the same content', async () 
     await importText(type, text);
     assert.equal((await workspace.run('admin', importCommands.export, { type })).text, text);
   }
+});
+
+test('a batch of more than 250 rows is refused', async () => {
+  const records = Array.from({ length: 251 }, (_, index) => ({ id: `new-${index}`, name: `New ${index}` }));
+  await assert.rejects(workspace.run('admin', importBatchCommands.clients, { records }), { code: 'invalid' });
+});
+
+test('an export of more than 100,000 records is refused', async () => {
+  const store = { aggregate: async () => ({ count: 100_001 }) };
+  await assert.rejects(exportRecords({ store }, { type: 'assets' }), { code: 'too-many' });
 });
 
 test('a lead can neither import nor export', async () => {

@@ -85,6 +85,7 @@ describe('a file that cannot be used is refused with its cause', () => {
     'only a header': ['Client,Name\n', /no rows/],
     'a missing column': ['Client,Model\nA,B', /No column is headed "Name"/],
     'a column given twice': ['Client,Name,name\nA,B,C', /Two columns are headed "Name"/],
+    'a header below row 50': [`${'Title\n'.repeat(50)}Client,Name\nA,B`, /No column is headed/],
     'an open quote': ['Client,Name\nA,B\nA,"C\nA,D', /Row 3 has a quotation mark/],
     'too many bytes': [Buffer.alloc(MAX_IMPORT_BYTES + 1), /over 10 MB/],
     'too many rows': [`Client,Name\n${'A,B\n'.repeat(MAX_IMPORT_ROW_COUNT + 1)}`, /over 50,000 rows/],
@@ -118,6 +119,21 @@ test('a cell with a damaged or control character is an error', () => {
   assert.deepEqual(
     rows.map(({ errors }) => errors[0].field),
     ['name', 'name'],
+  );
+});
+
+test('a Google Contacts export is read by its own headers', () => {
+  const text = 'First Name,Last Name,Organization Name,E-mail 1 - Value\nPat,Lee,Alder,pat@alder.example';
+  assert.deepEqual(listValues(readText(text, 'contacts')), [
+    { clientName: 'Alder', name: 'Pat', lastName: 'Lee', email: 'pat@alder.example' },
+  ]);
+});
+
+test('the surname Na is kept, and the marker NA is blank', () => {
+  const file = readText('Client,First name,Last name\nA,Li,Na\nA,Reception,NA', 'contacts');
+  assert.deepEqual(
+    listValues(file).map(({ lastName }) => lastName),
+    ['Na', ''],
   );
 });
 

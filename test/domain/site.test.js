@@ -69,6 +69,10 @@ test('a phone link drops formatting and the trunk zero, and dials the extension 
   });
 });
 
+test('a phone number pasted from a contacts app is accepted', () => {
+  assert.equal(contactFieldsSchema.shape.phone.parse('\u202d+1 555\u20110142\u202c'), '+1 555-0142');
+});
+
 test('an address cannot add parameters to a mail link', () => {
   assert.deepEqual(buildContactLinks({ email: 'a?cc=b@alder.example' }), {
     email: 'mailto:a%3Fcc%3Db@alder.example',
@@ -78,7 +82,7 @@ test('an address cannot add parameters to a mail link', () => {
 test('typed mail domains are split, lower-cased and deduplicated', () => {
   const { domains } = clientFieldsSchema.parse({
     name: 'Alder',
-    domains: '@Alder.example; b.example, alder.example',
+    domains: '@Alder.example; b.example, www.alder.example',
   });
   assert.deepEqual(domains, ['alder.example', 'b.example']);
 });
@@ -96,7 +100,7 @@ for (const [description, domains] of [
 }
 
 for (const [recordName, schema, maxLengthsByField] of [
-  ['client', clientFieldsSchema, { name: 120, address: 300, notes: 4000 }],
+  ['client', clientFieldsSchema, { name: 120, tier: 60, address: 300, notes: 4000 }],
   ['contact', contactFieldsSchema, { name: 120, jobTitle: 120, phone: 40 }],
   ['asset', assetFieldsSchema, { name: 120, model: 120, serial: 120, label: 40 }],
   ['vault entry', vaultFieldsSchema, { title: 120, username: 254, url: 2000, secret: 10_000, totp: 1000 }],

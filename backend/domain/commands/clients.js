@@ -16,7 +16,7 @@ function splitDomains(value) {
   const text = Array.isArray(value) ? value.join(' ') : (value ?? '');
   if (typeof text !== 'string') return text;
   const domains = text.toLowerCase().split(/[\s,;]+/);
-  return [...new Set(domains.map((domain) => domain.replace(/^@/, '')))].filter(Boolean);
+  return [...new Set(domains.map((domain) => domain.replace(/^(@|www\.)/, '')))].filter(Boolean);
 }
 
 // The checks are on the list, not its items, so that an error lands on the one field that a form has.
@@ -35,10 +35,13 @@ const domainsSchema = z.preprocess(
     ),
 );
 
-const phoneSchema = createTextSchema(40).regex(
-  /^[(+\s]*\d[\d\s()./-]{2,}((x|ext\.?|,)\s?\d+)?$/i,
-  'Enter a phone number such as +1 555 010 0142.',
-);
+// A number copied from a contacts app or a mail signature has direction marks and typographic hyphens.
+const normalizePhone = (phone) =>
+  phone.replace(/[\u200e\u200f\u202a-\u202e]/g, '').replace(/[\u2010-\u2015]/g, '-');
+
+const phoneSchema = createTextSchema(40)
+  .overwrite(normalizePhone)
+  .regex(/^[(+\s]*\d[\d\s()./-]{2,}((x|ext\.?|,)\s?\d+)?$/i, 'Enter a phone number such as +1 555 010 0142.');
 
 export const clientFieldsSchema = z.object({
   name: createRequiredTextSchema(120, 'Enter a name.'),

@@ -9,7 +9,17 @@ export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
 export const IMPORT_BATCH_SIZE = 250;
 
-const CLIENT_ALIASES = ['client name', 'company', 'company name', 'customer', 'organisation', 'organization'];
+const CLIENT_ALIASES = [
+  'client name',
+  'company',
+  'company name',
+  'customer',
+  'customer name',
+  'organisation',
+  'organisation name',
+  'organization',
+  'organization name',
+];
 const CLIENT_COLUMN = { field: 'clientName', header: 'Client', aliases: CLIENT_ALIASES };
 
 /**
@@ -45,9 +55,21 @@ export const IMPORT_TYPES = {
         isRequired: true,
       },
       { field: 'lastName', header: 'Last name', aliases: ['surname'], isImportOnly: true },
-      { field: 'email', header: 'Email', aliases: ['email address', 'mail'] },
-      { field: 'phone', header: 'Phone', aliases: ['phone number', 'telephone', 'mobile', 'mobile phone'] },
-      { field: 'jobTitle', header: 'Job title', aliases: ['position', 'role', 'title'] },
+      {
+        field: 'email',
+        header: 'Email',
+        aliases: ['email address', 'primary email', 'email 1 value', 'mail', 'user principal name'],
+      },
+      {
+        field: 'phone',
+        header: 'Phone',
+        aliases: ['phone number', 'telephone', 'business phone', 'phone 1 value', 'mobile', 'mobile phone'],
+      },
+      {
+        field: 'jobTitle',
+        header: 'Job title',
+        aliases: ['position', 'organization title', 'role', 'title'],
+      },
     ],
   },
   assets: {
@@ -60,13 +82,18 @@ export const IMPORT_TYPES = {
       {
         field: 'name',
         header: 'Name',
-        aliases: ['asset', 'asset name', 'device', 'device name', 'hostname'],
+        aliases: ['asset', 'asset name', 'device', 'device name', 'computer name', 'hostname'],
         isRequired: true,
       },
       { field: 'label', header: 'Label', aliases: ['asset label', 'asset tag', 'tag'] },
       { field: 'model', header: 'Model' },
-      { field: 'serial', header: 'Serial', aliases: ['serial number', 'serial no', 's/n'] },
-      { field: 'purchasedOn', header: 'Purchased on', aliases: ['purchase date', 'purchased'], isDate: true },
+      { field: 'serial', header: 'Serial', aliases: ['serial number', 'serial no', 's/n', 'service tag'] },
+      {
+        field: 'purchasedOn',
+        header: 'Purchased on',
+        aliases: ['purchase date', 'purchased at', 'purchased'],
+        isDate: true,
+      },
       {
         field: 'warrantyEnd',
         header: 'Warranty end',
@@ -74,7 +101,10 @@ export const IMPORT_TYPES = {
           'warranty end date',
           'warranty expiry',
           'warranty expires',
+          'warranty expires at',
           'warranty expiration',
+          'warranty expiration date',
+          'warranty expiry date',
           'warranty',
         ],
         isDate: true,

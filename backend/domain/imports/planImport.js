@@ -29,9 +29,14 @@ function indexRecords(records, getKeys) {
   return recordsByKey;
 }
 
-// Phone keyboards type curly apostrophes, and spreadsheets straight ones.
-const foldName = (name) => foldText(name).replace(/[‘’]/g, "'").replace(/\s+/g, ' ');
+const foldName = (name) => foldText(name).replace(/\s+/g, ' ');
 const getUserKey = (clientId, nameOrEmail) => `${clientId}/${foldName(nameOrEmail)}`;
+
+// Beside a last name, `name` is either a first name or a display name such as "Lee, Pat".
+function buildFullName(name, lastName) {
+  const isDisplayName = name !== lastName && ` ${name.replace(',', ' ')} `.includes(` ${lastName} `);
+  return isDisplayName ? name : `${name} ${lastName}`;
+}
 
 /** Returns a function that turns a row's values into the `fields` of a record, with names resolved to ids. */
 function createResolver({ clients, contacts = [] }, tiers) {
@@ -44,7 +49,7 @@ function createResolver({ clients, contacts = [] }, tiers) {
 
   return function resolveValues({ clientName, user, tier, lastName, ...fields }) {
     const errors = [];
-    if (lastName && !fields.name.endsWith(` ${lastName}`)) fields.name = `${fields.name} ${lastName}`;
+    if (lastName) fields.name = buildFullName(fields.name, lastName);
     if (tier) {
       fields.tier = tiers.find((name) => foldText(name) === foldText(tier));
       if (!fields.tier)

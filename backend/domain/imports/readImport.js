@@ -3,7 +3,8 @@ import { IMPORT_TYPES } from './importTypes.js';
 import { detectDateOrder, readDate } from './readDate.js';
 import { readTable } from './readTable.js';
 
-const BLANK_MARKER_PATTERN = /^(#?n\/a|na|null|none|[-–—]+)$/i;
+// Case-sensitive, because Na and Null are surnames.
+const BLANK_MARKER_PATTERN = /^(#?N\/A|[Nn]\/a|NA|NULL|null|NONE|[Nn]one|[-–—]+)$/;
 // The replacement character, and control characters other than white space.
 const UNREADABLE_CHARACTER_PATTERN = /[\ufffd\u0000-\u0008\u000e-\u001f]/;
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;

@@ -64,3 +64,17 @@ export const queryAssetsByPassword = defineQuery({
     limit: 100,
   }),
 });
+
+export const queryAssetsInLabelRange = defineQuery({
+  permission: null,
+  samples: [{ firstLabel: 'A', lastLabel: 'B' }],
+  build: ({ firstLabel, lastLabel }) => ({
+    collection: 'assets',
+    where: [
+      ['label', '>=', firstLabel],
+      ['label', '<=', lastLabel],
+    ],
+    orderBy: [['label', 'asc']],
+    limit: 250,
+  }),
+});

@@ -8,17 +8,3 @@ export const queryAllRecords = defineQuery({
   samples: [{ collection: 'assets' }],
   build: ({ collection }) => ({ collection, limit: PAGE_SIZE }),
 });
-
-export const queryAssetsInLabelRange = defineQuery({
-  permission: null,
-  samples: [{ firstLabel: 'A', lastLabel: 'B' }],
-  build: ({ firstLabel, lastLabel }) => ({
-    collection: 'assets',
-    where: [
-      ['label', '>=', firstLabel],
-      ['label', '<=', lastLabel],
-    ],
-    orderBy: [['label', 'asc']],
-    limit: PAGE_SIZE,
-  }),
-});

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildVaultEntry } from '../../domain/vault.js';
+import { getClient } from '../clients.js';
 import { createVaultCipher } from './cipher.js';
 import { parseTotp } from './totp.js';
 
@@ -20,14 +21,12 @@ export function logVaultAccess({ store, member, now }, entry, { action, field = 
   });
 }
 
-/**
- * Creates an entry, its ciphertext and its first access record. `fields` is the output of
- * vaultFieldsSchema, and `client` is a client record or `null`.
- */
-export async function addVaultEntry(context, entryId, fields, client) {
+/** Creates an entry, its ciphertext and its first access record. `fields` is the output of vaultFieldsSchema. */
+export async function addVaultEntry(context, entryId, fields) {
   const { store, now } = context;
   const { secret, totp = null } = fields;
   if (totp) await parseTotp(totp);
+  const client = fields.clientId ? await getClient(store, fields.clientId) : null;
   const entry = buildVaultEntry({ ...fields, hasTotp: Boolean(totp) }, { client, now });
   store.create(`vaultEntries/${entryId}`, entry);
   store.create(`vaultSecrets/${entryId}`, createVaultCipher(context).encrypt(entryId, { secret, totp }));

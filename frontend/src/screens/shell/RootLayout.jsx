@@ -10,6 +10,7 @@ import { DialogProvider } from '../../context/DialogProvider';
 import { SessionContext } from '../../context/session';
 import { ToastProvider } from '../../context/ToastProvider';
 import { useAuthState } from '../../hooks/useAuthState';
+import { clearAbandonedSecret } from '../../services/vault/secretClipboard';
 import { SignInScreen } from '../signIn/SignInScreen';
 import { AppNavigator } from './AppNavigator';
 import { LaunchScreen } from './LaunchScreen';
@@ -19,6 +20,9 @@ export function RootLayout() {
   const { status, session, notice, isProfileLoaded, themePreference } = useAuthState();
   useFonts(Ionicons.font);
   useEffect(() => hideSplashScreen(), []);
+  useEffect(() => {
+    clearAbandonedSecret();
+  }, []);
 
   return (
     <GestureHandlerRootView>

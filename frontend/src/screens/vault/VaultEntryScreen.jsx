@@ -1,6 +1,5 @@
 import { vaultCommands } from '@rovedesk/backend/domain/commands/vault.js';
 import { queryAssetsByPassword } from '@rovedesk/backend/domain/queries/assets.js';
-import { setStringAsync } from 'expo-clipboard';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Notice, RowGroup, Screen, StateScreen, Text } from '../../components';
@@ -10,6 +9,7 @@ import { useCommands } from '../../hooks/useCommands';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
+import { copyPlainText } from '../../services/vault/secretClipboard';
 import { formatDate } from '../../utils/format';
 import { navigateBack } from '../../utils/navigation';
 import { AssetGroup } from '../assets/AssetGroup';
@@ -22,7 +22,7 @@ function PlainRow({ label, value }) {
   const { t } = useTranslation();
   const toaster = useToaster();
   const copyValue = () =>
-    setStringAsync(value).then(
+    copyPlainText(value).then(
       () => toaster.show({ message: t('vault.fieldCopied', { label }) }),
       toaster.showError,
     );

@@ -1,8 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { AppState } from 'react-native';
 import { canReadClipboard, scheduleBackgroundClear } from './clipboardPlatform';
 
 const CLIPBOARD_TTL_MS = 60_000;
+// Set while a secret may be on the clipboard. The value is a constant: nothing derived from the secret is stored.
+const PENDING_CLEAR_KEY = 'clipboardClearPending';
 
 let stopWatching = null;
 let lastOperation = Promise.resolve();
@@ -62,16 +65,36 @@ function watchSecret(secret) {
     cancelTimers();
     subscription.remove();
     stopWatching = null;
+    AsyncStorage.removeItem(PENDING_CLEAR_KEY).catch(console.warn);
   }
 
   return stop;
 }
 
+async function replaceClipboardText(text) {
+  if (!(await setStringAsync(text))) throw new Error('The system refused the clipboard write');
+  stopWatching?.();
+}
+
 /** Puts `secret` on the clipboard for at most 60 seconds, whichever screen or app is in front by then. */
 export function copySecret(secret) {
   return runExclusively(async () => {
-    if (!(await setStringAsync(secret))) throw new Error('The system refused the clipboard write');
-    stopWatching?.();
+    await replaceClipboardText(secret);
     stopWatching = watchSecret(secret);
+    await AsyncStorage.setItem(PENDING_CLEAR_KEY, 'true').catch(console.warn);
   });
+}
+
+/** Copies `text`, which is not secret, and cancels the clear of any secret that it replaces. */
+export function copyPlainText(text) {
+  return runExclusively(() => replaceClipboardText(text));
+}
+
+/** Call at launch. Clears the clipboard if the previous process ended before it had cleared a secret. */
+export function clearAbandonedSecret() {
+  return runExclusively(async () => {
+    if (stopWatching || !(await AsyncStorage.getItem(PENDING_CLEAR_KEY))) return;
+    await replaceClipboardText('');
+    await AsyncStorage.removeItem(PENDING_CLEAR_KEY);
+  }).catch(console.warn);
 }
