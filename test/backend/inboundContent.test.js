@@ -4,7 +4,11 @@ import { test } from 'node:test';
 import { handleInboundMail, MAX_MAIL_BYTES } from '../../backend/controllers/inboundMail.controller.js';
 import { inboundMailCommands } from '../../backend/domain/commands/inboundMail.js';
 import { extractText } from '../../backend/domain/mailHtml.js';
-import { MAX_LISTED_ATTACHMENT_COUNT } from '../../backend/services/inbound/storeAttachments.js';
+import {
+  MAX_LISTED_ATTACHMENT_COUNT,
+  storeAttachments,
+  UPLOAD_TIMEOUT_MS,
+} from '../../backend/services/inbound/storeAttachments.js';
 import { buildInboundRequest } from '../../dev/inboundRequest.js';
 import { startTestBackend } from '../support/backend.js';
 import { buildRawMail } from '../support/buildMail.js';
@@ -94,6 +98,19 @@ for (const [description, media] of [
     assert.equal(message.original.chunkCount, 1);
   });
 }
+
+test('an upload that hangs times out, and its file is listed with no storageKey', async ({ mock }) => {
+  mock.timers.enable({ apis: ['setTimeout'] });
+  const media = { upload: () => new Promise(() => {}) };
+  const file = { fileName: 'scanner.log', mime: 'text/plain', content: Buffer.from('Jam') };
+
+  const attachmentsPromise = storeAttachments(media, [file]);
+  mock.timers.tick(UPLOAD_TIMEOUT_MS);
+  mock.timers.reset();
+
+  const [{ storageKey }] = await attachmentsPromise;
+  assert.equal(storageKey, null);
+});
 
 test('a message lists a bounded number of files', async () => {
   const workspace = await backend.createWorkspace({}, { media: null });

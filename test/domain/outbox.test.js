@@ -1,57 +1,7 @@
 import assert from 'node:assert/strict';
-import { afterEach, test } from 'node:test';
-import { updateRecord } from '../../backend/domain/patches.js';
-import { RequestError } from '../../frontend/src/services/errors.js';
-import { loadOutbox } from '../../frontend/src/services/outbox/outbox.js';
-import { createVersionedStorage } from '../../frontend/src/services/versionedStorage.js';
+import { test } from 'node:test';
 import { createMemoryStorage } from '../support/memoryStorage.js';
-import { waitUntil } from '../support/waitUntil.js';
-
-const openOutboxes = [];
-afterEach(() => openOutboxes.splice(0).forEach((outbox) => outbox.close()));
-
-/** `server.errors[id]` lists the error kinds that the next attempts of that item meet. */
-async function openTestOutbox({ deviceStorage = createMemoryStorage(), ...serverOptions } = {}) {
-  const server = {
-    attemptedIds: [],
-    appliedItems: [],
-    errors: {},
-    isOffline: false,
-    isStoreReachable: true,
-    wasApplied: false,
-    ...serverOptions,
-  };
-  const transport = {
-    isOffline: () => server.isOffline,
-    cancel: async () => ({ wasApplied: server.wasApplied }),
-    async upload(file) {
-      if (!server.isStoreReachable) throw new TypeError('Network request failed');
-      return { storageKey: `key-${file.id}` };
-    },
-    async send(item) {
-      server.attemptedIds.push(item.id);
-      const errorKind = server.errors[item.id]?.shift();
-      if (errorKind) throw new RequestError(errorKind, { message: 'The week is locked.' });
-      server.appliedItems.push(item);
-      return { result: null, paths: [], writtenAt: 1 };
-    },
-  };
-  const storage = createVersionedStorage(deviceStorage, 'outbox/');
-  const outbox = await loadOutbox({ storage, transport, onSettled() {}, retryDelayMs: 1 });
-  openOutboxes.push(outbox);
-
-  function enqueue(id, ticketId = id, options = {}) {
-    return outbox.enqueue({
-      id,
-      summary: id,
-      input: { ticketId },
-      patches: [updateRecord(`tickets/${ticketId}`, {})],
-      ...options,
-    });
-  }
-  const waitForState = (id, state) => waitUntil(() => outbox.getItem(id).state === state);
-  return { outbox, server, deviceStorage, enqueue, waitForState };
-}
+import { openTestOutbox } from '../support/testOutbox.js';
 
 test('items saved offline are sent in order after a restart', async () => {
   const { enqueue, deviceStorage } = await openTestOutbox({ isOffline: true });
@@ -138,30 +88,14 @@ test('an item that the server had applied cannot be withdrawn', async () => {
   await waitForState('a', 'applied');
 });
 
-test('an item stays queued until its file can be uploaded', async () => {
-  const { outbox, enqueue, server, waitForState } = await openTestOutbox({ isStoreReachable: false });
-  await enqueue('a', 'ticket-1', { files: [{ id: 'photo' }] });
-  await enqueue('b', 'ticket-2');
-  await waitForState('b', 'applied');
-  assert.equal(outbox.getItem('a').state, 'queued');
-
-  server.isStoreReachable = true;
-  await waitForState('a', 'applied');
-
-  assert.deepEqual(server.appliedItems.at(-1).input.storageKeys, { photo: 'key-photo' });
-});
-
 test('a full device store rejects the new item and keeps the earlier ones', async () => {
-  const { outbox, enqueue, deviceStorage } = await openTestOutbox({ isOffline: true });
+  const { listIds, enqueue, deviceStorage } = await openTestOutbox({ isOffline: true });
   await enqueue('a');
   deviceStorage.isFull = true;
 
   await assert.rejects(enqueue('b'), { name: 'StorageError' });
 
-  assert.deepEqual(
-    outbox.store.getState().items.map(({ id }) => id),
-    ['a'],
-  );
+  assert.deepEqual(listIds(), ['a']);
 });
 
 test('damaged and newer-format items are reported and left in storage while the rest are sent', async () => {
@@ -176,4 +110,97 @@ test('damaged and newer-format items are reported and left in storage while the 
   assert.deepEqual(server.attemptedIds, ['a']);
   assert.deepEqual(outbox.store.getState().unreadableKeys, ['truncated', 'newer']);
   assert.ok(deviceStorage.values.has('outbox/newer'));
+});
+
+test('new items do not shorten the backoff after a server fault', async () => {
+  const { outbox, enqueue, server } = await openTestOutbox({
+    errors: { a: ['fault'] },
+    retryDelayMs: 60_000,
+  });
+
+  for (const id of ['a', 'b', 'c']) {
+    await enqueue(id);
+    await outbox.drain();
+  }
+
+  assert.deepEqual(server.attemptedIds, ['a']);
+});
+
+test('an item is not sent before it is saved', async () => {
+  const { outbox, enqueue, server, deviceStorage } = await openTestOutbox();
+  const { multiSet } = deviceStorage;
+  deviceStorage.multiSet = () => new Promise(() => {});
+  enqueue('a');
+  deviceStorage.multiSet = multiSet;
+
+  await outbox.drain();
+
+  assert.deepEqual(server.attemptedIds, []);
+});
+
+test('a locked item and its dependents wait until it is unlocked', async () => {
+  const { outbox, enqueue, server, waitForState } = await openTestOutbox();
+  await enqueue('a', 'ticket-1', { delayMs: 60_000 });
+  await enqueue('b', 'ticket-1');
+  const unlockItem = outbox.lockItem('a');
+  await outbox.flush();
+  await enqueue('c', 'ticket-2');
+  await waitForState('c', 'applied');
+
+  unlockItem();
+  await waitForState('b', 'applied');
+
+  assert.deepEqual(server.attemptedIds, ['c', 'a', 'b']);
+});
+
+test('the replacement of a failed item is sent before the items that depend on it', async () => {
+  const { enqueue, server, waitForState } = await openTestOutbox({ errors: { a: ['rejected'] } });
+  await enqueue('a', 'ticket-1');
+  await enqueue('b', 'ticket-1');
+  await waitForState('a', 'failed');
+
+  await enqueue('edited', 'ticket-1', { replacedItemId: 'a' });
+  await waitForState('b', 'applied');
+
+  assert.deepEqual(server.attemptedIds, ['a', 'edited', 'b']);
+});
+
+test('a replacement keeps its position after a restart', async () => {
+  const { enqueue, deviceStorage } = await openTestOutbox({ isOffline: true });
+  await enqueue('a');
+  await enqueue('b');
+  await enqueue('edited', 'a', { replacedItemId: 'a' });
+
+  const { listIds } = await openTestOutbox({ deviceStorage, isOffline: true });
+
+  assert.deepEqual(listIds(), ['edited', 'b']);
+});
+
+test('an item stays when its replacement cannot be saved', async () => {
+  const { enqueue, deviceStorage, listIds } = await openTestOutbox({ isOffline: true });
+  await enqueue('a');
+  deviceStorage.isFull = true;
+
+  await assert.rejects(enqueue('edited', 'a', { replacedItemId: 'a' }), { name: 'StorageError' });
+
+  assert.deepEqual(listIds(), ['a']);
+});
+
+test('an applied item cannot be replaced', async () => {
+  const { enqueue, waitForState } = await openTestOutbox();
+  await enqueue('a');
+  await waitForState('a', 'applied');
+
+  await assert.rejects(enqueue('edited', 'a', { replacedItemId: 'a' }), { code: 'applied' });
+});
+
+test('an applied item is settled at a restart, so it cannot overlay newer server data', async () => {
+  const { outbox, enqueue, deviceStorage } = await openTestOutbox();
+  await enqueue('a');
+  await outbox.drain();
+
+  const { settledIds, listIds } = await openTestOutbox({ deviceStorage });
+
+  assert.deepEqual(settledIds, ['a']);
+  assert.deepEqual(listIds(), []);
 });

@@ -58,6 +58,19 @@ test('an applied patch gives way to a later server change', async () => {
   assert.equal(cache.getRecord('tickets/a').assigneeId, null);
 });
 
+test('a record that the server created and then deleted does not return from its patch', async () => {
+  const cache = await openTestCache();
+  const patches = [createRecord('tickets/a', { assigneeId: null })];
+  const item = { id: 'item', state: 'applied', writtenAt: 10, patches };
+  cache.setOutboxItems([item]);
+  cache.emitSnapshot([buildTicket('a', { writtenAt: 10 })]);
+
+  cache.emitSnapshot([]);
+  cache.settleItem(item);
+
+  assert.deepEqual(cache.listIds(), []);
+});
+
 test('a failed item rolls back its updates and keeps the records it creates', async () => {
   const cache = await openTestCache();
   cache.emitSnapshot([buildTicket('a')]);

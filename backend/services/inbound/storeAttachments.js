@@ -3,14 +3,24 @@ import { randomUUID } from 'node:crypto';
 
 export const MAX_LISTED_ATTACHMENT_COUNT = 100;
 const MAX_NAME_LENGTH = 200;
+export const UPLOAD_TIMEOUT_MS = 30_000;
 
-// The original mail holds the file too, so an unreachable MediaStore must not delay the ticket.
+// The original mail holds the file too, so a MediaStore that fails or hangs must not hold back the ticket.
 async function uploadAttachment(media, file) {
+  let timeoutId;
+  const timeout = new Promise((_resolve, reject) => {
+    timeoutId = setTimeout(
+      () => reject(new Error(`No response in ${UPLOAD_TIMEOUT_MS} ms`)),
+      UPLOAD_TIMEOUT_MS,
+    );
+  });
   try {
-    return (await media.upload(file)).storageKey;
+    return (await Promise.race([media.upload(file), timeout])).storageKey;
   } catch (error) {
     logger.error(`MediaStore upload of an inbound attachment (${file.mime}) failed: ${error.message}`);
     return null;
+  } finally {
+    clearTimeout(timeoutId);
   }
 }
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { onIdTokenChanged, signOut } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 import { createId } from './ids';
 import { openSession } from './session';
@@ -78,7 +78,8 @@ export function startAuth(appServices) {
     const { entries } = await accountStorage.loadAll();
     if (entries.length > 0) await startSession(entries[0].value);
   });
-  onAuthStateChanged(services.firebase.auth, (user) => enqueueTransition(() => handleUser(user)));
+  // onAuthStateChanged would miss the same user signing in again after their session failed to open.
+  onIdTokenChanged(services.firebase.auth, (user) => enqueueTransition(() => handleUser(user)));
 }
 
 export function signOutMember() {

@@ -15,7 +15,7 @@ export function createCommandClient({ memberId, outbox, recordCache, connection,
    * Queues a command and returns its id once it is saved. Options: `summary` (its name on the Outbox
    * screen), `editPath` (the route that edits it), `delayMs` (an undo window), `files` (uploaded first,
    * with each key put in `input.storageKeys[file.id]`), `id` (makes a repeated submit a no-op) and
-   * `sequence` (the queue position of the item that it replaces).
+   * `replacedItemId` (the unsent item that it replaces).
    */
   async function submit(command, rawInput, { id = createId(), ...options } = {}) {
     if (command.mode !== 'queued')
@@ -33,8 +33,9 @@ export function createCommandClient({ memberId, outbox, recordCache, connection,
   }
 
   /** Queues patches to documents that the member owns. They go straight to Firestore, under its rules. */
-  function writeOwn(patches, { summary } = {}) {
-    return outbox.enqueue({ id: createId(), name: null, endpoint: null, input: {}, patches, summary });
+  function writeOwn(patches, { summary, replacedItemId } = {}) {
+    const fields = { id: createId(), name: null, endpoint: null, input: {} };
+    return outbox.enqueue({ ...fields, patches, summary, replacedItemId });
   }
 
   /** Runs an `online` or `read` command and returns its result. */

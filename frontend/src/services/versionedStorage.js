@@ -28,7 +28,6 @@ export function createVersionedStorage(storage, prefix) {
     const entries = (await storage.multiGet(await listKeys())).map(([storageKey, text]) => ({
       key: storageKey.slice(prefix.length),
       value: parseValue(text),
-      text,
     }));
     return {
       entries: entries.filter(({ value }) => value !== undefined),

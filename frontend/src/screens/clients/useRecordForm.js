@@ -15,7 +15,7 @@ import { navigateBack } from '../../utils/navigation';
 export function useRecordForm({ record, schema, blankValues, commands, basePath }) {
   const { t } = useTranslation();
   const session = useSession();
-  const { item, withdrawItem } = useEditedOutboxItem();
+  const item = useEditedOutboxItem();
   const queuedValues = item?.input.changes ?? item?.input ?? {};
   const [initialValues] = useState(() => ({ id: createId(), ...blankValues, ...record, ...queuedValues }));
   const form = useSchemaForm(schema, initialValues);
@@ -28,17 +28,16 @@ export function useRecordForm({ record, schema, blankValues, commands, basePath 
 
   async function saveRecord(values) {
     const { name } = values;
-    await withdrawItem();
     if (record) {
       const options = { summary: t('clients.editSummary', { name }), editPath: `${basePath}/${id}/edit` };
       await session.submit(
         commands.update,
         { id, changes: pickChanges(values) },
-        { ...options, sequence: item?.sequence },
+        { ...options, replacedItemId: item?.id },
       );
     } else {
       const options = { summary: t('clients.addSummary', { name }), editPath: `${basePath}/new` };
-      await session.submit(commands.create, { ...values, id }, { ...options, sequence: item?.sequence });
+      await session.submit(commands.create, { ...values, id }, { ...options, replacedItemId: item?.id });
     }
   }
 

@@ -22,7 +22,10 @@ function buildInitialValues({ ticket, replyContext, target, editedItem, savedDra
   const draft = editedItem ? toDraft(editedItem.input) : savedDraft;
   const { messages, defaultMode, defaultSource, getAddressFields } = replyContext;
   const { mode, source } = target ?? { mode: defaultMode, source: defaultSource };
-  const keepsAddresses = draft && (!target || (draft.mode === mode && draft.inReplyToId === source.id));
+  // A lock-screen reply leaves its recipients to the server.
+  const hasAddresses = draft && editedItem?.input.to !== null;
+  const keepsAddresses =
+    hasAddresses && (!target || (draft.mode === mode && draft.inReplyToId === source.id));
   return {
     ...BLANK_DRAFT,
     ...draft,

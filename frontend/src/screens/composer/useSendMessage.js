@@ -22,7 +22,7 @@ export function useSendMessage(ticket) {
   const workspace = useWorkspace();
   const toaster = useToaster();
   const outboxActions = useOutboxActions();
-  const { item: editedItem, withdrawItem: withdrawEditedItem } = useEditedOutboxItem();
+  const editedItem = useEditedOutboxItem();
 
   async function undoSend(itemId, input) {
     if (!(await outboxActions.withdrawItem(itemId))) return;
@@ -36,11 +36,11 @@ export function useSendMessage(ticket) {
       throw new CommandError('invalid', t('composer.unfilledPlaceholder', { placeholder }), 'text');
     assertMessageSize([...input.attachments, ...getForwardedAttachments(input, source)], workspace);
 
-    await withdrawEditedItem();
     const itemId = await session.submit(messageCommands.send, input, {
+      id: input.id, // A double tap queues one item.
       summary: t(`composer.summary.${input.kind}`, { subject: formatSubject(ticket) }),
       editPath: getComposerPath(ticket.id),
-      sequence: editedItem?.sequence,
+      replacedItemId: editedItem?.id,
       delayMs: UNDO_WINDOW_MS,
       files: input.attachments.map((attachment) => ({ ...attachment, ownerId: session.memberId })),
     });

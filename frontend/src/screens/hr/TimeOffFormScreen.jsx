@@ -25,7 +25,7 @@ export function TimeOffFormScreen() {
   const { memberId, submit } = useSession();
   const workspace = useWorkspace();
   const ownRequests = useQuery(queryOwnTimeOff({ memberId })).records;
-  const { item, withdrawItem } = useEditedOutboxItem();
+  const item = useEditedOutboxItem();
   const form = useSchemaForm(
     timeOffCommands.request.schema,
     item?.input ?? { requestId: createId(), type: 'holiday', from: null, to: null, note: '' },
@@ -40,11 +40,10 @@ export function TimeOffFormScreen() {
   async function requestTimeOff(input) {
     const otherRequests = ownRequests.filter(({ id }) => id !== input.requestId);
     assertNoOverlap(evaluateQuery(otherRequests, queryOverlappingTimeOff({ ...input, memberId })));
-    await withdrawItem();
     await submit(timeOffCommands.request, input, {
       summary: t('hr.timeOff.request'),
       editPath: '/time-off/new',
-      sequence: item?.sequence,
+      replacedItemId: item?.id,
     });
   }
 

@@ -16,7 +16,7 @@ import { LogTimeField } from '../time/LogTimeField';
 export function NewTicketForm({ initialValues }) {
   const { t } = useTranslation();
   const session = useSession();
-  const { item, withdrawItem } = useEditedOutboxItem();
+  const item = useEditedOutboxItem();
   const form = useSchemaForm(newTicketCommands.create.schema, item?.input ?? initialValues);
   const [clientId, contactId, assetId, shouldMail] = useWatch({
     control: form.control,
@@ -39,11 +39,10 @@ export function NewTicketForm({ initialValues }) {
   }
 
   async function createTicket(input) {
-    await withdrawItem();
     await session.submit(newTicketCommands.create, input, {
       summary: t('composer.newTicket.summary', { subject: input.subject }),
       editPath: '/tickets/new',
-      sequence: item?.sequence,
+      replacedItemId: item?.id,
     });
     return input.id;
   }

@@ -13,16 +13,15 @@ function ReviewForm({ title, command, review, editPath }) {
   const { t } = useTranslation();
   const { submit } = useSession();
   const subjectName = useTeam().getMemberName(review.memberId);
-  const { item, withdrawItem } = useEditedOutboxItem();
+  const item = useEditedOutboxItem();
   const { id: reviewId, memberId, period, summary } = review;
   const form = useSchemaForm(command.schema, item?.input ?? { reviewId, memberId, period, summary });
 
   async function saveReview(input) {
-    await withdrawItem();
     await submit(command, input, {
       summary: t('hr.reviews.saveSummary', { name: subjectName }),
       editPath,
-      sequence: item?.sequence,
+      replacedItemId: item?.id,
     });
   }
 

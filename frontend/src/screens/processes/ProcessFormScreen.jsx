@@ -94,13 +94,12 @@ function StepFields({ form }) {
 function ProcessForm({ title, template, editPath, onSaved }) {
   const { t } = useTranslation();
   const session = useSession();
-  const { item, withdrawItem } = useEditedOutboxItem();
+  const item = useEditedOutboxItem();
   const form = useSchemaForm(processCommands.save.schema, item?.input ?? template);
 
   async function saveProcess(values) {
-    await withdrawItem();
     const summary = t('operations.processes.saveSummary', { title: values.title });
-    await session.submit(processCommands.save, values, { summary, editPath, sequence: item?.sequence });
+    await session.submit(processCommands.save, values, { summary, editPath, replacedItemId: item?.id });
     return values.id;
   }
 

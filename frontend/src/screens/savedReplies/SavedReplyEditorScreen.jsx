@@ -27,8 +27,8 @@ import { useSavedReplyWrites } from './useSavedReplyWrites';
 const formSchema = savedReplyCommands.save.schema.omit({ id: true }).extend({ isShared: z.boolean() });
 const BLANK_REPLY = { title: '', body: '', isShared: false };
 
-/** `reply` is `null` for a new one. `outboxEdit` is the result of useEditedOutboxItem. */
-function SavedReplyForm({ reply, outboxEdit }) {
+/** `reply` is `null` for a new one. `editedItem` is the result of useEditedOutboxItem. */
+function SavedReplyForm({ reply, editedItem }) {
   const { t } = useTranslation();
   const toaster = useToaster();
   const { saveReply, deleteReply } = useSavedReplyWrites();
@@ -44,10 +44,9 @@ function SavedReplyForm({ reply, outboxEdit }) {
   // A document never changes owner, so sharing or unsharing replaces it with a new one.
   async function handleSubmit(values) {
     const keepsDocument = reply?.isShared === values.isShared;
-    await outboxEdit.withdrawItem();
     await saveReply(
       { ...values, id: keepsDocument ? reply.id : createId() },
-      { sequence: outboxEdit.item?.sequence },
+      { replacedItemId: editedItem?.id },
     );
     if (reply && !keepsDocument) await deleteReply(reply);
   }
@@ -114,10 +113,10 @@ function SavedReplyForm({ reply, outboxEdit }) {
 export function SavedReplyEditorScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
-  const outboxEdit = useEditedOutboxItem();
+  const editedItem = useEditedOutboxItem();
   const result = useRecord(id ? `savedReplies/${id}` : null);
   // The first version loaded is kept, because deleting or sharing removes the record before the screen closes.
-  const [storedReply, setStoredReply] = useState(outboxEdit.item?.input ?? null);
+  const [storedReply, setStoredReply] = useState(editedItem?.input ?? null);
   if (!storedReply && result.record) setStoredReply(result.record);
 
   if (id && !storedReply) return <StateScreen title={t('composer.savedReplies.edit')} result={result} />;
@@ -127,7 +126,7 @@ export function SavedReplyEditorScreen() {
     body: storedReply.body,
     isShared: !storedReply.ownerId,
   };
-  return <SavedReplyForm reply={reply} outboxEdit={outboxEdit} />;
+  return <SavedReplyForm reply={reply} editedItem={editedItem} />;
 }
 
 const styles = StyleSheet.create({

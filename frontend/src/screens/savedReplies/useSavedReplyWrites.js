@@ -16,7 +16,7 @@ export function useSavedReplyWrites() {
           summary,
           editPath: `/saved-reply/${reply.id}`,
         })
-      : session.writeOwn([buildSavedReplyPatch(reply, session.memberId)], { summary });
+      : session.writeOwn([buildSavedReplyPatch(reply, session.memberId)], { ...options, summary });
   }
 
   function deleteReply(reply) {

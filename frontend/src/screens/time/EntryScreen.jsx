@@ -43,7 +43,7 @@ function RateNotice({ entry }) {
 function EntryForm({ entry, draft = entry, ...screenProps }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { item, withdrawItem } = useEditedOutboxItem();
+  const item = useEditedOutboxItem();
   const { form, saveEntry } = useEntryForm(
     entry,
     item ? applyOutboxInput(draft, item.input, workspace) : draft,
@@ -51,8 +51,7 @@ function EntryForm({ entry, draft = entry, ...screenProps }) {
   const week = useOwnWeek(getWeekStart(useWatch({ control: form.control, name: 'date' })));
 
   async function handleSubmit(fields) {
-    await withdrawItem();
-    await saveEntry(fields, item?.sequence);
+    await saveEntry(fields, item?.id);
   }
 
   return (

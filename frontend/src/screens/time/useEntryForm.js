@@ -16,16 +16,19 @@ export function useEntryForm(entry, draft = entry) {
   const [original] = useState(entry);
   const form = useSchemaForm(createEntryFormSchema(timeZone, original), getEntryFormValues(draft, timeZone));
 
-  function addEntry(fields, sequence) {
-    const options = { summary: t('time.summaries.add'), editPath: '/time-entries/new', sequence };
+  function addEntry(fields, replacedItemId) {
+    const options = { summary: t('time.summaries.add'), editPath: '/time-entries/new', replacedItemId };
     return session.submit(timeEntryCommands.add, { id: createId(), ...fields }, options);
   }
 
-  async function updateEntry(fields, sequence) {
+  async function updateEntry(fields, replacedItemId) {
     const changes = getChangedFields(original, fields);
-    if (Object.keys(changes).length === 0) return;
+    if (Object.keys(changes).length === 0) {
+      if (replacedItemId) await session.outbox.withdraw(replacedItemId);
+      return;
+    }
     const summary = t('time.summaries.update', { title: formatTicketTitle(original) });
-    const options = { summary, editPath: `/time-entries/${original.id}`, sequence };
+    const options = { summary, editPath: `/time-entries/${original.id}`, replacedItemId };
     await session.submit(timeEntryCommands.update, { id: original.id, changes }, options);
   }
 

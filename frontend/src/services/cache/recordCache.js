@@ -3,27 +3,31 @@ import { splitPath } from '@rovedesk/backend/domain/paths.js';
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
-function hasCaughtUp(record, item) {
-  return item.state === 'applied' && Boolean(record) && (record.writtenAt ?? 0) >= item.writtenAt;
-}
-
-// A failed item keeps showing the records it would create, so that a failed reply stays in its thread.
-function isPatchVisible(patch, item, serverRecord) {
-  return item.state === 'failed'
-    ? patch.operation === 'create' && !serverRecord
-    : !hasCaughtUp(serverRecord, item);
-}
-
 /**
  * Holds the server's records and publishes them with the outbox's patches laid over, as
  * `store.getState()[collection][id]`. A record that exists only in the outbox has a `pending` field.
  */
 export function createRecordCache(diskCache) {
   const store = createStore(() => ({}));
+  const caughtUpPatches = new WeakSet();
   let serverRecords = {};
   let patchesByCollection = {};
 
   const getServerRecords = (collection) => (serverRecords[collection] ??= {});
+
+  // The answer is remembered, or a record that is later deleted or evicted would return from its patch.
+  function hasCaughtUp(patch, item, serverRecord) {
+    if (item.state === 'applied' && serverRecord && (serverRecord.writtenAt ?? 0) >= item.writtenAt)
+      caughtUpPatches.add(patch);
+    return caughtUpPatches.has(patch);
+  }
+
+  // A failed item keeps showing the records it would create, so that a failed reply stays in its thread.
+  function isPatchVisible(patch, item, serverRecord) {
+    return item.state === 'failed'
+      ? patch.operation === 'create' && !serverRecord
+      : !hasCaughtUp(patch, item, serverRecord);
+  }
 
   function overlayPatches(collection) {
     const base = getServerRecords(collection);
@@ -88,7 +92,7 @@ export function createRecordCache(diskCache) {
     for (const patch of item.patches) {
       const { collection, id } = splitPath(patch.path);
       const record = getServerRecords(collection)[id] ?? null;
-      if (!hasCaughtUp(record, item)) saveRecord(patch.path, applyPatch(record, patch));
+      if (!hasCaughtUp(patch, item, record)) saveRecord(patch.path, applyPatch(record, patch));
     }
   }
 

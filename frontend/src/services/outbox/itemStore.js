@@ -11,7 +11,7 @@ export async function loadItemStore(storage) {
   const { entries, unreadableKeys } = await storage.loadAll();
   const store = createStore(() => ({
     items: entries
-      .map(({ value }) => value)
+      .map(({ key, value }) => ({ ...value, key }))
       .filter(isOutboxItem)
       .map((item) => ({ ...item, notBefore: 0, state: item.state === 'sending' ? 'queued' : item.state }))
       .sort(compareBySequence),
@@ -22,22 +22,40 @@ export async function loadItemStore(storage) {
   }));
   const getItems = () => store.getState().items;
   const getItem = (id) => getItems().find((item) => item.id === id);
+  const locks = new Set();
   let lastSequence = getItems().at(-1)?.sequence ?? 0;
 
-  function removeFromMemory(id) {
-    store.setState({ items: getItems().filter((item) => item.id !== id) });
+  /** Keeps the item with `id` from being sent until the returned function is called or the app restarts. */
+  function lock(id) {
+    const entry = { id };
+    locks.add(entry);
+    return () => locks.delete(entry);
   }
 
-  /** Shows the item at once, and takes it back if it cannot be saved. */
-  async function add(fields) {
+  const isLocked = (id) => [...locks].some((entry) => entry.id === id);
+
+  function swapInMemory(removedItem, addedItem) {
+    const keptItems = getItems().filter(({ id }) => id !== removedItem?.id);
+    store.setState({ items: addedItem ? [...keptItems, addedItem].sort(compareBySequence) : keptItems });
+  }
+
+  /**
+   * Shows the item at once, and rolls back if it cannot be saved. It takes the position and the storage key
+   * of `replacedItem`, so that one write swaps the two.
+   */
+  async function add(fields, replacedItem) {
     lastSequence += 1;
-    const item = { ...fields, sequence: fields.sequence ?? lastSequence };
-    store.setState({ items: [...getItems(), item].sort(compareBySequence) });
+    const { key = fields.id, sequence = lastSequence } = replacedItem ?? {};
+    const item = { ...fields, key, sequence };
+    const unlock = lock(item.id);
+    swapInMemory(replacedItem, item);
     try {
-      await storage.save(item.id, item);
+      await storage.save(key, item);
     } catch (error) {
-      removeFromMemory(item.id);
+      swapInMemory(item, replacedItem);
       throw error;
+    } finally {
+      unlock();
     }
   }
 
@@ -48,12 +66,15 @@ export async function loadItemStore(storage) {
   // A failed save leaves the older copy on disk, which is safe: the server applies an id only once.
   async function update(id, changes) {
     updateInMemory(id, changes);
-    if (getItem(id)) await storage.save(id, getItem(id)).catch(console.warn);
+    const item = getItem(id);
+    if (item) await storage.save(item.key, item).catch(console.warn);
   }
 
   async function remove(id) {
-    removeFromMemory(id);
-    await storage.remove([id]);
+    const item = getItem(id);
+    if (!item) return;
+    swapInMemory(item, null);
+    await storage.remove([item.key]);
   }
 
   async function removeUnreadable() {
@@ -61,5 +82,5 @@ export async function loadItemStore(storage) {
     store.setState({ unreadableKeys: [] });
   }
 
-  return { store, getItems, getItem, add, update, updateInMemory, remove, removeUnreadable };
+  return { store, getItems, getItem, add, update, updateInMemory, remove, removeUnreadable, lock, isLocked };
 }

@@ -15,14 +15,14 @@ function getNamedIds(item) {
 }
 
 /**
- * Returns the oldest item that can be sent at `now`, or `null`. An item that has failed or is delayed
- * blocks only later items that name a record it touches.
+ * Returns the oldest item that can be sent at `now`, or `null`. An item that has failed, is delayed or
+ * `isLocked(id)` blocks only later items that name a record it touches.
  */
-export function findNextItem(items, now) {
+export function findNextItem(items, now, isLocked) {
   const blockedIds = new Set();
   for (const item of items) {
     if (item.state === 'applied') continue;
-    const isBlocked = getNamedIds(item).some((id) => blockedIds.has(id));
+    const isBlocked = isLocked(item.id) || getNamedIds(item).some((id) => blockedIds.has(id));
     if (item.state !== 'failed' && item.notBefore <= now && !isBlocked) return item;
     for (const id of getTouchedIds(item)) blockedIds.add(id);
   }

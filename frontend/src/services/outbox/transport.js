@@ -19,5 +19,11 @@ export function createTransport({ sendRequest, source, connection, media, create
     return result;
   }
 
-  return { isOffline: connection.isOffline, send, cancel, upload: (file) => media.upload(file) };
+  return {
+    isOffline: connection.isOffline,
+    send,
+    cancel,
+    upload: (file) => media.upload(file),
+    removeFile: (storageKey) => media.remove(storageKey),
+  };
 }

@@ -9,7 +9,7 @@ import { useRecord } from '../../../hooks/useRecord';
  */
 export function SourceRecordLoader({ path, title, renderForm }) {
   const result = useRecord(path);
-  const { item } = useEditedOutboxItem();
+  const item = useEditedOutboxItem();
   const [source, setSource] = useState(result.record ?? item?.input ?? null);
   if (!source && result.record) setSource(result.record);
   return path && !source ? <StateScreen title={title} result={result} /> : renderForm(source);

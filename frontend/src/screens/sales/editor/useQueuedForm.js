@@ -19,16 +19,15 @@ function toFormValues(schema, source) {
 export function useQueuedForm({ command, editPath, initialValues }) {
   const session = useSession();
   const { copyOf } = useLocalSearchParams();
-  const { item, withdrawItem } = useEditedOutboxItem();
+  const item = useEditedOutboxItem();
   const form = useSchemaForm(command.schema, toFormValues(command.schema, item?.input ?? initialValues));
   useFormBackup(form, `salesForm:${item?.id ?? copyOf ?? editPath}`);
 
   async function queueValues(values, summary, target = { command, editPath }) {
-    await withdrawItem();
     await session.submit(target.command, values, {
       summary,
       editPath: target.editPath,
-      sequence: item?.sequence,
+      replacedItemId: item?.id,
     });
   }
 
