@@ -2,11 +2,10 @@ import { assetCommands, assetFieldsSchema } from '@rovedesk/backend/domain/comma
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateField, FormScreen, TextField } from '../../components';
+import { DateField, FormScreen, RecordFormLoader, TextField } from '../../components';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { ClientField } from '../clients/ClientField';
 import { ContactField } from '../clients/ContactField';
-import { RecordFormLoader } from '../clients/RecordFormLoader';
-import { useRecordForm } from '../clients/useRecordForm';
 
 const BLANK_ASSET = {
   name: '',

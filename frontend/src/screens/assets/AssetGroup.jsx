@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { QueryGroup } from '../clients/QueryGroup';
+import { QueryGroup } from '../../components';
 import { AssetRow } from './AssetRow';
 
 function renderAsset(asset) {

@@ -3,10 +3,9 @@ import { queryVaultEntries } from '@rovedesk/backend/domain/queries/vault.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, RowGroup } from '../../components';
+import { Button, PlaceholderRow, Row, RowGroup } from '../../components';
 import { useCommands } from '../../hooks/useCommands';
 import { useRecord } from '../../hooks/useRecord';
-import { PlaceholderRow } from '../clients/QueryGroup';
 import { PasswordRow } from '../vault/PasswordRow';
 import { LinkSheet } from './LinkSheet';
 

@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow, RowGroup } from '../../components';
+import { Badge, FactRow, ListRow, PlaceholderRow, RowGroup } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
 import { formatDate } from '../../utils/format';
 import { ContactRow } from '../clients/ContactRow';
-import { FactRow } from '../clients/FactRow';
-import { PlaceholderRow } from '../clients/QueryGroup';
 import { useWarranty } from './AssetRow';
 
 function UserRow({ contactId }) {

@@ -7,6 +7,7 @@ import {
   Column,
   FilterPills,
   IconButton,
+  ListCard,
   RecordList,
   Row,
   Screen,
@@ -15,16 +16,15 @@ import {
   ToolbarItem,
   useSplitSelection,
 } from '../../components';
+import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
+import { useToday } from '../../hooks/useToday';
+import { formatResultCount } from '../../utils/formatResultCount';
 import { ClientSheet } from '../clients/ClientField';
-import { formatResultCount } from '../clients/formatResultCount';
-import { ListCard } from '../clients/ListCard';
-import { useFilteredQuery } from '../clients/useFilteredQuery';
 import { AssetRow } from './AssetRow';
 import { AssetDetail } from './AssetScreen';
 import { PrintLabelsSheet } from './PrintLabelsSheet';
-import { useToday } from '../../hooks/useToday';
 
 const VIEWS = ['all', 'ending', 'expired', 'covered', 'retired'];
 

@@ -2,7 +2,7 @@ import { subtractIds } from '@rovedesk/backend/domain/ticketChanges.js';
 import { useState } from 'react';
 import { OptionSheet } from '../../components';
 import { useSession } from '../../context/session';
-import { useFilteredQuery } from '../clients/useFilteredQuery';
+import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 
 /**
  * Picks the records to link to another. It lists those of `clientId`, searches those of every client, and

@@ -2,11 +2,10 @@ import { LABEL_PAPERS, LABELS_PER_FILE } from '@rovedesk/backend/domain/assetLab
 import { queryClientAssets } from '@rovedesk/backend/domain/queries/assets.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { FieldFrame, ListRow, Pill, Row, RowGroup, Sheet } from '../../components';
+import { FieldFrame, ListRow, Pill, PlaceholderRow, Row, RowGroup, Sheet } from '../../components';
 import { useDeviceValue } from '../../hooks/useDeviceValue';
 import { useAggregate } from '../../hooks/useFetchedValue';
 import { DEVICE_LOCALE } from '../../utils/format';
-import { PlaceholderRow } from '../clients/QueryGroup';
 
 const DEFAULT_PAPER = /-(US|CA|MX)\b/.test(DEVICE_LOCALE) ? 'letter' : 'a4';
 

@@ -3,11 +3,10 @@ import { queryClientAssets } from '@rovedesk/backend/domain/queries/assets.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, RowGroup } from '../../components';
+import { Button, PlaceholderRow, RowGroup } from '../../components';
 import { useCommands } from '../../hooks/useCommands';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
-import { PlaceholderRow } from '../clients/QueryGroup';
 import { AssetRow, describeAsset } from './AssetRow';
 import { LinkSheet } from './LinkSheet';
 

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Notice, Screen } from '../../components';
+import { MenuButton, Notice, Screen } from '../../components';
 import { usePermission } from '../../hooks/useMember';
-import { MenuButton } from './MenuButton';
-import { useUndoableCommand } from './useUndoableCommand';
+import { useUndoableCommand } from '../../hooks/useUndoableCommand';
 
 /** The frame of a client's or contact's detail: its name, its Edit and Archive menu, and Restore. */
 export function ArchivableScreen({ record, subtitle, editPath, archiveCommand, archiveHint, children }) {

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Avatar, OptionSheet, PickerField } from '../../components';
+import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { useRecord } from '../../hooks/useRecord';
-import { useFilteredQuery } from './useFilteredQuery';
 
 /** Calls `onSelect(clientId)`. `noneLabel` adds a first option whose value is `null`. */
 export function ClientSheet({ title, noneLabel, ...props }) {

@@ -1,10 +1,9 @@
 import { clientCommands, clientFieldsSchema } from '@rovedesk/backend/domain/commands/clients.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, SelectField, TextField } from '../../components';
+import { FormScreen, RecordFormLoader, SelectField, TextField } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
-import { RecordFormLoader } from './RecordFormLoader';
-import { useRecordForm } from './useRecordForm';
+import { useRecordForm } from '../../hooks/useRecordForm';
 
 function ClientForm({ record }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { queryClientTickets } from '@rovedesk/backend/domain/queries/tickets.js'
 import { queryVaultEntries } from '@rovedesk/backend/domain/queries/vault.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { RowGroup, StateScreen } from '../../components';
+import { FactRow, PlaceholderRow, QueryGroup, RowGroup, StateScreen } from '../../components';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { AssetGroup } from '../assets/AssetGroup';
@@ -14,8 +14,6 @@ import { ClientContracts } from '../sales/ClientContracts';
 import { PasswordRow } from '../vault/PasswordRow';
 import { ArchivableScreen } from './ArchivableScreen';
 import { ContactRow } from './ContactRow';
-import { FactRow } from './FactRow';
-import { PlaceholderRow, QueryGroup } from './QueryGroup';
 import { TicketGroup } from './TicketGroup';
 
 const renderContact = (contact) => <ContactRow key={contact.id} contact={contact} />;

@@ -7,6 +7,7 @@ import {
   Badge,
   FilterPills,
   IconButton,
+  ListCard,
   ListRow,
   RecordList,
   Screen,
@@ -15,13 +16,12 @@ import {
   ToolbarItem,
   useSplitSelection,
 } from '../../components';
+import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { usePermission, useWorkspace } from '../../hooks/useMember';
+import { formatResultCount } from '../../utils/formatResultCount';
 import { ClientDetail } from './ClientScreen';
 import { ContactRow } from './ContactRow';
 import { ContactDetail } from './ContactScreen';
-import { formatResultCount } from './formatResultCount';
-import { ListCard } from './ListCard';
-import { useFilteredQuery } from './useFilteredQuery';
 
 const VIEWS = ['clients', 'contacts', 'archived'];
 

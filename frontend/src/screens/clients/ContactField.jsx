@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, OptionSheet, PickerField } from '../../components';
+import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { NewContactSheet } from './NewContactSheet';
-import { useFilteredQuery } from './useFilteredQuery';
 
 function ContactSheet({ clientId, ...picker }) {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import { contactCommands, contactFieldsSchema } from '@rovedesk/backend/domain/commands/clients.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { FormScreen } from '../../components';
+import { FormScreen, RecordFormLoader } from '../../components';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { navigateBack } from '../../utils/navigation';
 import { BLANK_CONTACT, ContactFields } from './ContactFields';
-import { RecordFormLoader } from './RecordFormLoader';
-import { useRecordForm } from './useRecordForm';
 
 function ContactForm({ record }) {
   const { t } = useTranslation();

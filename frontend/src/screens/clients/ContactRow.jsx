@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
-import { Avatar, IconButton, Row } from '../../components';
-import { ActionRow } from './ActionRow';
+import { ActionRow, Avatar, IconButton, Row } from '../../components';
 import { useContactActions } from './useContactActions';
 
 /** A contact with its call, text and email buttons. Pressing it opens the contact unless `onPress` is given. */

@@ -4,12 +4,11 @@ import { queryContactTickets } from '@rovedesk/backend/domain/queries/tickets.js
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, ListRow, Row, RowGroup, StateScreen } from '../../components';
+import { Button, FactRow, ListRow, Row, RowGroup, StateScreen } from '../../components';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { AssetGroup } from '../assets/AssetGroup';
 import { ArchivableScreen } from './ArchivableScreen';
-import { FactRow } from './FactRow';
 import { TicketGroup } from './TicketGroup';
 import { useContactActions } from './useContactActions';
 

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Touchable } from '../../components';
+import { QueryGroup, Touchable } from '../../components';
 import { TicketSummary } from '../inbox/TicketSummary';
-import { QueryGroup } from './QueryGroup';
 
 function renderTicket(ticket) {
   return (

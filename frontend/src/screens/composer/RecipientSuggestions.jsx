@@ -1,8 +1,8 @@
 import { queryContactSuggestions } from '@rovedesk/backend/domain/queries/clients.js';
 import { matchesFilter } from '@rovedesk/backend/domain/text.js';
 import { Avatar, ListRow, RowGroup } from '../../components';
+import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { useTeam } from '../../hooks/useTeam';
-import { useFilteredQuery } from '../clients/useFilteredQuery';
 
 const MAX_SUGGESTION_COUNT = 4;
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, formatCount, OptionSheet } from '../../components';
 import { useSession } from '../../context/session';
 import { useAggregate } from '../../hooks/useFetchedValue';
+import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { useRecords } from '../../hooks/useRecords';
 import { useTeam } from '../../hooks/useTeam';
-import { useFilteredQuery } from '../clients/useFilteredQuery';
 import { useDeskMembers } from './useDeskMembers';
 
 /** Returns OptionSheet options for `members`, with the signed-in member first. */

@@ -2,12 +2,21 @@ import { queryVaultAccess } from '@rovedesk/backend/domain/queries/vault.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, OptionSheet, Pill, RecordList, RoleGate, Row, Screen, ToolbarItem } from '../../components';
+import {
+  ListCard,
+  ListRow,
+  OptionSheet,
+  Pill,
+  RecordList,
+  RoleGate,
+  Row,
+  Screen,
+  ToolbarItem,
+} from '../../components';
 import { useQuery } from '../../hooks/useQuery';
 import { useCachedRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDateTime } from '../../utils/format';
-import { ListCard } from '../clients/ListCard';
 
 const APPEARANCE_BY_ACTION = {
   reveal: { icon: 'eye', tone: 'amber' },

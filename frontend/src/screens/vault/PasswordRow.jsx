@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { ActionRow } from '../clients/ActionRow';
+import { ActionRow } from '../../components';
 import { CopySecretButton } from './CopySecretButton';
 
 /** A vault entry on another record's screen: it opens the entry, and copies its password in place. */

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { IconButton, Text } from '../../components';
+import { FactRow, IconButton, Text } from '../../components';
 import { useNow } from '../../hooks/useNow';
-import { FactRow } from '../clients/FactRow';
 import { CopySecretButton } from './CopySecretButton';
 import { useRevealSecret } from './useSecret';
 

@@ -6,14 +6,13 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, FormScreen, SwitchField, TextField } from '../../components';
+import { Column, FormScreen, RecordFormLoader, SwitchField, TextField } from '../../components';
 import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createId } from '../../services/ids';
 import { protectScreen } from '../../services/vault/screenProtection';
 import { ClientField } from '../clients/ClientField';
-import { RecordFormLoader } from '../clients/RecordFormLoader';
 import { DeviceLockGate } from './DeviceLockGate';
 import { PasswordGenerator } from './PasswordGenerator';
 

@@ -2,7 +2,16 @@ import { vaultCommands } from '@rovedesk/backend/domain/commands/vault.js';
 import { queryAssetsByPassword } from '@rovedesk/backend/domain/queries/assets.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Notice, RowGroup, Screen, StateScreen, Text } from '../../components';
+import {
+  FactRow,
+  IconButton,
+  MenuButton,
+  Notice,
+  RowGroup,
+  Screen,
+  StateScreen,
+  Text,
+} from '../../components';
 import { useDialogs } from '../../context/DialogProvider';
 import { useToaster } from '../../context/ToastProvider';
 import { useCommands } from '../../hooks/useCommands';
@@ -13,8 +22,6 @@ import { copyPlainText } from '../../services/vault/secretClipboard';
 import { formatDate } from '../../utils/format';
 import { navigateBack } from '../../utils/navigation';
 import { AssetGroup } from '../assets/AssetGroup';
-import { FactRow } from '../clients/FactRow';
-import { MenuButton } from '../clients/MenuButton';
 import { DeviceLockGate } from './DeviceLockGate';
 import { SecretRow } from './SecretRow';
 

@@ -4,7 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
+  ActionRow,
   IconButton,
+  ListCard,
+  MenuButton,
   RecordList,
   Screen,
   SearchInput,
@@ -13,11 +16,8 @@ import {
   ToolbarItem,
   useSplitSelection,
 } from '../../components';
+import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { usePermission } from '../../hooks/useMember';
-import { ActionRow } from '../clients/ActionRow';
-import { ListCard } from '../clients/ListCard';
-import { MenuButton } from '../clients/MenuButton';
-import { useFilteredQuery } from '../clients/useFilteredQuery';
 import { CopySecretButton } from './CopySecretButton';
 import { DeviceLockGate } from './DeviceLockGate';
 import { VaultEntryDetail } from './VaultEntryScreen';

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, RowGroup, Text } from '../../components';
-import { useQuery } from '../../hooks/useQuery';
+import { useQuery } from '../hooks/useQuery';
+import { Button } from './Button';
+import { RowGroup } from './ListRow';
+import { Text } from './Text';
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_STEP = 25;

@@ -5,10 +5,10 @@ import { matchesFilter } from '@rovedesk/backend/domain/text.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useSession } from '../../context/session';
-import { useQuery } from '../../hooks/useQuery';
-import { useCachedRecord } from '../../hooks/useRecord';
-import { useSearch } from '../../hooks/useSearch';
+import { useSession } from '../context/session';
+import { useQuery } from './useQuery';
+import { useCachedRecord } from './useRecord';
+import { useSearch } from './useSearch';
 
 const FIRST_PAGE_SIZE = 40;
 

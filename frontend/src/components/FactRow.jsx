@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Column, Row, Text } from '../../components';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 /** A row of a detail card: `label` over a selectable `value`, or over `children`, with `buttons` beside. */
 export function FactRow({ label, value, buttons, children }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useToaster } from '../../context/ToastProvider';
-import { useCommands } from '../../hooks/useCommands';
+import { useToaster } from '../context/ToastProvider';
+import { useCommands } from './useCommands';
 
 /** Returns a function that queues `command` with `input`, then offers an Undo that queues `undoInput`. */
 export function useUndoableCommand(command) {

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Column, ListRow, Row } from '../../components';
+import { ListRow } from './ListRow';
+import { Column, Row } from './Stack';
 
 /** A pressable ListRow with `buttons` beside it, because one pressable cannot contain another. */
 export function ActionRow({ buttons, ...rowProps }) {

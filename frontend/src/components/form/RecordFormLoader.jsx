@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { RoleGate, StateScreen } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
+import { RoleGate } from '../RoleGate';
+import { StateScreen } from '../Screen';
 
 /** Renders `Form` with the `record` that the route's `id` names, or with `null` on a route that has no id. */
 export function RecordFormLoader({ title, permission, collection, Form }) {

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../context/session';
-import { useEditedOutboxItem } from '../../hooks/useEditedOutboxItem';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { createId } from '../../services/ids';
-import { navigateBack } from '../../utils/navigation';
+import { useSession } from '../context/session';
+import { createId } from '../services/ids';
+import { navigateBack } from '../utils/navigation';
+import { useEditedOutboxItem } from './useEditedOutboxItem';
+import { useSchemaForm } from './useSchemaForm';
 
 /**
  * Returns the FormScreen props for a client, contact or asset. Saving queues `commands.create` and opens

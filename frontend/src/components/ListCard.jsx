@@ -1,5 +1,5 @@
-import { Card } from '../../components';
-import { defineStyles } from '../../context/theme';
+import { defineStyles } from '../context/theme';
+import { Card } from './Card';
 
 /** The frame of one row of a list. `isSelected` marks the row whose detail is open beside the list. */
 export function ListCard({ isSelected, children }) {
