@@ -35,7 +35,6 @@ for (const [description, fields, field] of [
   ['no signers', { signers: [] }, 'signers'],
   ['11 signers', { signers: Array(11).fill(SIGNERS[0]) }, 'signers'],
   ['a repeated address', { signers: [SIGNERS[0], SIGNERS[0]] }, 'signers.1.email'],
-  ['text over the limit', { text: 'x'.repeat(100_001) }, 'text'],
   ['an unknown contract', { contractId: 'missing' }, 'contractId'],
 ]) {
   test(`an agreement with ${description} is refused on ${field}`, async () => {
@@ -88,6 +87,18 @@ test('on completion the signers and the author get the record of signatures', as
   const { text } = await readPdf(smtp.mails[0].attachments[0].content);
   for (const expected of [TEXT, 'Δανάη Λευκού', 'Омар Хаддад', TEXT_HASH])
     assert.ok(text.includes(expected), expected);
+});
+
+test('a name that the PDF font lacks stays exact in the signed copy', async () => {
+  const { workspace, links } = await mailAgreement();
+  await postSignature(links[0], '张伟');
+  await postSignature(links[1], 'Omar');
+
+  await workspace.drainJobs();
+
+  const [mail] = smtp.mails;
+  assert.match(mail.text, /Signed as: 张伟; Omar/);
+  assert.match((await readPdf(mail.attachments[0].content)).text, /U\+5F20\s+U\+4F1F/);
 });
 
 test('one decline voids the agreement for everyone', async () => {

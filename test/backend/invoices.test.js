@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { exportInvoices } from '../../backend/controllers/invoice.controller.js';
 import { invoiceCommands } from '../../backend/domain/commands/invoices.js';
 import { quoteCommands } from '../../backend/domain/commands/quotes.js';
 import { DAY_MS } from '../../backend/domain/dates.js';
+import { queryUnbilledTimeEntries } from '../../backend/domain/queries/salesDocuments.js';
 import {
   buildInvoiceInput,
   buildUnbilledEntry,
@@ -101,6 +103,11 @@ test('the preview reports entries without a rate and those that do not fit', asy
   });
 });
 
+test('at most 1,000 unbilled entries are read, oldest first', () => {
+  const { limit, orderBy } = queryUnbilledTimeEntries(TIME_SELECTION);
+  assert.deepEqual([limit, orderBy], [1000, [['date', 'asc']]]);
+});
+
 test('two members who bill the same time together get one invoice', async () => {
   const workspace = await createWorkspaceWithTime([{}]);
 
@@ -191,3 +198,14 @@ test('the CSV export lists issued invoices and keeps a formula as text', async (
   assert.equal(rows.length, 1);
   assert.match(rows[0], /^INV-1001,Alder Dental,"'=1\+1",sent,.*,USD,300\.00,30\.00,330\.00$/);
 });
+
+for (const [count, code] of [
+  [0, 'empty'],
+  [2001, 'too-large'],
+]) {
+  test(`a CSV export of ${count} invoices is refused`, async () => {
+    const store = { aggregate: async () => ({ count }) };
+    const period = { fromDate: '2025-01-01', toDate: '2025-12-31' };
+    await assert.rejects(exportInvoices({ store }, period), { code, field: 'toDate' });
+  });
+}

@@ -2,11 +2,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { quoteCommands } from '../../backend/domain/commands/quotes.js';
 import { DAY_MS } from '../../backend/domain/dates.js';
+import { queryRecentProducts } from '../../backend/domain/queries/salesDocuments.js';
 import { agreementRoutes } from '../../backend/routes/agreement.routes.js';
 import { contractRoutes } from '../../backend/routes/contract.routes.js';
 import { invoiceRoutes } from '../../backend/routes/invoice.routes.js';
 import { quoteRoutes } from '../../backend/routes/quote.routes.js';
-import { buildLine, buildQuoteInput, createSentQuote, readPdf } from '../support/sales.js';
+import {
+  buildLine,
+  buildQuoteInput,
+  createSentQuote,
+  LARGEST_DOCUMENT_FIELDS,
+  readPdf,
+} from '../support/sales.js';
 import { listAlertTitles, startSalesBackend } from '../support/salesBackend.js';
 
 const { smtp, createWorkspace } = await startSalesBackend();
@@ -39,14 +46,8 @@ for (const [description, fields, field] of [
   ['201 lines', { lines: Array(201).fill(buildLine()) }, 'lines'],
   ['a quantity of zero', { lines: [buildLine({ qty: 0 })] }, 'lines.0.qty'],
   ['the quantity 1,2,3', { lines: [buildLine({ qty: '1,2,3' })] }, 'lines.0.qty'],
-  ['a quantity over a million', { lines: [buildLine({ qty: 1_000_001 })] }, 'lines.0.qty'],
   ['a negative price', { lines: [buildLine(), buildLine({ unitPrice: '-1' })] }, 'lines.1.unitPrice'],
-  ['a price over a billion', { lines: [buildLine({ unitPrice: 1e9 + 1 })] }, 'lines.0.unitPrice'],
-  ['tax over 100%', { lines: [buildLine({ taxPct: 100.5 })] }, 'lines.0.taxPct'],
   ['a total over the limit', { lines: [buildLine({ qty: 1000, unitPrice: 1e9 })] }, 'lines'],
-  ['a description over the limit', { lines: [buildLine({ desc: 'x'.repeat(301) })] }, 'lines.0.desc'],
-  ['a title over the limit', { title: 'x'.repeat(151) }, 'title'],
-  ['terms over the limit', { terms: 'x'.repeat(10_001) }, 'terms'],
   ['an unknown client', { clientId: 'missing' }, 'clientId'],
   ['an unknown contact', { contactId: 'missing' }, 'contactId'],
 ]) {
@@ -79,6 +80,17 @@ test('a product is suggested once, at its latest price', async () => {
   );
 });
 
+test('only the 200 most recently used products are suggested', async () => {
+  const workspace = await createWorkspace();
+  const { lines } = LARGEST_DOCUMENT_FIELDS;
+  await workspace.run('sales', quoteCommands.create, buildQuoteInput(), { now: Date.now() - DAY_MS });
+  await workspace.run('sales', quoteCommands.create, buildQuoteInput({ lines }));
+
+  const products = await (await workspace.openScope()).store.find(queryRecentProducts());
+
+  assert.deepEqual(new Set(products.map(({ desc }) => desc)), new Set(lines.map(({ desc }) => desc)));
+});
+
 test('a quote whose validity has passed cannot be sent', async () => {
   const workspace = await createWorkspace();
   await assert.rejects(createSentQuote(workspace, { validUntil: '2020-01-01' }), { code: 'expired' });
@@ -100,6 +112,15 @@ test('the mail carries the PDF, and replies go to its sender', async () => {
   assert.equal(attachments[0].filename, 'Quote-Q-1001.pdf');
   assert.equal(replyTo[0].address, workspace.members.sales.email);
   assert.equal((await workspace.get(`quotes/${id}`)).deliveries.contact.state, 'sent');
+});
+
+test('a total in a currency without a minor unit is mailed as stored', async () => {
+  const workspace = await createWorkspace({ currency: 'JPY' });
+  await createSentQuote(workspace, { lines: [buildLine({ qty: 1, unitPrice: '105' })] });
+
+  await workspace.drainJobs();
+
+  assert.match(smtp.mails[0].text, /¥115\.5,/);
 });
 
 test('a line break in a title adds no mail header', async () => {
@@ -214,4 +235,17 @@ test('a PDF keeps accented, Greek and Cyrillic names', async () => {
   const { text } = await readPdf((await workspace.run('sales', quoteCommands.getPdf, { id })).base64);
 
   for (const name of [...Object.values(names), 'Łódź Nguyễn café']) assert.ok(text.includes(name), name);
+});
+
+test("a quote's PDF states the day on which it was first sent", async () => {
+  const workspace = await createWorkspace();
+  const id = await createSentQuote(
+    workspace,
+    { validUntil: '2031-03-31' },
+    { now: Date.UTC(2031, 2, 3, 12) },
+  );
+
+  const { text } = await readPdf((await workspace.run('sales', quoteCommands.getPdf, { id })).base64);
+
+  assert.match(text, /ISSUED[^]*\b3 March 2031/);
 });

@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { findUnprintableText } from '../../backend/domain/pdfText.js';
 import { drawParagraph } from '../../backend/services/pdf/blocks.js';
 import { renderBrandedPdf } from '../../backend/services/pdf/document.js';
 import { readPdf } from '../support/sales.js';
+
+// What a PDF reader extracts for the font's box glyph.
+const MISSING_GLYPH_TEXT = '\0';
 
 async function renderParagraph(text) {
   const options = { workspace: { name: 'Test MSP' }, title: 'Agreement' };
@@ -24,4 +28,27 @@ test('a paragraph of many pages loses no word', async () => {
 test('thousands of blank lines add no pages', async () => {
   const { totalPages } = await renderParagraph(`first${'\n'.repeat(5000)}last`);
   assert.equal(totalPages, 1);
+});
+
+for (const name of ['张伟', 'محمد', 'דנה', '👍']) {
+  test(`${name} is found to be unprintable`, () => assert.equal(findUnprintableText(`Dr ${name} Ltd`), name));
+}
+
+test('a PDF with a missing glyph says so in its footer', async () => {
+  const { text } = await renderParagraph('张伟');
+  assert.ok(text.includes(MISSING_GLYPH_TEXT));
+  assert.match(text, /Boxes stand for characters that this PDF cannot show/);
+});
+
+test('a PDF without a missing glyph has no such note', async () => {
+  const { text } = await renderParagraph('Nguyễn, Αθηνά, Дарья: €5');
+  assert.doesNotMatch(text, /Boxes/);
+});
+
+test('the font has a glyph for every visible character that counts as printable', async () => {
+  const characters = Array.from({ length: 0x10000 }, (_, codePoint) =>
+    String.fromCodePoint(codePoint),
+  ).filter((character) => /\P{C}/u.test(character) && !findUnprintableText(character));
+  const { text } = await renderParagraph(characters.join(' '));
+  assert.equal(text.indexOf(MISSING_GLYPH_TEXT), -1);
 });

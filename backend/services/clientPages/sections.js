@@ -3,6 +3,9 @@ import { markup } from './markup.js';
 
 export const PDF_LINK = markup`<a class="button secondary" href="?format=pdf">Download the PDF</a>`;
 
+// Enter in a text field presses the form's first submit button, unless that button is disabled.
+const IMPLICIT_SUBMISSION_GUARD = markup`<button disabled hidden></button>`;
+
 /** `facts` are `[label, value]` pairs. `footer` is markup. */
 export function renderSummary({ documentName, title, facts, footer }) {
   return markup`<section>
@@ -43,6 +46,7 @@ export function renderDecisionForm(
   return markup`<section>
     <h2>${heading}</h2>
     <form method="post">
+      ${IMPLICIT_SUBMISSION_GUARD}
       <div>
         <label for="name">Your full name</label>
         <input id="name" name="name" value="${values.name}" autocomplete="name" required

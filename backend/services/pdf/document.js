@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { BRAND_COLORS as colors } from '../../domain/brand.js';
+import { findUnprintableText } from '../../domain/pdfText.js';
 
 const { resolve: resolveModulePath } = createRequire(import.meta.url);
 
@@ -13,14 +14,30 @@ const FONT_FILES = {
 const MARGINS = { top: 88, bottom: 64, left: 48, right: 48 };
 const HEADER_HEIGHT = 56;
 const PAGE_NUMBER_WIDTH = 90;
+const UNPRINTABLE_TEXT_NOTE = 'Boxes stand for characters that this PDF cannot show';
+
+/** A pdfkit document whose `hasUnprintableText` is true once it has drawn a character without a glyph. */
+async function createDocument(options) {
+  const { default: PdfDocument } = await import('pdfkit');
+
+  class GlyphCheckingDocument extends PdfDocument {
+    hasUnprintableText = false;
+
+    text(text, ...layoutArguments) {
+      this.hasUnprintableText ||= findUnprintableText(text) !== null;
+      return super.text(text, ...layoutArguments);
+    }
+  }
+
+  return new GlyphCheckingDocument(options);
+}
 
 /**
  * Runs `draw(pdf)` on a blank pdfkit document that has the fonts `regular` and `bold`, and returns the
  * file as a Buffer. `options` are pdfkit's, such as `size` and `margins`.
  */
 export async function renderPdf({ title, ...options }, draw) {
-  const { default: PdfDocument } = await import('pdfkit');
-  const pdf = new PdfDocument({
+  const pdf = await createDocument({
     size: 'A4',
     lang: 'en',
     displayTitle: true,
@@ -70,11 +87,12 @@ function drawPageFrame(pdf, { headerText, footerText, pageLabel }) {
 export function renderBrandedPdf({ workspace, title }, draw) {
   return renderPdf({ title, margins: MARGINS, bufferPages: true }, async (pdf) => {
     await draw(pdf);
+    const footerText = pdf.hasUnprintableText ? `${UNPRINTABLE_TEXT_NOTE} · ${title}` : title;
     const { count: pageCount } = pdf.bufferedPageRange();
     for (let index = 0; index < pageCount; index += 1) {
       pdf.switchToPage(index);
       const pageLabel = `Page ${index + 1} of ${pageCount}`;
-      drawPageFrame(pdf, { headerText: workspace.name, footerText: title, pageLabel });
+      drawPageFrame(pdf, { headerText: workspace.name, footerText, pageLabel });
     }
   });
 }

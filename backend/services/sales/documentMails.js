@@ -63,6 +63,7 @@ export const DOCUMENT_MAILS = {
       subject: `Signed by everyone: ${agreement.title}`,
       summary:
         'Everyone has signed. The agreement is attached as a PDF, with the record of signatures. Please keep it.',
+      footnote: `Signed as: ${agreement.signers.map(({ signedName }) => signedName).join('; ')}`,
     }),
   },
 };

@@ -1,3 +1,5 @@
+import { getZonedDate } from '../../domain/dates.js';
+import { findUnprintableText } from '../../domain/pdfText.js';
 import { formatLongDate } from '../formatLongDate.js';
 import { drawFacts, drawHeading, drawParagraph, drawTable, drawTitle, drawTotals } from '../pdf/blocks.js';
 import { getContentBox, renderBrandedPdf, setTextStyle } from '../pdf/document.js';
@@ -43,9 +45,11 @@ function drawPrices(pdf, record, termsHeading) {
   drawParagraph(pdf, record.terms, { color: 'textSecondary' });
 }
 
-function listQuoteFacts({ validUntil, status, decision }, { timeZone }) {
+function listQuoteFacts({ validUntil, status, decision, timeline }, { timeZone }) {
+  const sentEvent = timeline.find(({ type }) => type === 'sent');
   const decisionText = decision && `${decision.name}\n${formatInstant(decision.at, timeZone)}`;
   return [
+    ['Issued', sentEvent && formatLongDate(getZonedDate(sentEvent.at, timeZone))],
     ['Valid until', formatLongDate(validUntil)],
     [status === 'accepted' ? 'Accepted by' : 'Declined by', decisionText],
   ];
@@ -59,13 +63,22 @@ function listInvoiceFacts({ issuedOn, dueDate, paidOn }) {
   ];
 }
 
+function formatCodePoint(character) {
+  return `U+${character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}`;
+}
+
+// A signature must stay exact, so a name that the font cannot draw is recorded as its code points.
+function formatSignedName(name) {
+  return findUnprintableText(name) ? `In Unicode: ${Array.from(name, formatCodePoint).join(' ')}` : name;
+}
+
 function drawAgreementBody(pdf, { text, textHash, signers }, { timeZone }) {
   drawParagraph(pdf, text);
   drawHeading(pdf, 'Record of signatures');
   const rows = signers.map((signer) => [
     `${signer.name}\n${signer.email}`,
     formatSignerStatus(signer),
-    signer.signedName,
+    signer.signedName && formatSignedName(signer.signedName),
     signer.signedName && formatInstant(signer.at, timeZone),
   ]);
   drawTable(pdf, { columns: SIGNATURE_COLUMNS, rows });

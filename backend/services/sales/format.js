@@ -5,7 +5,10 @@ import { formatLongDate } from '../formatLongDate.js';
 
 // How mail, client pages and PDFs word a document. The month is spelled out: the reader's locale is unknown.
 
-const createMoneyFormatter = (currency) => new Intl.NumberFormat('en-US', { style: 'currency', currency });
+// Without `maximumFractionDigits`, an amount in a currency that has no minor unit would be rounded again.
+function createMoneyFormatter(currency) {
+  return new Intl.NumberFormat('en-US', { style: 'currency', currency, maximumFractionDigits: 3 });
+}
 
 export function formatInstant(instant, timeZone) {
   const { date, clockTime } = getZonedParts(instant, timeZone);

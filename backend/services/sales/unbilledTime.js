@@ -1,8 +1,8 @@
-import { formatLongDate } from '../formatLongDate.js';
 import { MAX_DESCRIPTION_LENGTH, MAX_LINE_COUNT } from '../../domain/lines.js';
 import { queryUnbilledTimeEntries } from '../../domain/queries/salesDocuments.js';
 import { sumEntries } from '../../domain/timeEntries.js';
 import { getTimesheetPath, isWeekLocked } from '../../domain/timesheets.js';
+import { formatLongDate } from '../formatLongDate.js';
 
 // A quantity has two decimals, and 3 minutes is the shortest time that they state exactly (0.05 h).
 const EXACT_HOURS_STEP_MINUTES = 3;
