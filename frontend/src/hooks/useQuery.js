@@ -2,7 +2,7 @@ import { evaluateQuery } from '@rovedesk/backend/domain/queries/evaluateQuery.js
 import { hasPermission } from '@rovedesk/backend/domain/roles.js';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 import { useSession } from '../context/session';
 import { useListener } from './useListener';
 import { useMember } from './useMember';
@@ -10,16 +10,25 @@ import { useMember } from './useMember';
 // Firestore's client API refuses a larger limit.
 const MAX_LIMIT = 10_000;
 
+// Returns the same array while the matches are the same, so a change elsewhere renders nothing.
+function createRecordsSelector(query) {
+  let evaluatedCollection;
+  let records = [];
+  return function selectRecords(collections) {
+    const collection = query && collections[query.collection];
+    if (collection === evaluatedCollection) return records;
+    evaluatedCollection = collection;
+    const matches = collection ? evaluateQuery(Object.values(collection), query) : [];
+    if (!shallow(matches, records)) records = matches;
+    return records;
+  };
+}
+
 function useCachedRecords(query) {
   const { recordCache } = useSession();
   const key = JSON.stringify(query);
-  const recordsById = useStore(recordCache.store, (collections) => query && collections[query.collection]);
-  const records = useMemo(
-    () => (recordsById ? evaluateQuery(Object.values(recordsById), JSON.parse(key)) : []),
-    [recordsById, key],
-  );
-  const reuseEqualArray = useShallow((array) => array);
-  return reuseEqualArray(records);
+  const selectRecords = useMemo(() => createRecordsSelector(JSON.parse(key)), [key]);
+  return useStore(recordCache.store, selectRecords);
 }
 
 /**
