@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import { TOUCH_TARGET } from '../config/theme';
 import { defineStyles, useColor } from '../context/theme';
 import { Icon } from './Icon';
@@ -19,7 +19,7 @@ export function Button({ label, icon, variant = 'primary', isLoading = false, on
       onPress={isLoading ? undefined : onPress}
       style={[styles.button, styles[variant], style]}
     >
-      {isLoading && <ActivityIndicator aria-hidden size={18} color={spinnerColor} />}
+      {isLoading && <ActivityIndicator aria-hidden color={spinnerColor} />}
       {!isLoading && icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="bodyStrong" color={color} style={styles.label}>
         {label}
