@@ -26,7 +26,17 @@ import { readFileSync } from 'node:fs';
 // are written in bulk, with fields and events derived by the real domain rules.
 
 const CASES = JSON.parse(readFileSync(new URL('historyCases.json', import.meta.url), 'utf8'));
-const CONTACT_IDS = ['alder-1', 'alder-2', 'alder-3', 'birch-1', 'birch-2', 'cedar-1'];
+const CONTACT_IDS = [
+  'alder-1',
+  'alder-2',
+  'alder-3',
+  'birch-1',
+  'birch-2',
+  'cedar-1',
+  'dunmore-1',
+  'elm-1',
+  'fjord-1',
+];
 const ASSIGNEE_KEYS = ['tech', 'tech', 'tech2', 'tech2', 'lead'];
 const LAST_TICKET_NUMBER = 1000;
 // The time demo fills the latest weeks, with timesheets whose totals must stay correct.

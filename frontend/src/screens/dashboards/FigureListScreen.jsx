@@ -6,7 +6,7 @@ import { useWorkspace } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
-import { formatDateRange } from '../hr/timeOffFormat';
+import { formatDateRange } from '../../utils/format';
 import { useToday } from '../../hooks/useToday';
 import { FIGURE_LISTS, figureParamsSchema } from './figureLists';
 import { ROW_COMPONENTS_BY_COLLECTION } from './FigureRows';

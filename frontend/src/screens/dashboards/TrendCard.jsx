@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionSheet, Column, Row, Text, Touchable } from '../../components';
 import { defineStyles } from '../../context/theme';
-import { formatDate, formatNumber } from '../../utils/format';
-import { formatDateRange } from '../hr/timeOffFormat';
+import { formatDate, formatDateRange, formatNumber } from '../../utils/format';
 import { ChartCard } from './ChartCard';
 
 const PLOT_HEIGHT = 110;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, RowGroup } from '../../components';
 import { useQuery } from '../../hooks/useQuery';
 import { useTeam } from '../../hooks/useTeam';
-import { formatDateRange } from './timeOffFormat';
+import { formatDateRange } from '../../utils/format';
 
 /** Lists the approved leave from `from` through `to` of every member except `excludedMemberId`. */
 export function AbsenceGroup({ title, from, to, excludedMemberId }) {

@@ -2,7 +2,8 @@ import { countWorkingDays } from '@rovedesk/backend/domain/timeOff.js';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, Card, Column, Icon, IconTile, Row, Text } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
-import { formatDateRange, TIME_OFF_ICONS, TIME_OFF_STATUS_TONES } from './timeOffFormat';
+import { formatDateRange } from '../../utils/format';
+import { TIME_OFF_ICONS, TIME_OFF_STATUS_TONES } from './timeOffAppearance';
 
 function StatusBadge({ request: { status, pending } }) {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createId } from '../../services/ids';
 import { AbsenceGroup } from './AbsenceGroup';
-import { TIME_OFF_ICONS } from './timeOffFormat';
+import { TIME_OFF_ICONS } from './timeOffAppearance';
 
 export function TimeOffFormScreen() {
   const { t } = useTranslation();

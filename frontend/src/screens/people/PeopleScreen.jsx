@@ -71,6 +71,7 @@ export function PeopleScreen() {
             <PersonRow
               person={person}
               absence={absences.find(({ memberId }) => memberId === person.id)}
+              isSelected={person.id === selectedId}
               onPress={() => openRecord(person.id)}
             />
           )}

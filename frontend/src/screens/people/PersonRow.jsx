@@ -3,10 +3,10 @@ import { AVAILABILITY_TONES, Avatar, Badge, Card, Column, Row, Text } from '../.
 import { formatDate } from '../../utils/format';
 
 /** `absence` is the person's approved leave that covers today, if any. */
-export function PersonRow({ person, absence, onPress }) {
+export function PersonRow({ person, absence, isSelected, onPress }) {
   const { t } = useTranslation();
   return (
-    <Card onPress={onPress}>
+    <Card isSelected={isSelected} onPress={onPress}>
       <Row gap={12}>
         <Avatar size={44} name={person.name} status={person.status} />
         <Column grow gap={3}>

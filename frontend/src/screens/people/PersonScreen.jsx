@@ -11,7 +11,7 @@ import { useToaster } from '../../context/ToastProvider';
 import { useMember, usePermission } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecord';
-import { formatDateRange } from '../hr/timeOffFormat';
+import { formatDateRange } from '../../utils/format';
 import { useToday } from '../../hooks/useToday';
 import { PersonRow } from './PersonRow';
 import { ReviewGroup } from './ReviewGroup';

@@ -1,14 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, IconTile, Row, Text } from '../../components';
-import { defineStyles } from '../../context/theme';
 import { formatListTime } from '../../utils/format';
 import { ChecklistProgress } from './ChecklistProgress';
 
 function SummaryCard({ icon, tone, title, hint, isSelected, onPress, children }) {
-  const styles = useStyles();
   return (
-    <Card gap={10} onPress={onPress} style={isSelected && styles.selected}>
+    <Card gap={10} onPress={onPress} isSelected={isSelected}>
       <Row gap={12}>
         <IconTile name={icon} tone={tone} size={40} />
         <Column grow>
@@ -59,5 +57,3 @@ export const ProcessCard = memo(function ProcessCard({ record: template, isSelec
     />
   );
 });
-
-const useStyles = defineStyles(({ colors }) => ({ selected: { borderColor: colors.primary } }));

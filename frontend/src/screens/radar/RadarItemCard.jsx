@@ -1,22 +1,17 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, IconTile, Row, Text } from '../../components';
-import { defineStyles } from '../../context/theme';
 import { formatListTime } from '../../utils/format';
 import { listRadarBadges, SEVERITY_TONES, SOURCE_ICONS } from './radarLabels';
 
 /** A list row that calls `onPress(itemId)`. Without `onPress` it shows the item's text in full. */
 export const RadarItemCard = memo(function RadarItemCard({ item, isSelected, onPress }) {
-  const styles = useStyles();
   const lineLimit = onPress ? 2 : undefined;
   const location = [item.assetName, item.clientName].filter(Boolean).join(' · ');
   const description = onPress ? location || item.summary : item.summary;
 
   return (
-    <Card
-      gap={12}
-      onPress={onPress && (() => onPress(item.id))}
-      style={[styles.card, isSelected && styles.selected]}
-    >
+    <Card gap={12} onPress={onPress && (() => onPress(item.id))} isSelected={isSelected} style={styles.card}>
       <IconTile
         name={SOURCE_ICONS[item.source]}
         tone={item.status === 'open' ? SEVERITY_TONES[item.severity] : 'grey'}
@@ -46,8 +41,4 @@ export const RadarItemCard = memo(function RadarItemCard({ item, isSelected, onP
   );
 });
 
-const useStyles = defineStyles(({ colors }) => ({
-  card: { flexDirection: 'row' },
-  selected: { borderColor: colors.primary },
-  title: { flex: 1 },
-}));
+const styles = StyleSheet.create({ card: { flexDirection: 'row' }, title: { flex: 1 } });

@@ -4,7 +4,7 @@ import { formatDuration } from '../../utils/format';
 import { formatPercent } from '../dashboards/figureFormat';
 import { formatReportClient, formatReportName, REPORT_APPEARANCE } from './reportFormat';
 
-export function ReportCard({ report, onPress }) {
+export function ReportCard({ report, isSelected, onPress }) {
   const { t } = useTranslation();
   const { icon, tone } = REPORT_APPEARANCE[report.kind];
   const { openedCount, slaMetPercent, minutes } = report.figures.summary;
@@ -14,7 +14,7 @@ export function ReportCard({ report, onPress }) {
     formatDuration(minutes),
   ];
   return (
-    <Card onPress={onPress}>
+    <Card isSelected={isSelected} onPress={onPress}>
       <Row gap={12}>
         <IconTile size={40} name={icon} tone={tone} />
         <Column grow gap={1}>

@@ -55,7 +55,13 @@ export function ReportsScreen() {
               <ClientFilterPill value={clientId} onChange={setClientId} />
             </Row>
           }
-          renderRow={(report) => <ReportCard report={report} onPress={() => openRecord(report.id)} />}
+          renderRow={(report) => (
+            <ReportCard
+              report={report}
+              isSelected={report.id === selectedId}
+              onPress={() => openRecord(report.id)}
+            />
+          )}
           empty={{
             icon: 'document-text-outline',
             title: t('reports.emptyTitle'),
