@@ -42,6 +42,7 @@ const useStyles = defineStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 4,
     maxWidth: '100%',
+    flexShrink: 1,
     paddingHorizontal: 7,
     paddingVertical: 2,
     borderRadius: 6,

@@ -12,7 +12,7 @@ export function RowGroup({ title, action, footer, children }) {
   return (
     <Column gap={action ? 2 : 8}>
       {Boolean(title) && (
-        <Row justify="space-between" style={styles.caption}>
+        <Row wrap justify="space-between" style={styles.caption}>
           <Text role="heading" aria-level={2} variant="overline" color="textMuted">
             {title}
           </Text>
@@ -53,7 +53,7 @@ export function ListRow({
   return (
     <Container {...props} {...(onPress && { onPress })} style={styles.row}>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <Column grow gap={1}>
+      <Column grow gap={1} style={styles.text}>
         <Text numberOfLines={labelLines} style={styles.label}>
           {label}
         </Text>
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  text: { minWidth: '35%' },
   label: { fontWeight: '500' },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  value: { flexShrink: 1, maxWidth: '50%', textAlign: 'right' },
 });

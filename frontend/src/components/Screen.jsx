@@ -18,6 +18,8 @@ import { Text } from './Text';
 // Keeps the focused field and its error above the footer while the keyboard is open.
 const KEYBOARD_CLEARANCE = 110;
 
+const MAX_LARGE_TITLE_LENGTH = 22;
+
 export function TitleBar({ title, subtitle, actions }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -36,7 +38,12 @@ export function TitleBar({ title, subtitle, actions }) {
       )}
       <Column grow>
         {typeof title === 'string' ? (
-          <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+          >
             {title}
           </Text>
         ) : (
