@@ -1,8 +1,7 @@
 import { ticketCommands } from '../domain/commands/tickets.js';
 import { CommandError } from '../domain/errors.js';
-import { hasPermission } from '../domain/roles.js';
 import { MAX_LINKED_ID_COUNT } from '../domain/tickets.js';
-import { applyTicketUpdates, changeTicket, recordTicketEvent } from '../services/tickets.js';
+import { applyTicketUpdates, changeTicket, isAssignable, recordTicketEvent } from '../services/tickets.js';
 
 const NOUNS_BY_LIST_FIELD = {
   tagIds: 'tags',
@@ -79,11 +78,8 @@ export async function takeTicket(context, input) {
 }
 
 export async function assignTickets(context, input) {
-  if (input.assigneeId) {
-    const assignee = await context.store.get(`members/${input.assigneeId}`);
-    if (!assignee?.active || !hasPermission(assignee.role, 'desk.work')) {
-      throw new CommandError('invalid', 'Choose a member who can work tickets.', 'assigneeId');
-    }
+  if (input.assigneeId && !(await isAssignable(context.store, input.assigneeId))) {
+    throw new CommandError('invalid', 'Choose a member who can work tickets.', 'assigneeId');
   }
   return applyToTickets(context, ticketCommands.assign, input);
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { hasPermission } from '../domain/roles.js';
 import { deriveSlaChanges } from '../domain/sla.js';
 import { deriveTicketChanges } from '../domain/ticketChanges.js';
 import { buildTicket } from '../domain/tickets.js';
@@ -58,6 +59,19 @@ export async function openTicket(context, ticketId, fields) {
   return ticket;
 }
 
+/** Returns true when the member with `memberId` is active and may work tickets. */
+export async function isAssignable(store, memberId) {
+  const member = await store.get(`members/${memberId}`);
+  return Boolean(member?.active) && hasPermission(member.role, 'desk.work');
+}
+
+// A closed ticket keeps an assignee who has left the desk. Reopened, it would be in nobody's inbox.
+async function getReopeningChanges(store, ticket, { status = ticket.status }) {
+  const isReopened = ticket.status === 'closed' && status !== 'closed';
+  if (!isReopened || !ticket.assigneeId) return {};
+  return (await isAssignable(store, ticket.assigneeId)) ? {} : { assigneeId: null };
+}
+
 function writeTicketChanges(context, ticket, changes) {
   const { fields, events } = deriveTicketChanges(ticket, changes, context);
   const changedTicket = { ...ticket, ...fields };
@@ -74,7 +88,11 @@ function writeTicketChanges(context, ticket, changes) {
  * Returns the changed tickets. The updates may set at most one distinct `assigneeId`.
  */
 export async function applyTicketUpdates(context, updates) {
-  const changedTickets = updates.map(({ ticket, changes }) => writeTicketChanges(context, ticket, changes));
+  const changedTickets = [];
+  for (const { ticket, changes } of updates) {
+    const reopeningChanges = await getReopeningChanges(context.store, ticket, changes);
+    changedTickets.push(writeTicketChanges(context, ticket, { ...reopeningChanges, ...changes }));
+  }
   const reassignedTickets = changedTickets.filter(
     ({ assigneeId }, index) => assigneeId !== updates[index].ticket.assigneeId,
   );

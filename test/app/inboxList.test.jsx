@@ -3,6 +3,7 @@ import { WORKSPACE_PATH } from '@rovedesk/backend/domain/paths.js';
 import { buildTicket } from '@rovedesk/backend/domain/tickets.js';
 import { buildWorkspace } from '@rovedesk/backend/domain/workspace.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { InboxList } from '../../frontend/src/screens/inbox/InboxList';
 import { TicketSummary } from '../../frontend/src/screens/inbox/TicketSummary';
@@ -43,23 +44,35 @@ jest.mock('../../frontend/src/screens/inbox/TicketSummary', () => ({
   TicketSummary: jest.fn(jest.requireActual('../../frontend/src/screens/inbox/TicketSummary').TicketSummary),
 }));
 
-const TICKETS = Array.from({ length: 5 }, (_, index) => ({
-  ...buildTicket({ number: 1001 + index, subject: `Case ${index}` }, Date.UTC(2026, 0) - index),
-  id: `ticket-${index}`,
-}));
+const ROW_HEIGHT = 96;
 
-async function renderInbox() {
+function createTickets(length) {
+  return Array.from({ length }, (_, index) => ({
+    ...buildTicket({ number: 1001 + index, subject: `Case ${index}` }, Date.UTC(2026, 0) - index),
+    id: `ticket-${index}`,
+  }));
+}
+
+const TICKETS = createTickets(5);
+
+async function renderInbox(tickets = TICKETS) {
   const workspace = buildWorkspace({ name: 'Test MSP', deskAddress: 'desk@msp.example', timeZone: 'UTC' });
   const records = [
     [WORKSPACE_PATH, { ...workspace, id: 'current' }],
     ['members/me', { id: 'me', name: 'Tess Turner', role: 'tech', active: true }],
-    ...TICKETS.map((ticket) => [`tickets/${ticket.id}`, ticket]),
+    ...tickets.map((ticket) => [`tickets/${ticket.id}`, ticket]),
   ];
   const emptyStore = createStore(() => ({}));
   const session = {
     memberId: 'me',
-    recordCache: createRecordCache({ listRecords: () => records, has: () => false, remove: jest.fn() }),
-    connection: { store: emptyStore, isOffline: () => true },
+    recordCache: createRecordCache({
+      listRecords: () => records,
+      has: () => false,
+      put: jest.fn(),
+      remove: jest.fn(),
+    }),
+    connection: { store: emptyStore, isOffline: () => false, reconnect: jest.fn().mockResolvedValue() },
+    aggregate: jest.fn().mockResolvedValue({ count: tickets.length }),
     liveQueries: { store: emptyStore, subscribe: jest.fn() },
     deviceValues: { store: emptyStore, setValue: jest.fn().mockResolvedValue() },
     outbox: {
@@ -78,6 +91,19 @@ function performRowAction(subject, actionName) {
     fireEvent(screen.getByText(subject), 'accessibilityAction', { nativeEvent: { actionName } }),
   );
 }
+
+function pullToRefresh() {
+  return act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+}
+
+async function scrollToRow(index) {
+  const [firstRow] = screen.getAllByText(/^Case /);
+  fireEvent.scroll(firstRow, { nativeEvent: { contentOffset: { x: 0, y: index * ROW_HEIGHT } } });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+const listMountedIndexes = () =>
+  screen.getAllByText(/^Case /).map(({ props }) => Number(props.children.replace('Case ', '')));
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -106,4 +132,43 @@ test('undo shows a ticket that was evicted from the cache, without the server', 
   act(() => recordCache.updateServerRecords('tickets', [], ['ticket-2']));
   await act(async () => fireEvent.press(screen.getByText('Undo')));
   expect(screen.getByText('Case 2')).toBeOnTheScreen();
+});
+
+test('scrolling through 5,000 tickets keeps the number of mounted rows flat', async () => {
+  await renderInbox(createTickets(5000));
+  const mountedCounts = [];
+  // Each page doubles the list, so these stops reach the end of every page.
+  for (const index of [25, 55, 115, 235, 475, 955, 1915, 3835, 4995]) {
+    await scrollToRow(index);
+    mountedCounts.push(listMountedIndexes().length);
+  }
+  expect(listMountedIndexes()).toContain(4999);
+  expect(Math.max(...mountedCounts)).toBeLessThan(25);
+});
+
+test('pull to refresh reconnects the listeners', async () => {
+  const { connection } = await renderInbox();
+  await pullToRefresh();
+  expect(connection.reconnect).toHaveBeenCalledTimes(1);
+});
+
+test('pull to refresh counts a view of several pages again', async () => {
+  const { aggregate } = await renderInbox(createTickets(40));
+  aggregate.mockResolvedValue({ count: 35 });
+  await pullToRefresh();
+  expect(await screen.findByText('35 open tickets')).toBeOnTheScreen();
+});
+
+test('a ticket that a colleague closes lowers the count of a view of several pages', async () => {
+  const { aggregate, recordCache } = await renderInbox(createTickets(40));
+  aggregate.mockResolvedValue({ count: 39 });
+  await act(async () => recordCache.updateServerRecords('tickets', [{ ...TICKETS[0], status: 'closed' }]));
+  expect(await screen.findByText('39 open tickets')).toBeOnTheScreen();
+});
+
+test('starting a selection renders only the selected row', async () => {
+  await renderInbox();
+  TicketSummary.mockClear();
+  await performRowAction('Case 2', 'select');
+  expect(TicketSummary.mock.calls.map(([{ ticket }]) => ticket.id)).toEqual(['ticket-2']);
 });

@@ -106,6 +106,21 @@ test('opening an archived ticket restores it', async () => {
   assert.deepEqual(await listEventTypes(), ['reopened', 'restored']);
 });
 
+for (const [description, memberKey, isKept] of [
+  ['keeps its assignee', 'tech', true],
+  ['loses an assignee who can no longer work tickets', 'viewer', false],
+]) {
+  test(`a ticket that client mail reopens ${description}`, async () => {
+    const assigneeId = getMemberId(memberKey);
+    const { ticketId, getTicket, sendFollowUp } = await openTicketByMail(workspace);
+    await workspace.transact(({ store }) =>
+      store.update(`tickets/${ticketId}`, { status: 'closed', assigneeId }),
+    );
+    await sendFollowUp();
+    assert.equal((await getTicket()).assigneeId, isKept ? assigneeId : null);
+  });
+}
+
 test('unpinning removes only my own pin', async () => {
   const [ticketId] = await seedTickets(workspace, [{ pinnedBy: ['tech', 'tech2'].map(getMemberId) }]);
   await workspace.run('tech', ticketCommands.setPinned, { ticketId, isPinned: false });

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { parseInput } from '../../backend/domain/commands/defineCommand.js';
 import { noteCommands } from '../../backend/domain/commands/notes.js';
 import { findMentionedIds, findPartialMention, splitMentions } from '../../backend/domain/mentions.js';
+import { buildNoteEditRequest } from '../../frontend/src/screens/chat/noteRequests.js';
 
 const MEMBERS = [
   { id: 'sam', name: 'Sam' },
@@ -44,3 +45,18 @@ test('a note holds at most 10,000 characters', () => {
 test('a note mentions at most 20 members', () => {
   assert.throws(() => parseNote({ mentions: Array(21).fill('sam') }), { field: 'mentions' });
 });
+
+const ADD_ITEM = { id: 'add', name: 'note.add', input: { id: 'n' }, state: 'sending', wasSent: true };
+const EDIT_ITEM = { ...ADD_ITEM, id: 'edit', name: 'note.edit', input: { noteId: 'n' } };
+
+for (const [description, outboxItems, expectedName, expectedItemId] of [
+  ['replaces a failed note', [{ ...ADD_ITEM, state: 'failed' }], 'note.add', 'add'],
+  ['replaces an unsent note', [{ ...ADD_ITEM, state: 'queued', wasSent: false }], 'note.add', 'add'],
+  ['replaces a failed edit', [ADD_ITEM, { ...EDIT_ITEM, state: 'failed' }], 'note.edit', 'edit'],
+  ['follows a note that the server may have', [ADD_ITEM], 'note.edit', undefined],
+]) {
+  test(`an edit ${description}`, () => {
+    const { command, replacedItemId } = buildNoteEditRequest('n', outboxItems);
+    assert.deepEqual([command.name, replacedItemId], [expectedName, expectedItemId]);
+  });
+}

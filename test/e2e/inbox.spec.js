@@ -91,7 +91,7 @@ test("a dispatcher clears the morning's queue", async ({ workspace, openApp }) =
 
   await test.step('assigns two tickets at once', async () => {
     await longPressRow(page, 'New starter');
-    await getRow(page, 'New leaver').click();
+    await page.getByRole('checkbox', { name: 'New leaver' }).click();
     await getButton(page, 'Assign').click();
     await page.getByRole('radio', { name: 'Tom Tanaka Available · 0 open' }).click();
     await expect(page.getByText('2 tickets assigned to Tom Tanaka')).toBeVisible();
@@ -100,7 +100,7 @@ test("a dispatcher clears the morning's queue", async ({ workspace, openApp }) =
 
   await test.step('archives a newsletter', async () => {
     await getButton(page, 'Select tickets').click();
-    await getRow(page, 'Newsletter').click();
+    await page.getByRole('checkbox', { name: 'Newsletter' }).click();
     await getButton(page, 'Archive').click();
     await expectTicket(workspace, 'ticket-3', { status: 'closed', archived: true });
   });

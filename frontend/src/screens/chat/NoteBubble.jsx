@@ -36,8 +36,8 @@ function NoteText({ note, isMine, highlight }) {
   );
 }
 
-/** `isLast` adds who has seen the note. `onOpen(noteId)` opens its actions. */
-export const NoteBubble = memo(function NoteBubble({ note, isLast, highlight, onOpen }) {
+/** `isLast` adds who has seen the note. `onOpen(noteId)` opens its actions; `onEdit(note)` edits a failed one. */
+export const NoteBubble = memo(function NoteBubble({ note, isLast, highlight, onOpen, onEdit }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { memberId } = useSession();
@@ -79,7 +79,9 @@ export const NoteBubble = memo(function NoteBubble({ note, isLast, highlight, on
           />
         </Row>
         <ReactionChips note={note} />
-        {isFailed && <FailedItemNotice pending={note.pending} style={styles.fullWidth} />}
+        {isFailed && (
+          <FailedItemNotice pending={note.pending} onEdit={() => onEdit(note)} style={styles.fullWidth} />
+        )}
         {isLast && note.seenBy.length > 0 && (
           <Text variant="caption" color="textMuted">
             {t('chat.seenBy', { names: formatNames(note.seenBy.map(getMemberName)) })}

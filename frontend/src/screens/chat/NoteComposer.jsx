@@ -5,18 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../components';
 import { READABLE_WIDTH } from '../../config/theme';
+import { useSession } from '../../context/session';
 import { defineStyles } from '../../context/theme';
 import { useCommands } from '../../hooks/useCommands';
 import { useDeviceValue } from '../../hooks/useDeviceValue';
 import { useTeam } from '../../hooks/useTeam';
 import { createId } from '../../services/ids';
 import { NoteInput } from './NoteInput';
+import { buildNoteAddRequest, buildNoteEditRequest } from './noteRequests';
 import { usePresence } from './usePresence';
 
 /** Writes a new note, or edits `editedNote`. Each has its own saved draft, apart from the reply draft. */
 export function NoteComposer({ ticketId, editedNote, onEditEnd, onNoteAdded }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { outbox } = useSession();
   const { submit } = useCommands();
   const { activeMembers } = useTeam();
   const { reportTyping, clearTyping } = usePresence(ticketId);
@@ -32,22 +35,30 @@ export function NoteComposer({ ticketId, editedNote, onEditEnd, onNoteAdded }) {
     onEditEnd();
   }
 
-  async function submitNote(command, identity, onQueued) {
+  function submitNote({ command, identity, replacedItemId }) {
+    clearTyping();
     const input = { ...identity, ticketId, text, mentions: findMentionedIds(text, activeMembers) };
-    const submission = submit(command, input, {
+    return submit(command, input, {
       summary: t('chat.noteSummary', { text: buildPreview(text) }),
+      editPath: `/tickets/${ticketId}?segment=team`,
+      replacedItemId,
     });
+  }
+
+  async function addNote() {
+    const submission = submitNote(buildNoteAddRequest(createId()));
     // Cleared before the save completes, so that a second tap has nothing to send.
     setText(undefined);
-    clearTyping();
-    if ((await submission).ok) onQueued();
+    if ((await submission).ok) onNoteAdded();
     else setText(text);
   }
 
-  function handleSubmit() {
-    if (!editedNote) submitNote(noteCommands.add, { id: createId() }, onNoteAdded);
-    else if (text.trim() === editedNote.text) handleCancelEdit();
-    else submitNote(noteCommands.edit, { noteId: editedNote.id }, onEditEnd);
+  // After a failed save the draft remains, and the next edit of this note starts from it.
+  async function saveEdit() {
+    const request = buildNoteEditRequest(editedNote.id, outbox.store.getState().items);
+    const isUnchanged = !request.replacedItemId && text.trim() === editedNote.text;
+    onEditEnd();
+    if (isUnchanged || (await submitNote(request)).ok) setText(undefined);
   }
 
   return (
@@ -67,7 +78,7 @@ export function NoteComposer({ ticketId, editedNote, onEditEnd, onNoteAdded }) {
           text={text}
           isEditing={Boolean(editedNote)}
           onChangeText={handleChangeText}
-          onSubmit={handleSubmit}
+          onSubmit={editedNote ? saveEdit : addNote}
         />
       </View>
     </View>

@@ -23,7 +23,7 @@ function buildRows(notesNewestFirst) {
   });
 }
 
-export function NoteList({ listRef, notes, highlight, onLoadOlder, onOpenNote }) {
+export function NoteList({ listRef, notes, highlight, onLoadOlder, onOpenNote, onEditNote }) {
   const { t } = useTranslation();
   const [isLoaded, setIsLoaded] = useState(false);
   const heightRef = useRef(0);
@@ -49,7 +49,13 @@ export function NoteList({ listRef, notes, highlight, onLoadOlder, onOpenNote })
     return (
       <View style={styles.cell}>
         {note ? (
-          <NoteBubble note={note} isLast={isLast} highlight={highlight} onOpen={onOpenNote} />
+          <NoteBubble
+            note={note}
+            isLast={isLast}
+            highlight={highlight}
+            onOpen={onOpenNote}
+            onEdit={onEditNote}
+          />
         ) : (
           <Text variant="overline" color="textMuted" style={styles.day}>
             {isToday(instant) ? t('common.today') : formatDate(instant, 'day')}

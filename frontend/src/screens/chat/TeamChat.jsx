@@ -1,15 +1,25 @@
 import { queryTicketNotes } from '@rovedesk/backend/domain/queries/notes.js';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Column, EmptyState, Notice, ResultState } from '../../components';
 import { GUTTER } from '../../config/theme';
+import { useSession } from '../../context/session';
 import { usePermission } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { NoteComposer } from './NoteComposer';
 import { NoteList } from './NoteList';
 import { NoteSheet } from './NoteSheet';
+import { getWrittenNote } from './noteRequests';
 import { useMarkNotesSeen } from './useMarkNotesSeen';
+
+/** The `{ id, text }` being edited, as state. It starts as the note that the Outbox screen opened, if any. */
+function useEditedNote() {
+  const { outbox } = useSession();
+  const { outboxItemId } = useLocalSearchParams();
+  return useState(() => getWrittenNote(outbox.getItem(outboxItemId)));
+}
 
 /** A ticket's Team segment: banner, notes and note field. `highlight` is the search highlight or `null`. */
 export function TeamChat({ ticket, highlight = null }) {
@@ -18,7 +28,7 @@ export function TeamChat({ ticket, highlight = null }) {
   const { records: notes, status, retry, loadMore } = useQuery(queryTicketNotes({ ticketId: ticket.id }));
   const listRef = useRef(null);
   const [openNoteId, setOpenNoteId] = useState(null);
-  const [editedNote, setEditedNote] = useState(null);
+  const [editedNote, setEditedNote] = useEditedNote();
   const openNote = notes.find(({ id }) => id === openNoteId);
   const matchId = highlight?.active?.sourceId;
   const isMatchOnLaterPage = Boolean(matchId) && !notes.some(({ id }) => id === matchId);
@@ -38,6 +48,7 @@ export function TeamChat({ ticket, highlight = null }) {
           highlight={highlight}
           onLoadOlder={loadMore}
           onOpenNote={setOpenNoteId}
+          onEditNote={setEditedNote}
         />
       ) : (
         <ScrollView tabIndex={0} contentContainerStyle={styles.placeholder}>

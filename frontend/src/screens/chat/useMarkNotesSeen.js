@@ -3,7 +3,7 @@ import { isNoteUnread } from '@rovedesk/backend/domain/notes.js';
 import { useEffect, useState } from 'react';
 import { useSession } from '../../context/session';
 import { useCommands } from '../../hooks/useCommands';
-import { useIsScreenVisible } from './useIsScreenVisible';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 
 /** Records that the member has seen `notes`, while the screen is visible. */
 export function useMarkNotesSeen(ticketId, notes) {

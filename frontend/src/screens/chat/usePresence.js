@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../../context/session';
 import { getPresenceChannel } from '../../services/presence';
-import { useIsScreenVisible } from './useIsScreenVisible';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 
 /** Announces the member on a ticket while the screen is visible. `viewers` are the others who are there. */
 export function usePresence(ticketId) {

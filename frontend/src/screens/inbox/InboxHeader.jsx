@@ -5,19 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, formatCount, Icon, IconButton, Row, Segments, Text, Touchable } from '../../components';
 import { TOUCH_TARGET } from '../../config/theme';
-import { useViewCount } from './useViewTickets';
 import { ViewSheet } from './ViewSheet';
 
-function CountLine({ view, tab }) {
+function CountLine({ tab, count }) {
   const { t } = useTranslation();
-  const count = useViewCount(view, tab);
-  return count === null
-    ? t('sections.inbox')
-    : t(`inbox.subtitles.${tab}`, { count, countText: formatCount(count) });
+  if (tab === 'closed') return t('inbox.subtitles.closed');
+  if (count === null) return t('sections.inbox');
+  return t(`inbox.subtitles.${tab}`, { count, countText: formatCount(count) });
 }
 
 /** The view's name and count, as the button that opens the view picker. */
-export function ViewTitle({ view, tab, label, onChange }) {
+export function ViewTitle({ view, tab, label, count, onChange }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -34,7 +32,7 @@ export function ViewTitle({ view, tab, label, onChange }) {
           <Icon name="chevron-down" size={18} color="primary" />
         </Row>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {tab === 'closed' ? t('inbox.subtitles.closed') : <CountLine view={view} tab={tab} />}
+          <CountLine tab={tab} count={count} />
         </Text>
       </Touchable>
       {isOpen && <ViewSheet value={view} onSelect={onChange} onClose={() => setIsOpen(false)} />}
@@ -42,10 +40,8 @@ export function ViewTitle({ view, tab, label, onChange }) {
   );
 }
 
-/** Closed has no count, because its cost would grow with the workspace. */
-export function ViewTabs({ view, tab, onChange }) {
+export function ViewTabs({ tab, countsByTab, onChange }) {
   const { t } = useTranslation();
-  const countsByTab = { open: useViewCount(view, 'open'), snoozed: useViewCount(view, 'snoozed') };
   const options = VIEW_TABS.map((value) => ({
     value,
     label: t(`inbox.tabs.${value}`),

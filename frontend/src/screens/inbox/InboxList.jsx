@@ -3,16 +3,18 @@ import { getNextWorkingMorning } from '@rovedesk/backend/domain/businessHours.js
 import { MAX_BULK_TICKET_COUNT } from '@rovedesk/backend/domain/tickets.js';
 import { parseView } from '@rovedesk/backend/domain/ticketViews.js';
 import { t } from 'i18next';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { RecordList, Screen } from '../../components';
 import { usePermission, useWorkspace } from '../../hooks/useMember';
 import { useTicketActions } from '../ticket/useTicketActions';
 import { useTicketEditor } from '../ticket/useTicketEditor';
 import { BulkBar } from './BulkBar';
 import { InboxActions, SelectionActions, ViewTabs, ViewTitle } from './InboxHeader';
+import { SelectableRow } from './SelectableRow';
 import { SwipeableTicketRow } from './SwipeableTicketRow';
 import { useInboxView } from './useInboxView';
 import { useTicketSelection } from './useTicketSelection';
+import { useViewCount } from './useViewCount';
 import { useViewTickets } from './useViewTickets';
 
 function getEmptyState({ view, tab, setView }, { deskAddress }) {
@@ -37,12 +39,13 @@ export function InboxList({ activeTicketId, onOpenTicket }) {
   const { view, tab } = inboxView;
   const listKey = `${view}/${tab}`;
   const result = useViewTickets(view, tab);
+  const openCount = useViewCount(view, 'open');
+  const snoozedCount = useViewCount(view, 'snoozed');
+  // Closed has no count, because its cost would grow with the workspace.
+  const countsByTab = { open: openCount.value, snoozed: snoozedCount.value };
   const selection = useTicketSelection(result, listKey);
   const { isSelecting, selectedIds, selectedTickets, stopSelecting } = selection;
   const { openEditor, editorSheet } = useTicketEditor({ onSaved: stopSelecting });
-
-  // Ending a selection renders every row, which must not delay the result of the bulk action.
-  const wasSelecting = useDeferredValue(isSelecting);
 
   const snoozeUntilMorning = useCallback(
     (ticket) => {
@@ -55,8 +58,44 @@ export function InboxList({ activeTicketId, onOpenTicket }) {
     [actions, openEditor, workspace],
   );
 
+  async function refreshList() {
+    await result.refresh();
+    openCount.refetch();
+    snoozedCount.refetch();
+  }
+
+  function renderRow(ticket) {
+    const isSelected = selectedIds.has(ticket.id);
+    return (
+      <SelectableRow
+        ticket={ticket}
+        isSelecting={isSelecting}
+        isSelected={isSelected}
+        onToggle={selection.toggleTicket}
+      >
+        <SwipeableTicketRow
+          ticket={ticket}
+          canEdit={canEdit}
+          isHighlighted={isSelecting ? isSelected : ticket.id === activeTicketId}
+          onOpen={onOpenTicket}
+          onToggle={selection.toggleTicket}
+          onTake={actions.take}
+          onSnooze={snoozeUntilMorning}
+        />
+      </SelectableRow>
+    );
+  }
+
   const browsingProps = {
-    title: <ViewTitle view={view} tab={tab} label={inboxView.label} onChange={inboxView.setView} />,
+    title: (
+      <ViewTitle
+        view={view}
+        tab={tab}
+        label={inboxView.label}
+        count={countsByTab[tab]}
+        onChange={inboxView.setView}
+      />
+    ),
     actions: canEdit && (
       <InboxActions hasTickets={result.records.length > 0} onSelect={selection.startSelecting} />
     ),
@@ -72,26 +111,14 @@ export function InboxList({ activeTicketId, onOpenTicket }) {
   return (
     <Screen
       isScrollable={false}
-      toolbar={<ViewTabs view={view} tab={tab} onChange={inboxView.setTab} />}
+      toolbar={<ViewTabs tab={tab} countsByTab={countsByTab} onChange={inboxView.setTab} />}
       {...(isSelecting ? selectingProps : browsingProps)}
     >
       <RecordList
         key={listKey}
-        result={result}
+        result={{ ...result, refresh: refreshList }}
         empty={getEmptyState(inboxView, workspace)}
-        renderRow={(ticket) => (
-          <SwipeableTicketRow
-            ticket={ticket}
-            canEdit={canEdit}
-            isActive={ticket.id === activeTicketId}
-            isSelecting={isSelecting || wasSelecting}
-            isSelected={selectedIds.has(ticket.id)}
-            onOpen={onOpenTicket}
-            onToggle={selection.toggleTicket}
-            onTake={actions.take}
-            onSnooze={snoozeUntilMorning}
-          />
-        )}
+        renderRow={renderRow}
       />
       {editorSheet}
     </Screen>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SplitView, useSplitSelection } from '../../components';
+import { AlertReadMarker } from '../alerts/AlertReadMarker';
 import { TicketDetail } from '../ticket/TicketDetail';
 import { InboxList } from './InboxList';
 
@@ -16,6 +17,7 @@ export function InboxScreen() {
       }}
     >
       <InboxList activeTicketId={selectedId} onOpenTicket={openRecord} />
+      {selectedId && <AlertReadMarker path={`/tickets/${selectedId}`} />}
     </SplitView>
   );
 }

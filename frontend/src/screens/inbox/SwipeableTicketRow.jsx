@@ -29,15 +29,13 @@ const renderTakeHint = () => <SwipeHint action="take" icon="hand-right" tone="gr
 const renderSnoozeHint = () => <SwipeHint action="snooze" icon="moon" tone="amber" justify="flex-end" />;
 
 /**
- * An Inbox row: swipe right takes, swipe left snoozes, and a long press selects. `isActive` marks the
- * ticket that is open beside the list.
+ * An Inbox row: swipe right takes, swipe left snoozes, and a long press selects. `isHighlighted` marks a
+ * ticket that is selected or open beside the list.
  */
 export const SwipeableTicketRow = memo(function SwipeableTicketRow({
   ticket,
   canEdit,
-  isActive,
-  isSelecting,
-  isSelected,
+  isHighlighted,
   onOpen,
   onToggle,
   onTake,
@@ -54,7 +52,7 @@ export const SwipeableTicketRow = memo(function SwipeableTicketRow({
   useLayoutEffect(() => swipeableRef.current.reset(), [ticket.id]);
 
   const handlers = {
-    activate: () => (isSelecting ? onToggle(ticket.id) : onOpen(ticket.id)),
+    activate: () => onOpen(ticket.id),
     select: () => onToggle(ticket.id),
     take: () => onTake(ticket),
     snooze: () => onSnooze(ticket),
@@ -78,27 +76,17 @@ export const SwipeableTicketRow = memo(function SwipeableTicketRow({
     handlers.select();
   }
 
-  const checkbox = (
-    <Row role="img" aria-label={t(isSelected ? 'inbox.selection.selected' : 'inbox.selection.unselected')}>
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={19}
-        color={isSelected ? 'primary' : 'textMuted'}
-      />
-    </Row>
-  );
-
   return (
     <Swipeable
       ref={swipeableRef}
-      enabled={canEdit && !isSelecting}
+      enabled={canEdit}
       leftThreshold={SWIPE_THRESHOLD}
       rightThreshold={SWIPE_THRESHOLD}
       renderLeftActions={canTake ? renderTakeHint : undefined}
       renderRightActions={renderSnoozeHint}
       onSwipeableWillOpen={handleSwipe}
       containerStyle={styles.container}
-      childrenContainerStyle={[styles.card, (isSelected || (isActive && !isSelecting)) && styles.highlighted]}
+      childrenContainerStyle={[styles.card, isHighlighted && styles.highlighted]}
     >
       <RectButton
         accessible
@@ -111,7 +99,7 @@ export const SwipeableTicketRow = memo(function SwipeableTicketRow({
         onPress={handlers.activate}
         onLongPress={canEdit ? handleLongPress : undefined}
       >
-        <TicketSummary ticket={ticket} leading={isSelecting && checkbox} />
+        <TicketSummary ticket={ticket} />
       </RectButton>
     </Swipeable>
   );

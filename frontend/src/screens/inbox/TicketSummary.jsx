@@ -28,8 +28,8 @@ function StatusBadge({ ticket }) {
   return <Badge {...STATUS_APPEARANCE[ticket.status]} label={label} />;
 }
 
-/** The content of a ticket's row. `leading` sits before the subject. */
-export function TicketSummary({ ticket, leading }) {
+/** The content of a ticket's row. */
+export function TicketSummary({ ticket }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { memberId } = useSession();
@@ -42,7 +42,6 @@ export function TicketSummary({ ticket, leading }) {
     <Column gap={2} style={styles.summary}>
       <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
       <Row gap={6}>
-        {leading}
         {isUnread && <View role="img" aria-label={t('inbox.unread')} style={styles.unreadDot} />}
         <Text variant="bodyStrong" numberOfLines={1} style={[styles.fill, !isUnread && styles.readSubject]}>
           {formatSubject(ticket)}

@@ -17,8 +17,8 @@ import {
 } from '../../components';
 import { GUTTER } from '../../config/theme';
 import { defineStyles } from '../../context/theme';
+import { useFetchedViewCount, useViewCount } from './useViewCount';
 import { useViewOptions } from './useViewOptions';
-import { useFetchedViewCount, useViewCount } from './useViewTickets';
 
 // Each row shown costs one count query.
 const MAX_SHOWN_VIEWS = 30;
@@ -36,11 +36,11 @@ function CountText({ count }) {
 }
 
 function LiveCount({ view, tab }) {
-  return <CountText count={useViewCount(view, tab)} />;
+  return <CountText count={useViewCount(view, tab).value} />;
 }
 
 function FetchedCount({ view, tab }) {
-  return <CountText count={useFetchedViewCount(view, tab)} />;
+  return <CountText count={useFetchedViewCount(view, tab).value} />;
 }
 
 function ViewCount({ view, isSelected }) {

@@ -2,14 +2,12 @@ import { MINUTE_MS } from '@rovedesk/backend/domain/dates.js';
 import { evaluateQuery } from '@rovedesk/backend/domain/queries/evaluateQuery.js';
 import { queryPinnedTickets, queryViewTickets } from '@rovedesk/backend/domain/queries/tickets.js';
 import { filterViewTickets } from '@rovedesk/backend/domain/ticketViews.js';
-import { useEffect, useEffectEvent } from 'react';
 import { MAX_SHOWN_COUNT } from '../../components';
 import { useSession } from '../../context/session';
-import { useAggregate } from '../../hooks/useFetchedValue';
 import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
 
-function useViewQuery(view, tab) {
+export function useViewQuery(view, tab) {
   const { memberId } = useSession();
   // No aggregate can count `slaRisk`, which depends on the time, so its first page covers the largest count shown.
   const limit = view === 'slaRisk' ? MAX_SHOWN_COUNT + 1 : undefined;
@@ -28,24 +26,4 @@ export function useViewTickets(view, tab) {
   const candidates = [...new Set([...pinnedTickets, ...result.records])];
   const records = filterViewTickets(candidates, { view, tab }, now);
   return { ...result, records, hasMore: result.hasMore && records.includes(result.records.at(-1)) };
-}
-
-/** The server's count of a view's tab, or `null` until known. It is fetched again after my own changes. */
-export function useFetchedViewCount(view, tab, { isEnabled = true } = {}) {
-  const { outbox } = useSession();
-  const query = useViewQuery(view, tab);
-  const { value, retry } = useAggregate(isEnabled ? query : null);
-  const handleOutboxEvent = useEffectEvent(({ type, item }) => {
-    if (isEnabled && type === 'applied' && item.patches.some(({ path }) => path.startsWith('tickets/')))
-      retry();
-  });
-  useEffect(() => outbox.addListener((event) => handleOutboxEvent(event)), [outbox]);
-  return value?.count ?? null;
-}
-
-/** Counts a view's tab live while it fits in one page, and on the server beyond that. */
-export function useViewCount(view, tab) {
-  const { records, status, hasMore } = useViewTickets(view, tab);
-  const fetchedCount = useFetchedViewCount(view, tab, { isEnabled: hasMore && view !== 'slaRisk' });
-  return status === 'ready' ? Math.max(records.length, fetchedCount ?? 0) : null;
 }

@@ -3,7 +3,7 @@ import { getLastActivityAt, getReadMarkPath, isTicketUnread } from '@rovedesk/ba
 import { useEffect, useEffectEvent } from 'react';
 import { useSession } from '../../context/session';
 import { useCommands } from '../../hooks/useCommands';
-import { useIsScreenVisible } from '../chat/useIsScreenVisible';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 
 /** Keeps `ticket` read while it is on screen. Returns `setMarkedUnread(markedUnread)`. */
 export function useReadMark(ticket) {
