@@ -64,9 +64,9 @@ export function formatDuration(totalMinutes) {
   return t(minutes === 0 ? 'common.hours' : 'common.hoursMinutes', { hours, minutes });
 }
 
-/** `amount` is a decimal string, such as `380.00`. */
+/** `amount` is a decimal string, such as `380.00`. It is never rounded, even in a currency with no cents. */
 export function formatMoney(amount, currency) {
-  return formatNumber(Number(amount), { style: 'currency', currency });
+  return formatNumber(Number(amount), { style: 'currency', currency, maximumFractionDigits: 3 });
 }
 
 export function formatNumber(value, options) {
