@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowGroup } from '../../components';
 import { useToaster } from '../../context/ToastProvider';
 import { useCommands } from '../../hooks/useCommands';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useWorkspace } from '../../hooks/useMember';
 import { createId } from '../../services/ids';
 import { formatDuration } from '../../utils/format';
@@ -23,18 +24,25 @@ export function Suggestions({ date, tickets }) {
   const [workType] = useDefaultWorkType();
   const duration = formatDuration(SUGGESTED_MINUTES);
 
-  async function logTime(ticketId) {
+  async function logTime(ticketId, title) {
     const id = createId();
     const period = resolveTypedPeriod({ date, minutes: SUGGESTED_MINUTES }, timeZone, Date.now());
     const input = { id, ticketId, period, workType };
     const { ok } = await commands.submit(timeEntryCommands.add, input, { summary: t('time.summaries.add') });
     if (!ok) return;
+    const removeEntry = () =>
+      commands.submit(timeEntryCommands.remove, { id }, { summary: t('time.summaries.remove', { title }) });
     toaster.show({
       tone: 'green',
       message: t('time.suggestions.logged', { duration }),
-      actions: [{ label: t('common.edit'), onPress: () => router.push(`/time-entries/${id}`) }],
+      actions: [
+        { label: t('common.undo'), onPress: removeEntry },
+        { label: t('common.edit'), onPress: () => router.push(`/time-entries/${id}`) },
+      ],
     });
   }
+
+  const handleLog = useDoubleTapGuard(logTime);
 
   function renderSuggestion(ticket) {
     const title = formatTicketTitle(getTicketFields(ticket));
@@ -43,7 +51,7 @@ export function Suggestions({ date, tickets }) {
         variant="secondary"
         label={t('time.suggestions.log', { duration })}
         aria-label={t('time.suggestions.logOn', { duration, title })}
-        onPress={() => logTime(ticket.id)}
+        onPress={() => handleLog(ticket.id, title)}
       />
     );
     return <ListRow key={ticket.id} label={title} hint={ticket.clientName} trailing={logButton} />;
