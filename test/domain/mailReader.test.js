@@ -46,6 +46,18 @@ describe('headers', () => {
   });
 });
 
+test('windows-1252 keeps its euro sign and curly quotes in the name, subject and body', async () => {
+  const encodedWord = '=?windows-1252?Q?It=92s_=8030?=';
+  const { from, subject, bodyText } = await readSource(`From: ${encodedWord} <dana@alder.example>
+Subject: ${encodedWord}
+Content-Type: text/plain; charset=windows-1252
+Content-Transfer-Encoding: quoted-printable
+
+It=92s =8030`);
+
+  assert.deepEqual([from.name, subject, bodyText], Array(3).fill('It’s €30'));
+});
+
 describe('reads a saved file like the original', () => {
   const sources = {
     'with a BOM': `\uFEFF${SIMPLE_MAIL}`,

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { unescape as decodePercentEscapes } from 'node:querystring';
 import { detectExtension } from 'nodemailer/lib/mime-funcs';
+import { normalizeText } from './normalizeText.js';
 
 const DATA_URI_IMAGE =
   /(<img\b[^<>]{0,2000}?\ssrc\s{0,9}=\s{0,9})(?:"data:([^"]*)"|'data:([^']*)'|data:([^\s>]*))/gi;
@@ -9,8 +10,7 @@ const BASE64_IMAGE_PREFIX = /^(image\/[\w.+-]{1,40})[^,]{0,200};base64,/i;
 const UNSAFE_NAME_CHARACTERS = /[\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
 
 function sanitizeFileName(fileName) {
-  const safeName = (fileName ?? '')
-    .normalize()
+  const safeName = normalizeText(fileName ?? '')
     .replace(UNSAFE_NAME_CHARACTERS, '')
     .replace(/[/\\]/g, '_')
     .trim();

@@ -1,4 +1,5 @@
 import { WORKSPACE_HEADER } from '../sendJobMail.js';
+import { normalizeText } from './normalizeText.js';
 
 /** Returns the trimmed value of the first header with the lower-case `key`, or ''. */
 export function getHeader(message, key) {
@@ -19,7 +20,10 @@ function flattenAddresses(entries = []) {
   return entries
     .flatMap((entry) => entry?.group ?? [entry])
     .filter((mailbox) => mailbox?.address)
-    .map(({ name, address }) => ({ name: name.trim(), address: address.trim().toLowerCase() }));
+    .map(({ name, address }) => ({
+      name: normalizeText(name).trim(),
+      address: address.trim().toLowerCase(),
+    }));
 }
 
 /** Returns the ids, subject, addresses and date of a parsed `message`. */
@@ -29,8 +33,7 @@ export function readHeaders(message) {
     messageId: parseMessageIds(message.messageId)[0] ?? null,
     inReplyTo: parseMessageIds(message.inReplyTo),
     references: parseMessageIds(message.references),
-    subject: (message.subject ?? '')
-      .normalize()
+    subject: normalizeText(message.subject ?? '')
       .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim(),
     from: flattenAddresses([message.from, message.sender])[0] ?? null,

@@ -6,13 +6,14 @@ import { sliceTokens } from './markup/sliceTokens.js';
 import { splitLines } from './markup/splitLines.js';
 import { tokenizeHtml } from './markup/tokenizeHtml.js';
 import { LINE_BREAK_TOKEN, tokenizeText } from './markup/tokenizeText.js';
+import { normalizeText } from './normalizeText.js';
 
 // The optional group is the rest of a terminal colour code, such as "[31m" after ESC.
 const CONTROL_CHARACTERS = /[^\P{Cc}\t\n\r\f](?:\[[\d;]{0,30}m)?/gu;
 
-/** Removes terminal colour codes and control characters, and composes accents so that search matches. */
+/** Removes terminal colour codes and control characters. */
 function cleanText(text) {
-  return text.replace(CONTROL_CHARACTERS, '').normalize();
+  return normalizeText(text).replace(CONTROL_CHARACTERS, '');
 }
 
 /** Prefers the HTML alternative, unless it shows nothing. */

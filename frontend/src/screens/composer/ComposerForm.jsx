@@ -1,29 +1,21 @@
 import { getMessagePath } from '@rovedesk/backend/domain/outboundMessages.js';
 import { fillPlaceholders } from '@rovedesk/backend/domain/savedReplies.js';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { FieldFrame, FormScreen, RowGroup } from '../../components';
+import { FormScreen } from '../../components';
 import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { splitAddresses } from '../../services/replyDrafts';
 import { usePresence } from '../chat/usePresence';
 import { SavedReplyButton } from '../savedReplies/SavedReplyButton';
 import { formatSubject, formatTicketNumber } from '../ticket/ticketLabels';
-import { LogTimeField } from '../time/LogTimeField';
 import { AttachButton } from './AttachButton';
-import { AttachmentList } from './AttachmentList';
 import { CollisionWarnings } from './CollisionWarnings';
 import { DiscardButton, ModeButton } from './ComposerActions';
-import { InsertableTextField } from './InsertableTextField';
-import { MessagePreview } from './MessagePreview';
-import { PillField } from './PillField';
-import { RecipientField } from './RecipientField';
+import { ComposerFields } from './ComposerFields';
 import { useDraftForm } from './useDraftForm';
 import { useSendMessage } from './useSendMessage';
-
-const STATUS_CHOICES = [null, 'pending', 'closed'];
 
 function findRecipientName(address, { contacts, messages }) {
   const contact = contacts.find(({ email }) => email === address);
@@ -41,8 +33,6 @@ export function ComposerForm({ ticket, replyContext, target }) {
     name: ['mode', 'inReplyToId', 'status'],
   });
   const { record: source } = useRecord(inReplyToId && getMessagePath(ticket.id, inReplyToId));
-  const [startsWithRecipient] = useState(() => Boolean(form.getValues('to')));
-  const [startsWithoutContacts] = useState(replyContext.hasUnloadedContacts);
   const textFieldRef = useRef(null);
 
   function handleModeChange(nextMode) {
@@ -89,41 +79,15 @@ export function ComposerForm({ ticket, replyContext, target }) {
       submitProps={{ icon: 'paper-plane', accessory }}
       onSubmit={handleSubmit}
     >
-      <RowGroup footer={startsWithoutContacts && mode !== 'forward' && t('composer.contactsNotLoaded')}>
-        <RecipientField
-          form={form}
-          name="to"
-          label={t('composer.to')}
-          ticket={ticket}
-          autoFocus={!startsWithRecipient}
-        />
-        <RecipientField form={form} name="cc" label={t('composer.cc')} ticket={ticket} />
-      </RowGroup>
-      <InsertableTextField
-        ref={textFieldRef}
+      <ComposerFields
         form={form}
-        name="text"
-        label={t('composer.message')}
-        placeholder={t('composer.messagePlaceholder')}
-        autoFocus={startsWithRecipient}
-        inputStyle={styles.textInput}
-        onEdit={() => reportTyping('reply')}
+        ticketId={ticket.id}
+        mode={mode}
+        source={source}
+        hasUnloadedContacts={replyContext.hasUnloadedContacts}
+        textFieldRef={textFieldRef}
+        reportTyping={reportTyping}
       />
-      <AttachmentList form={form} source={source} />
-      <LogTimeField form={form} name="time" ticketId={ticket.id} />
-      <PillField
-        form={form}
-        name="status"
-        label={t('composer.afterSending')}
-        options={STATUS_CHOICES.map((value) => ({ value, label: t(`composer.statuses.${value ?? 'keep'}`) }))}
-      />
-      {source && (
-        <FieldFrame label={t(mode === 'forward' ? 'composer.source.forward' : 'composer.source.reply')}>
-          <MessagePreview message={source} />
-        </FieldFrame>
-      )}
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ textInput: { minHeight: 150, lineHeight: 21 } });

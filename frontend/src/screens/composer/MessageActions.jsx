@@ -4,7 +4,7 @@ import { Pill, Row } from '../../components';
 import { usePermission } from '../../hooks/useMember';
 import { COMPOSER_MODES, ICONS_BY_MODE, openComposer } from './composerModes';
 
-export function MessageActions({ ticket, message }) {
+export function MessageActions({ message }) {
   const { t } = useTranslation();
   const canReply = usePermission('desk.work');
   if (!canReply || message.pending || !isMailMessage(message)) return null;
@@ -17,7 +17,7 @@ export function MessageActions({ ticket, message }) {
           icon={ICONS_BY_MODE[mode]}
           label={t(`composer.modes.${mode}`)}
           aria-label={t(`composer.messageActions.${mode}`)}
-          onPress={() => openComposer(ticket.id, { mode, messageId: message.id })}
+          onPress={() => openComposer(message.ticketId, { mode, messageId: message.id })}
         />
       ))}
     </Row>

@@ -13,7 +13,7 @@ import { RecipientSuggestions } from './RecipientSuggestions';
 const ENTRY_END_PATTERN = /[,;\n>]|@\S+ $/;
 
 /** Addresses as removable chips. The value is comma-separated, and ends with the entry being typed. */
-export function RecipientField({ form, name, label, ticket, autoFocus }) {
+export function RecipientField({ form, name, label, ticketId, autoFocus }) {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
   const { colors, isDark } = useAppTheme();
@@ -84,7 +84,7 @@ export function RecipientField({ form, name, label, ticket, autoFocus }) {
       {Boolean(partialAddress.trim()) && (
         <Column style={styles.footer}>
           <RecipientSuggestions
-            ticket={ticket}
+            ticketId={ticketId}
             filter={partialAddress}
             excludedAddresses={form.getValues(['to', 'cc']).flatMap(splitAddresses)}
             onSelect={addAddresses}

@@ -2,12 +2,14 @@ import { queryContactSuggestions } from '@rovedesk/backend/domain/queries/client
 import { matchesFilter } from '@rovedesk/backend/domain/text.js';
 import { Avatar, ListRow, RowGroup } from '../../components';
 import { useFilteredQuery } from '../../hooks/useFilteredQuery';
+import { useCachedRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
 
 const MAX_SUGGESTION_COUNT = 4;
 
 /** People who match `filter`: the client's contacts first, then the thread, the team and other contacts. */
-export function RecipientSuggestions({ ticket, filter, excludedAddresses, onSelect }) {
+export function RecipientSuggestions({ ticketId, filter, excludedAddresses, onSelect }) {
+  const ticket = useCachedRecord(`tickets/${ticketId}`);
   const { records: contacts } = useFilteredQuery(queryContactSuggestions, {}, filter);
   const { activeMembers } = useTeam();
   const matches = [

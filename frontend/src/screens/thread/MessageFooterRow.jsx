@@ -9,7 +9,7 @@ import { CardSlice } from './CardSlice';
 import { DownloadOriginalButton } from './DownloadOriginalButton';
 import { TruncationNotice } from './TruncationNotice';
 
-export function MessageFooterRow({ ticket, message, highlight }) {
+export function MessageFooterRow({ message, highlight }) {
   const { t } = useTranslation();
   const { media } = useServices();
   const isStored = ({ storageKey }) => Boolean(media && storageKey);
@@ -35,7 +35,7 @@ export function MessageFooterRow({ ticket, message, highlight }) {
       ))}
       {unlistedCount > 0 && <Notice message={t('thread.unlistedFiles', { count: unlistedCount })} />}
       {needsOriginal && <DownloadOriginalButton key={message.id} message={message} />}
-      <MessageActions ticket={ticket} message={message} />
+      <MessageActions message={message} />
     </CardSlice>
   );
 }

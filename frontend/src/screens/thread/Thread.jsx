@@ -3,23 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, EmptyState, Pill, ResultState } from '../../components';
 import { GUTTER, LIST_GAP, READABLE_WIDTH } from '../../config/theme';
-import { EventRow } from '../ticket/EventRow';
 import { MailHtmlProvider } from './html/MailHtmlProvider';
-import { BlockRow, QuoteToggleRow } from './MessageBodyRows';
-import { MessageFooterRow } from './MessageFooterRow';
-import { CollapsedMessageRow, MessageHeaderRow } from './MessageHeaderRows';
+import { ThreadRow } from './ThreadRow';
 import { useThreadRows } from './useThreadRows';
 import { useThreadScroll } from './useThreadScroll';
 
-const COMPONENTS_BY_ROW_TYPE = {
-  event: EventRow,
-  collapsed: CollapsedMessageRow,
-  header: MessageHeaderRow,
-  body: BlockRow,
-  quoteToggle: QuoteToggleRow,
-  quote: BlockRow,
-  footer: MessageFooterRow,
-};
 const SPACED_ROW_TYPES = ['event', 'collapsed', 'header'];
 
 const getRowKey = (row) => row.id;
@@ -32,15 +20,9 @@ export function Thread({ ticket, header, highlight }) {
   const { listProps, hasUnseenMessage, showNewestMessage } = useThreadScroll(thread, highlight?.active);
 
   function renderRow({ item: row }) {
-    const RowComponent = COMPONENTS_BY_ROW_TYPE[row.rowType];
     return (
       <View style={[styles.cell, SPACED_ROW_TYPES.includes(row.rowType) && styles.spaced]}>
-        <RowComponent
-          {...row}
-          ticket={ticket}
-          highlight={highlight}
-          onFoldChange={(changes) => thread.setFold(row.message.id, changes)}
-        />
+        <ThreadRow {...row} highlight={highlight} setFold={thread.setFold} />
       </View>
     );
   }

@@ -1,7 +1,7 @@
 import { queryTicketMessages } from '@rovedesk/backend/domain/queries/messages.js';
 import { queryTicketEvents } from '@rovedesk/backend/domain/queries/tickets.js';
 import { MAX_SEARCHED_THREAD_LENGTH } from '@rovedesk/backend/domain/search/passages.js';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useQuery } from '../../hooks/useQuery';
 import { isShownInThread } from '../ticket/EventRow';
 import { buildThreadRows } from './buildThreadRows';
@@ -18,8 +18,11 @@ function countHiddenMessages(messages, expandedSince) {
 function useFoldState(activeMatch) {
   const [foldsById, setFoldsById] = useState({});
   const [openedVisitKey, setOpenedVisitKey] = useState(null);
-  const setFold = (messageId, changes) =>
-    setFoldsById((folds) => ({ ...folds, [messageId]: { ...folds[messageId], ...changes } }));
+  const setFold = useCallback(
+    (messageId, changes) =>
+      setFoldsById((folds) => ({ ...folds, [messageId]: { ...folds[messageId], ...changes } })),
+    [],
+  );
 
   if (activeMatch?.blockId && activeMatch.visitKey !== openedVisitKey) {
     setOpenedVisitKey(activeMatch.visitKey);

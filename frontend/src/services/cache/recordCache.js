@@ -2,6 +2,7 @@ import { applyPatch } from '@rovedesk/backend/domain/patches.js';
 import { splitPath } from '@rovedesk/backend/domain/paths.js';
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 /**
  * Holds the server's records and publishes them with the outbox's patches laid over, as
@@ -45,7 +46,7 @@ export function createRecordCache(diskCache) {
     // Unchanged records keep their identity, so that their rows do not render again.
     for (const { id } of patches)
       if (records[id] && isEqual(records[id], previous[id])) records[id] = previous[id];
-    return records;
+    return shallow(records, previous) ? previous : records;
   }
 
   function publish(collections) {

@@ -82,7 +82,7 @@ export async function loadOutbox({
    */
   async function enqueue({ replacedItemId, ...fields }) {
     await (replacedItemId ? replaceItem(replacedItemId, fields) : addItem(fields));
-    sender.drain();
+    setTimeout(sender.drain); // The request starts after the frame that answers the tap.
   }
 
   // A queued removal survives a restart and waits for a connection.
