@@ -53,21 +53,23 @@ export function ListRow({
   return (
     <Container {...props} {...(onPress && { onPress })} style={styles.row}>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <Column grow gap={1} style={styles.text}>
-        <Text numberOfLines={labelLines} style={styles.label}>
-          {label}
-        </Text>
-        {Boolean(hint) && (
-          <Text variant="caption" color="textMuted" numberOfLines={3}>
-            {hint}
+      <Row grow wrap gap={2} style={styles.content}>
+        <Column grow gap={1} style={styles.text}>
+          <Text numberOfLines={labelLines} style={styles.label}>
+            {label}
+          </Text>
+          {Boolean(hint) && (
+            <Text variant="caption" color="textMuted" numberOfLines={3}>
+              {hint}
+            </Text>
+          )}
+        </Column>
+        {Boolean(value) && (
+          <Text variant="small" color="textSecondary" numberOfLines={2} style={styles.value}>
+            {value}
           </Text>
         )}
-      </Column>
-      {Boolean(value) && (
-        <Text variant="small" color="textSecondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      </Row>
       {trailing === undefined
         ? onPress && <Icon name="chevron-forward" size={18} color="textMuted" />
         : trailing}
@@ -93,7 +95,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  text: { minWidth: '35%' },
+  content: { minWidth: '40%', columnGap: 12 },
+  // A value that needs more than the remaining width wraps below the label.
+  text: { minWidth: '55%' },
   label: { fontWeight: '500' },
-  value: { flexShrink: 1, maxWidth: '50%', textAlign: 'right' },
+  value: { flexShrink: 1 },
 });
