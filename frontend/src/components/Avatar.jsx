@@ -7,7 +7,10 @@ const AVATAR_TONES = ['blue', 'green', 'purple', 'amber', 'red'];
 export const AVAILABILITY_TONES = { available: 'green', busy: 'amber', ooo: 'grey' };
 
 function getInitials(name) {
-  const words = name.trim().split(/\s+/);
+  const words = name
+    .replace(/\(.*?\)|["'<>[\]]/g, '')
+    .trim()
+    .split(/\s+/);
   const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
   return outerWords.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
 }

@@ -34,7 +34,7 @@ export function Notice({ message, tone = 'blue', icon, actions = [], isBanner = 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 12, borderRadius: 12 },
   banner: { paddingHorizontal: 16, borderRadius: 0 },
-  message: { flex: 1, paddingVertical: 10 },
+  message: { flex: 1, minWidth: 0, paddingVertical: 10 },
   action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   actionLabel: { fontWeight: '800', textDecorationLine: 'underline' },
 });
