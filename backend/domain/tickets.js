@@ -1,3 +1,5 @@
+import { setRecord } from './patches.js';
+
 export const TICKET_STATUSES = ['open', 'pending', 'snoozed', 'closed'];
 export const TICKET_PRIORITIES = ['low', 'normal', 'high', 'urgent'];
 
@@ -69,6 +71,12 @@ export function getReadMarkPath(memberId, ticketId) {
 /** Returns the server time of the newest client mail or mention of `memberId`, or 0. */
 export function getLastActivityAt(ticket, memberId) {
   return Math.max(ticket.lastInboundAt ?? 0, ticket.mentionedAt[memberId] ?? 0);
+}
+
+/** `readAt` is the ticket's own server time, so that a wrong device clock hides no later mail. */
+export function buildReadMarkPatch(ticket, memberId, { markedUnread, now }) {
+  const readAt = getLastActivityAt(ticket, memberId);
+  return setRecord(getReadMarkPath(memberId, ticket.id), { readAt, markedUnread, updatedAt: now });
 }
 
 /** `readMark` is `null` when the member has never opened the ticket; its mail then counts until it closes. */

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, Segments, StateScreen, Text } from '../../components';
-import { useToaster } from '../../context/ToastProvider';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { PresenceRow } from '../chat/PresenceRow';
@@ -18,7 +17,7 @@ import { TicketChips } from './TicketChips';
 import { formatClientName, formatSubject, formatTicketNumber } from './ticketLabels';
 import { TicketMenu } from './TicketMenu';
 import { TicketProperties } from './TicketProperties';
-import { useReadMark } from './useReadMark';
+import { TicketReadMarker } from './TicketReadMarker';
 import { useTicketEditor } from './useTicketEditor';
 
 function TicketSegments({ ticketId, value, onChange }) {
@@ -32,23 +31,11 @@ function TicketSegments({ ticketId, value, onChange }) {
 }
 
 function LoadedTicket({ ticket, highlightText, initialSegment = 'mail', onLeave }) {
-  const { t } = useTranslation();
-  const toaster = useToaster();
   const canEdit = usePermission('desk.work');
   const [segment, setSegment] = useState(initialSegment);
   const highlight = useTicketMatches({ ticket, text: highlightText, onSegmentChange: setSegment });
-  const setMarkedUnread = useReadMark(ticket);
   const { openEditor, editorSheet } = useTicketEditor();
   const onEdit = canEdit ? (name) => openEditor(name, [ticket]) : undefined;
-
-  function markUnread() {
-    setMarkedUnread(true);
-    toaster.show({
-      message: t('ticket.done.markUnread', { target: formatTicketNumber(ticket) }),
-      actions: [{ label: t('common.undo'), onPress: () => setMarkedUnread(false) }],
-    });
-    onLeave?.();
-  }
 
   return (
     <Screen
@@ -62,7 +49,7 @@ function LoadedTicket({ ticket, highlightText, initialSegment = 'mail', onLeave 
       actions={
         <>
           {canEdit && <TimerButton ticket={ticket} />}
-          <TicketMenu ticket={ticket} onEdit={onEdit} onMarkUnread={markUnread} />
+          <TicketMenu ticket={ticket} onEdit={onEdit} onLeave={onLeave} />
         </>
       }
       toolbar={
@@ -71,6 +58,7 @@ function LoadedTicket({ ticket, highlightText, initialSegment = 'mail', onLeave 
           <PresenceRow ticketId={ticket.id} />
           <TicketSegments ticketId={ticket.id} value={segment} onChange={setSegment} />
           {highlight && <MatchBar highlight={highlight} />}
+          <TicketReadMarker ticket={ticket} />
           {editorSheet}
         </>
       }

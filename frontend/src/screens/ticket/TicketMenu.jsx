@@ -9,7 +9,7 @@ import { useTicketActions } from './useTicketActions';
 const PEOPLE_ICONS = { contacts: 'person-add', followers: 'people' };
 
 /** The ticket's "More actions" button and menu. Without `onEdit(field)` it only offers Mark unread. */
-export function TicketMenu({ ticket, onEdit, onMarkUnread }) {
+export function TicketMenu({ ticket, onEdit, onLeave }) {
   const { t } = useTranslation();
   const { memberId } = useSession();
   const actions = useTicketActions();
@@ -25,7 +25,12 @@ export function TicketMenu({ ticket, onEdit, onMarkUnread }) {
   const isPinned = ticket.pinnedBy.includes(memberId);
   const isClosed = ticket.status === 'closed';
 
-  const markUnreadAction = buildAction('markUnread', 'mail-unread', 'blue', onMarkUnread);
+  function markUnread() {
+    actions.markUnread(ticket);
+    onLeave?.();
+  }
+
+  const markUnreadAction = buildAction('markUnread', 'mail-unread', 'blue', markUnread);
   const editorActions = [
     ticket.assigneeId !== memberId && buildAction('take', 'hand-right', 'green', () => actions.take(ticket)),
     !isClosed && buildAction('close', 'checkmark-done', 'green', () => actions.setStatus([ticket], 'closed')),

@@ -1,3 +1,4 @@
+import { buildReadMarkPatch } from '@rovedesk/backend/domain/tickets.js';
 import { t } from 'i18next';
 import { useMemo } from 'react';
 import { useSession } from '../../context/session';
@@ -57,7 +58,19 @@ function createTicketActions(session, toaster) {
 
   const runRequest = (...args) => submitRequest(...args).catch(toaster.showError);
 
+  function writeReadMark(ticket, markedUnread) {
+    const patch = buildReadMarkPatch(ticket, session.memberId, { markedUnread, now: Date.now() });
+    return session.writeOwn([patch]).catch(toaster.showError);
+  }
+
   return {
+    markUnread(ticket) {
+      toaster.show({
+        message: formatSummary('markUnread', [ticket]),
+        actions: [{ label: t('common.undo'), onPress: () => writeReadMark(ticket, false) }],
+      });
+      return writeReadMark(ticket, true);
+    },
     take: (ticket) => runRequest(buildTakeRequest(ticket, session.memberId), formatSummary('take', [ticket])),
     assign(tickets, assignee) {
       const summary = formatSummary(assignee ? 'assign' : 'unassign', tickets, { name: assignee?.name });
