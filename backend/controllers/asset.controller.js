@@ -3,6 +3,7 @@ import { buildAsset } from '../domain/assets.js';
 import { assetCommands } from '../domain/commands/assets.js';
 import { CommandError } from '../domain/errors.js';
 import { queryAssetsByLabel, queryClientAssets } from '../domain/queries/assets.js';
+import { assertAssetUnique } from '../domain/uniqueness.js';
 import { allocateLabels } from '../services/assetLabels.js';
 import { assertUserBelongsToClient, getAsset, updatePasswordLink } from '../services/assets.js';
 import { getClient } from '../services/clients.js';
@@ -12,10 +13,7 @@ import { getVaultEntry } from '../services/vault/entries.js';
 /** Returns `label` when no other asset has it, or a newly allocated label when it is blank. */
 async function resolveLabel(store, assetId, label) {
   if (!label) return (await allocateLabels(store, 1))[0];
-  const other = (await store.find(queryAssetsByLabel({ labels: [label] }))).find(({ id }) => id !== assetId);
-  if (other) {
-    throw new CommandError('exists', `${label} is already on ${other.name} at ${other.clientName}.`, 'label');
-  }
+  assertAssetUnique({ id: assetId, label }, await store.find(queryAssetsByLabel({ labels: [label] })));
   return label;
 }
 

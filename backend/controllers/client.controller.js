@@ -1,6 +1,7 @@
 import { clientCommands } from '../domain/commands/clients.js';
+import { assertClientUnique } from '../domain/uniqueness.js';
 import { addClient, assertKnownTier, getClient } from '../services/clients.js';
-import { assertClientUnique, findOverlappingClients } from '../services/clientUniqueness.js';
+import { findOverlappingClients } from '../services/findOverlappingClients.js';
 import { enqueueJob } from '../services/jobQueue.js';
 
 async function assertNoOverlap(store, client) {

@@ -1,15 +1,11 @@
 import { buildContact } from '../domain/clients.js';
 import { contactCommands } from '../domain/commands/clients.js';
-import { CommandError } from '../domain/errors.js';
 import { queryContactsByEmail } from '../domain/queries/clients.js';
+import { assertContactUnique } from '../domain/uniqueness.js';
 import { getClient, getContact } from '../services/clients.js';
 
-// One person, such as an accountant, may be a contact of several clients.
-async function assertEmailUnused(store, { id, clientId, email }) {
-  if (!email) return;
-  const matches = await store.find(queryContactsByEmail({ email }));
-  const other = matches.find((contact) => contact.id !== id && contact.clientId === clientId);
-  if (other) throw new CommandError('exists', `${other.name} already has this address.`, 'email');
+async function assertEmailUnused(store, contact) {
+  if (contact.email) assertContactUnique(contact, await store.find(queryContactsByEmail(contact)));
 }
 
 export async function createContact({ store }, input) {

@@ -6,7 +6,7 @@ import { queryAllRecords } from '../domain/queries/imports.js';
 import { allocateLabels, findTakenLabels } from '../services/assetLabels.js';
 import { assertUserBelongsToClient } from '../services/assets.js';
 import { addClient, getClient } from '../services/clients.js';
-import { findOverlappingClients } from '../services/clientUniqueness.js';
+import { findOverlappingClients } from '../services/findOverlappingClients.js';
 import { addVaultEntry } from '../services/vault/entries.js';
 
 /** Returns one page of the stored fields from which the app tells new rows from those that exist. */

@@ -1,6 +1,6 @@
 import { clientCommands } from '../domain/commands/clients.js';
 import { CommandError } from '../domain/errors.js';
-import { assertClientUnique } from './clientUniqueness.js';
+import { assertClientUnique } from '../domain/uniqueness.js';
 
 export function getClient(store, clientId) {
   return store.getExisting(`clients/${clientId}`, 'That client no longer exists.');

@@ -118,6 +118,11 @@ test('a client is not doubled by a different apostrophe', async () => {
   assert.equal((await importText('clients', "Name\nO'Hara Law")).storedCount, 1);
 });
 
+test('a contact with an empty phone takes its mobile number', async () => {
+  await importText('contacts', 'Company,Name,Business Phone,Mobile Phone\nAlder Dental,Pat,,555 0142');
+  assert.equal((await workspace.list('contacts'))[0].phone, '555 0142');
+});
+
 test('a display name is not extended by its last name', async () => {
   await importText('contacts', 'Company,Display name,Last name\nAlder Dental,"Lee, Pat",Lee');
   assert.equal((await workspace.list('contacts'))[0].name, 'Lee, Pat');

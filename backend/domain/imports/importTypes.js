@@ -63,8 +63,9 @@ export const IMPORT_TYPES = {
       {
         field: 'phone',
         header: 'Phone',
-        aliases: ['phone number', 'telephone', 'business phone', 'phone 1 value', 'mobile', 'mobile phone'],
+        aliases: ['phone number', 'telephone', 'business phone', 'phone 1 value'],
       },
+      { field: 'mobile', header: 'Mobile', aliases: ['mobile phone', 'cell phone'], isImportOnly: true },
       {
         field: 'jobTitle',
         header: 'Job title',

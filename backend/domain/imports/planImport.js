@@ -47,9 +47,10 @@ function createResolver({ clients, contacts = [] }, tiers) {
       new Set([name, email].filter(Boolean).map((text) => getUserKey(clientId, text))),
   );
 
-  return function resolveValues({ clientName, user, tier, lastName, ...fields }) {
+  return function resolveValues({ clientName, user, tier, lastName, mobile, ...fields }) {
     const errors = [];
     if (lastName) fields.name = buildFullName(fields.name, lastName);
+    if (mobile) fields.phone ||= mobile;
     if (tier) {
       fields.tier = tiers.find((name) => foldText(name) === foldText(tier));
       if (!fields.tier)
@@ -81,7 +82,7 @@ function validateRow(row, schema, resolveValues) {
   const result = schema.safeParse(fields);
   const schemaErrors = (result.error?.issues ?? [])
     .map(({ path: [field], message }) => ({
-      field,
+      field: field === 'phone' && !row.values.phone ? 'mobile' : field,
       message: field === 'clientId' ? 'Enter a client.' : message,
     }))
     .filter(({ field }) => !errors.some((error) => error.field === field));

@@ -11,8 +11,9 @@ import { useSchemaForm } from './useSchemaForm';
 /**
  * Returns the FormScreen props for a client, contact or asset. Saving queues `commands.create` and opens
  * the new record when `record` is `null`, or else queues `commands.update` with the changed fields.
+ * First, `assertUnique(values, records)` checks the values against the cached records of `collection`.
  */
-export function useRecordForm({ record, schema, blankValues, commands, basePath }) {
+export function useRecordForm({ record, schema, blankValues, commands, basePath, collection, assertUnique }) {
   const { t } = useTranslation();
   const session = useSession();
   const item = useEditedOutboxItem();
@@ -28,6 +29,8 @@ export function useRecordForm({ record, schema, blankValues, commands, basePath 
 
   async function saveRecord(values) {
     const { name } = values;
+    const cachedRecords = Object.values(session.recordCache.store.getState()[collection] ?? {});
+    assertUnique({ ...values, id }, cachedRecords);
     if (record) {
       const options = { summary: t('clients.editSummary', { name }), editPath: `${basePath}/${id}/edit` };
       await session.submit(

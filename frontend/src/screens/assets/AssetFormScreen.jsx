@@ -1,4 +1,5 @@
 import { assetCommands, assetFieldsSchema } from '@rovedesk/backend/domain/commands/assets.js';
+import { assertAssetUnique } from '@rovedesk/backend/domain/uniqueness.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,8 @@ function AssetForm({ record }) {
     blankValues: { ...BLANK_ASSET, clientId: params.clientId ?? null, label: params.label ?? null },
     commands: assetCommands,
     basePath: '/asset',
+    collection: 'assets',
+    assertUnique: assertAssetUnique,
   });
   const { form } = formProps;
   const clientId = useWatch({ control: form.control, name: 'clientId' });

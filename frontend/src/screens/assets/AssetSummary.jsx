@@ -30,6 +30,7 @@ export function AssetSummary({ asset }) {
         label={t(`assets.warrantyLines.${status}`, {
           date: asset.warrantyEnd && formatDate(asset.warrantyEnd),
         })}
+        labelLines={4}
         hint={t('assets.warranty')}
         trailing={status !== 'unknown' && <Badge tone={tone} label={label} />}
       />

@@ -1,4 +1,5 @@
 import { clientCommands, clientFieldsSchema } from '@rovedesk/backend/domain/commands/clients.js';
+import { assertClientUnique } from '@rovedesk/backend/domain/uniqueness.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, RecordFormLoader, SelectField, TextField } from '../../components';
@@ -14,6 +15,8 @@ function ClientForm({ record }) {
     blankValues: { name: '', tier: tiers[0], domains: [], address: null, notes: null },
     commands: clientCommands,
     basePath: '/client',
+    collection: 'clients',
+    assertUnique: assertClientUnique,
   });
   const { form } = formProps;
   // The value is the stored list until it is edited, and text from then on.

@@ -4,6 +4,7 @@ import { queryClientContacts } from '@rovedesk/backend/domain/queries/clients.js
 import { queryClientTickets } from '@rovedesk/backend/domain/queries/tickets.js';
 import { queryVaultEntries } from '@rovedesk/backend/domain/queries/vault.js';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FactRow, PlaceholderRow, QueryGroup, RowGroup, StateScreen } from '../../components';
 import { usePermission } from '../../hooks/useMember';
@@ -37,6 +38,8 @@ export function ClientDetail({ id: clientId }) {
   const { t } = useTranslation();
   const canWorkDesk = usePermission('desk.work');
   const canWorkSite = usePermission('site.work');
+  // The groups below the first screenful mount after the first paint.
+  const showsLowerGroups = useDeferredValue(true, false);
   const { record: client, ...result } = useRecord(`clients/${clientId}`);
   if (!client) return <StateScreen title={t('clients.client')} result={result} />;
 
@@ -66,27 +69,31 @@ export function ClientDetail({ id: clientId }) {
         query={queryClientTickets({ clientId })}
         action={canWorkDesk && buildAddAction('clients.newTicket', '/tickets/new')}
       />
-      <AssetGroup
-        query={queryClientAssets({ clientId })}
-        emptyLabel={t('assets.empty.all')}
-        action={canWorkSite && buildAddAction('assets.newAsset', '/asset/new')}
-      />
-      {canWorkSite && (
-        <QueryGroup
-          title={t('vault.passwords')}
-          query={queryVaultEntries({ clientId })}
-          renderRow={renderPassword}
-          emptyLabel={t('vault.noPasswords')}
-          action={buildAddAction('vault.newEntry', '/passwords/new')}
-        />
+      {showsLowerGroups && (
+        <>
+          <AssetGroup
+            query={queryClientAssets({ clientId })}
+            emptyLabel={t('assets.empty.all')}
+            action={canWorkSite && buildAddAction('assets.newAsset', '/asset/new')}
+          />
+          {canWorkSite && (
+            <QueryGroup
+              title={t('vault.passwords')}
+              query={queryVaultEntries({ clientId })}
+              renderRow={renderPassword}
+              emptyLabel={t('vault.noPasswords')}
+              action={buildAddAction('vault.newEntry', '/passwords/new')}
+            />
+          )}
+          <ClientContracts clientId={clientId} />
+          <ChecklistGroup clientId={clientId} />
+          <QueryGroup
+            title={t('clients.archivedContacts')}
+            query={queryClientContacts({ clientId, archived: true })}
+            renderRow={renderContact}
+          />
+        </>
       )}
-      <ClientContracts clientId={clientId} />
-      <ChecklistGroup clientId={clientId} />
-      <QueryGroup
-        title={t('clients.archivedContacts')}
-        query={queryClientContacts({ clientId, archived: true })}
-        renderRow={renderContact}
-      />
     </ArchivableScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { contactCommands, contactFieldsSchema } from '@rovedesk/backend/domain/commands/clients.js';
+import { assertContactUnique } from '@rovedesk/backend/domain/uniqueness.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, RecordFormLoader } from '../../components';
@@ -15,6 +16,8 @@ function ContactForm({ record }) {
     blankValues: { ...BLANK_CONTACT, clientId },
     commands: contactCommands,
     basePath: '/contacts',
+    collection: 'contacts',
+    assertUnique: assertContactUnique,
   });
   return (
     <FormScreen

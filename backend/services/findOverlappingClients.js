@@ -1,5 +1,4 @@
 import { getClientKey } from '../domain/clients.js';
-import { CommandError } from '../domain/errors.js';
 import { queryClientsWithAnyValue } from '../domain/queries/clients.js';
 import { findAllRecords } from './findAllRecords.js';
 
@@ -26,21 +25,4 @@ export async function findOverlappingClients(store, clients) {
     ),
   ]);
   return matches.flat();
-}
-
-/** Throws when another of `storedClients` has `name` or, unless it is archived, one of `domains`. */
-export function assertClientUnique({ id, name, domains = [] }, storedClients) {
-  const otherClients = storedClients.filter((client) => client.id !== id);
-  const key = name && getClientKey({ name });
-  const nameOwner = key && otherClients.find(({ sortName }) => sortName === key);
-  if (nameOwner) {
-    const message = nameOwner.archived
-      ? `${nameOwner.name} is an archived client. Restore it instead.`
-      : `${nameOwner.name} is already a client.`;
-    throw new CommandError('exists', message, 'name');
-  }
-  for (const domain of domains) {
-    const owner = otherClients.find((client) => !client.archived && client.domains.includes(domain));
-    if (owner) throw new CommandError('exists', `${domain} already belongs to ${owner.name}.`, 'domains');
-  }
 }
