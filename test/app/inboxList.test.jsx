@@ -1,10 +1,12 @@
 import { ticketCommands } from '@rovedesk/backend/domain/commands/tickets.js';
 import { WORKSPACE_PATH } from '@rovedesk/backend/domain/paths.js';
+import { queryViewTickets } from '@rovedesk/backend/domain/queries/tickets.js';
 import { buildTicket } from '@rovedesk/backend/domain/tickets.js';
 import { buildWorkspace } from '@rovedesk/backend/domain/workspace.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+import { InboxEffects } from '../../frontend/src/screens/inbox/InboxEffects';
 import { InboxList } from '../../frontend/src/screens/inbox/InboxList';
 import { TicketSummary } from '../../frontend/src/screens/inbox/TicketSummary';
 import { createRecordCache } from '../../frontend/src/services/cache/recordCache';
@@ -55,15 +57,15 @@ function createTickets(length) {
 
 const TICKETS = createTickets(5);
 
-async function renderInbox(tickets = TICKETS) {
+function createSession(tickets, workspaceFields) {
   const workspace = buildWorkspace({ name: 'Test MSP', deskAddress: 'desk@msp.example', timeZone: 'UTC' });
   const records = [
-    [WORKSPACE_PATH, { ...workspace, id: 'current' }],
+    [WORKSPACE_PATH, { ...workspace, ...workspaceFields, id: 'current' }],
     ['members/me', { id: 'me', name: 'Tess Turner', role: 'tech', active: true }],
     ...tickets.map((ticket) => [`tickets/${ticket.id}`, ticket]),
   ];
   const emptyStore = createStore(() => ({}));
-  const session = {
+  return {
     memberId: 'me',
     recordCache: createRecordCache({
       listRecords: () => records,
@@ -81,6 +83,10 @@ async function renderInbox(tickets = TICKETS) {
     },
     submit: jest.fn(),
   };
+}
+
+async function renderInbox(tickets = TICKETS, workspaceFields = {}) {
+  const session = createSession(tickets, workspaceFields);
   renderWithProviders(<InboxList onOpenTicket={jest.fn()} />, { session });
   await screen.findByText('Case 4');
   return session;
@@ -171,4 +177,20 @@ test('starting a selection renders only the selected row', async () => {
   TicketSummary.mockClear();
   await performRowAction('Case 2', 'select');
   expect(TicketSummary.mock.calls.map(([{ ticket }]) => ticket.id)).toEqual(['ticket-2']);
+});
+
+test('the view picker lists 30 views', async () => {
+  const boards = Array.from({ length: 40 }, (_, index) => ({ id: `board-${index}`, name: `Board ${index}` }));
+  await renderInbox(TICKETS, { boards });
+  await act(async () => fireEvent.press(screen.getByLabelText(/^Change view/)));
+  expect(await screen.findAllByRole('radio')).toHaveLength(30);
+});
+
+test('of my 100 prefetched tickets, 20 have their threads prefetched', () => {
+  const session = createSession(createTickets(101).map((ticket) => ({ ...ticket, assigneeId: 'me' })));
+  const queryKey = JSON.stringify(queryViewTickets({ view: 'mine', memberId: 'me', limit: 100 }));
+  session.liveQueries.store.setState({ [queryKey]: { state: 'synced' } });
+  renderWithProviders(<InboxEffects />, { session });
+  const collections = session.liveQueries.subscribe.mock.calls.map(([{ collection }]) => collection);
+  expect(collections.filter((collection) => collection.endsWith('/messages'))).toHaveLength(20);
 });

@@ -43,6 +43,22 @@ for (const [field, changes] of Object.entries(INVALID_SCHEDULES)) {
   });
 }
 
+const DESK = { name: 'Test MSP', deskName: 'Desk', deskAddress: 'desk@msp.example', maxMessageMegabytes: 35 };
+const buildSchedule = (urgent) => ({ ...SCHEDULE, slaHours: { ...SCHEDULE.slaHours, urgent } });
+
+for (const [description, command, input] of [
+  ['a company name of 101 characters', workspaceCommands.setDesk, { ...DESK, name: 'x'.repeat(101) }],
+  ['a desk name of 101 characters', workspaceCommands.setDesk, { ...DESK, deskName: 'x'.repeat(101) }],
+  ['a mail limit of 101 MiB', workspaceCommands.setDesk, { ...DESK, maxMessageMegabytes: 101 }],
+  ['an SLA target of 0.24 hours', workspaceCommands.setSchedule, buildSchedule(0.24)],
+  ['an SLA target of 1,001 hours', workspaceCommands.setSchedule, buildSchedule(1001)],
+  ['a tag of 41 characters', workspaceCommands.saveLabel, { list: 'tags', id: 't', name: 'x'.repeat(41) }],
+]) {
+  test(`${description} is refused`, () => {
+    assert.equal(command.schema.safeParse(input).error.issues.length, 1);
+  });
+}
+
 test('a second tag with the same name is refused', async () => {
   const workspace = await backend.createWorkspace({ tags: [{ id: 'a', name: 'Réseau', tone: 'blue' }] });
 

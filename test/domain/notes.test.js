@@ -46,6 +46,12 @@ test('a note mentions at most 20 members', () => {
   assert.throws(() => parseNote({ mentions: Array(21).fill('sam') }), { field: 'mentions' });
 });
 
+test('one command marks at most 100 notes as seen', () => {
+  const parseBatch = (length) =>
+    noteCommands.markSeen.schema.safeParse({ ticketId: 't', noteIds: Array(length).fill('n') });
+  assert.deepEqual([parseBatch(100).success, parseBatch(101).success], [true, false]);
+});
+
 const ADD_ITEM = { id: 'add', name: 'note.add', input: { id: 'n' }, state: 'sending', wasSent: true };
 const EDIT_ITEM = { ...ADD_ITEM, id: 'edit', name: 'note.edit', input: { noteId: 'n' } };
 

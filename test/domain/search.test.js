@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildMessage } from '../../backend/domain/messages.js';
+import { evaluateQuery } from '../../backend/domain/queries/evaluateQuery.js';
 import { buildSnippet, findMatchRanges } from '../../backend/domain/search/matches.js';
+import { listMessagePassages } from '../../backend/domain/search/passages.js';
 import { searchCachedRecords } from '../../backend/domain/search/searchCachedRecords.js';
 import { listIndexTerms, listQueryAlternatives } from '../../backend/domain/search/terms.js';
 import { listTicketMatches, markHtmlMatches } from '../../backend/domain/search/ticketMatches.js';
@@ -11,6 +13,7 @@ import {
   MAX_ENTRY_COUNT,
   MAX_ENTRY_TERM_COUNT,
 } from '../../backend/services/search/buildEntries.js';
+import { loadThreadPassages } from '../../backend/services/search/threadPassages.js';
 
 function isFound(text, matching, queryText) {
   const indexTerms = listIndexTerms({ text, matching });
@@ -92,6 +95,21 @@ test('the entries of a record are bounded in size and number', () => {
     entries.map(({ terms }) => Object.keys(terms).length),
     Array(MAX_ENTRY_COUNT).fill(MAX_ENTRY_TERM_COUNT),
   );
+});
+
+test('the first 500,000 characters of a mail are searched', () => {
+  const [mailPassage] = listMessagePassages(buildMessage({ bodyHtml: 'x'.repeat(500_001) }));
+
+  assert.equal(mailPassage.text.length, 500_000);
+});
+
+test("a ticket's latest 1,000 notes are searched", async () => {
+  const notes = Array.from({ length: 1001 }, (_, index) => ({ id: `note-${index}`, createdAt: index }));
+  const find = async (query) => evaluateQuery(query.collection.endsWith('notes') ? notes : [], query);
+
+  const passages = await loadThreadPassages({ store: { find } }, 'ticket');
+
+  assert.deepEqual([passages.length, passages[0].sourceId], [1000, 'note-1']);
 });
 
 test('a snippet starts at a word shortly before the match', () => {

@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { evaluateQuery } from '../../backend/domain/queries/evaluateQuery.js';
-import { queryViewTickets } from '../../backend/domain/queries/tickets.js';
+import { queryTicketPresence } from '../../backend/domain/queries/presence.js';
+import {
+  queryPinnedTickets,
+  queryReadMarks,
+  queryViewTickets,
+} from '../../backend/domain/queries/tickets.js';
 import { buildTicket, isTicketUnread, TICKET_PRIORITIES } from '../../backend/domain/tickets.js';
 import { filterViewTickets } from '../../backend/domain/ticketViews.js';
 import {
@@ -62,6 +67,26 @@ describe('views', () => {
       const records = evaluateQuery(tickets, queryViewTickets({ view, tab, memberId: 'me' }));
       const ids = filterViewTickets(records, { view, tab }, NOW).map(({ id }) => id);
       assert.deepEqual(ids, expectedIds);
+    });
+  }
+});
+
+describe('bounded reads', () => {
+  const records = Array.from({ length: 600 }, (_, index) => ({
+    id: `record-${index}`,
+    pinnedBy: ['me'],
+    lastMessageAt: index,
+    updatedAt: index,
+    lastBeat: index,
+  }));
+
+  for (const [name, query, expectedCount] of [
+    ['pins', queryPinnedTickets({ memberId: 'me' }), 100],
+    ['read marks', queryReadMarks({ memberId: 'me' }), 500],
+    ['presence documents', queryTicketPresence({ ticketId: 't' }), 30],
+  ]) {
+    test(`the newest ${expectedCount} ${name} are read`, () => {
+      assert.deepEqual(evaluateQuery(records, query), records.slice(-expectedCount).reverse());
     });
   }
 });

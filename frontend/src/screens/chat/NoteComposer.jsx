@@ -1,4 +1,3 @@
-import { noteCommands } from '@rovedesk/backend/domain/commands/notes.js';
 import { findMentionedIds } from '@rovedesk/backend/domain/mentions.js';
 import { buildPreview } from '@rovedesk/backend/domain/messages.js';
 import { useTranslation } from 'react-i18next';

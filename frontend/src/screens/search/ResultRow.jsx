@@ -35,7 +35,7 @@ export function ResultRow({ type, record, match, queryText, isSelected, onPress 
           <Row>
             {Boolean(detail) && (
               <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.detail}>
-                {detail}
+                <HighlightedText text={detail} highlight={highlight} />
               </Text>
             )}
             {inactiveLabel && <Badge label={inactiveLabel} />}

@@ -19,7 +19,8 @@ function describeStatus({ from, to }) {
 }
 
 function describeAssignee({ actorId, from, to }, { getMemberName }) {
-  if (!to) return translateEvent('unassigned', { name: getMemberName(from) });
+  if (!to)
+    return translateEvent(from === actorId ? 'unassignedSelf' : 'unassigned', { name: getMemberName(from) });
   return translateEvent(to === actorId ? 'took' : 'assigned', { name: getMemberName(to) });
 }
 
