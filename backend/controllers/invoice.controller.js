@@ -12,7 +12,6 @@ import {
   createStatusError,
   deleteDraft,
   getDocument,
-  getDraft,
   recordEvent,
   updateDraft,
 } from '../services/sales/documents.js';
@@ -80,10 +79,6 @@ export async function createInvoiceFromTime(context, { id, clientId, throughDate
 }
 
 export async function updateInvoice(context, input) {
-  const { clientId, quoteId, timeEntryIds } = await getDraft(context.store, 'invoice', input.id);
-  if (input.clientId !== clientId && (quoteId || timeEntryIds.length > 0)) {
-    throw new CommandError('invalid', 'An invoice for a quote or for time keeps its client.', 'clientId');
-  }
   await updateDraft(context, 'invoice', input);
 }
 

@@ -61,6 +61,12 @@ export function getTermEnd(start, monthCount) {
   return addDays(lightFormat(addMonths(parseISO(start), monthCount), 'yyyy-MM-dd'), -1);
 }
 
+/** Returns the renewal date of `newTerm` that keeps the notice between `renewalDate` and `end`. */
+export function shiftRenewalDate({ end, renewalDate }, newTerm) {
+  const shiftedDate = addDays(newTerm.end, countDaysBetween(end, renewalDate));
+  return shiftedDate < newTerm.start ? newTerm.start : shiftedDate;
+}
+
 /** The term after the contract's own: as long, in months where it is whole months, with the same notice. */
 export function getNextTerm({ start, end, renewalDate }) {
   const nextStart = addDays(end, 1);
@@ -69,10 +75,6 @@ export function getNextTerm({ start, end, renewalDate }) {
     getTermEnd(start, monthCount) === end
       ? getTermEnd(nextStart, monthCount)
       : addDays(nextStart, countDaysBetween(start, end));
-  const nextRenewalDate = addDays(nextEnd, countDaysBetween(end, renewalDate));
-  return {
-    start: nextStart,
-    end: nextEnd,
-    renewalDate: nextRenewalDate < nextStart ? nextStart : nextRenewalDate,
-  };
+  const nextTerm = { start: nextStart, end: nextEnd };
+  return { ...nextTerm, renewalDate: shiftRenewalDate({ end, renewalDate }, nextTerm) };
 }

@@ -1,4 +1,5 @@
 import { toCents } from './money.js';
+import { findUnprintableText } from './pdfText.js';
 import { quoteTotal } from './quotes.js';
 
 const MAX_TIMELINE_LENGTH = 100;
@@ -20,7 +21,8 @@ function deriveSignerFields({ signers }) {
 
 /**
  * The documents that start as a draft and are then mailed to a client. `deriveFields(input, context)` gives
- * the stored fields that follow from a draft's input.
+ * the stored fields that follow from a draft's input. `isClientFixed(record)` is true for a draft that was
+ * made from other records of its client.
  */
 export const DOCUMENT_TYPES = {
   quote: {
@@ -29,6 +31,7 @@ export const DOCUMENT_TYPES = {
     numberPrefix: 'Q',
     initialFields: { decision: null, revisesId: null, revisionId: null, invoiceId: null, contractId: null },
     deriveFields: derivePriceFields,
+    isClientFixed: ({ revisesId, contractId }) => Boolean(revisesId || contractId),
   },
   invoice: {
     collection: 'invoices',
@@ -38,6 +41,7 @@ export const DOCUMENT_TYPES = {
     isNumberedOnSend: true,
     initialFields: { issuedOn: null, paidOn: null, quoteId: null, timeEntryIds: [] },
     deriveFields: derivePriceFields,
+    isClientFixed: ({ quoteId, timeEntryIds }) => Boolean(quoteId) || timeEntryIds.length > 0,
   },
   agreement: {
     collection: 'agreements',
@@ -45,6 +49,7 @@ export const DOCUMENT_TYPES = {
     numberPrefix: 'A',
     initialFields: { textHash: null },
     deriveFields: deriveSignerFields,
+    isClientFixed: () => false,
   },
 };
 
@@ -55,6 +60,14 @@ export function getDocumentPath(documentType, id) {
 /** Returns a reference such as `Q-1001`, or `null` before the server has assigned a number. */
 export function getReference(documentType, { number }) {
   return number ? `${DOCUMENT_TYPES[documentType].numberPrefix}-${number}` : null;
+}
+
+/** Returns a sample of the text that the document's PDF cannot draw, or `null`. */
+export function findUnprintableDocumentText(record, { workspace, client, contact }) {
+  const { title, clientName, terms, text, lines = [], signers = [] } = record;
+  const partyTexts = [workspace.name, clientName, client?.address, contact?.name];
+  const itemTexts = [...lines.map(({ desc }) => desc), ...signers.map(({ name }) => name)];
+  return findUnprintableText([...partyTexts, title, ...itemTexts, terms, text].join(' '));
 }
 
 /** Returns the record's timeline with one more event. `name` is the client's person who is concerned. */

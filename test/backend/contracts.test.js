@@ -5,7 +5,7 @@ import { quoteCommands } from '../../backend/domain/commands/quotes.js';
 import { getNextTerm } from '../../backend/domain/contracts.js';
 import { addDays, toInstant } from '../../backend/domain/dates.js';
 import { alertDueRenewals } from '../../backend/services/sales/deadlines.js';
-import { buildContractInput } from '../support/sales.js';
+import { buildContractInput, buildQuoteInput } from '../support/sales.js';
 import { listAlertTitles, startSalesBackend } from '../support/salesBackend.js';
 
 const { createWorkspace } = await startSalesBackend();
@@ -124,4 +124,14 @@ test('deleting the renewal quote allows a new one', async () => {
   await workspace.run('sales', quoteCommands.delete, { id: 'first' });
 
   assert.deepEqual(await createRenewalQuote(workspace, 'second'), { id: 'second' });
+});
+
+test('a renewal quote cannot move to another client', async () => {
+  const workspace = await createWorkspaceWithContract();
+  await workspace.seed({ 'clients/birch': { name: 'Birch' } });
+  await createRenewalQuote(workspace, 'renewal');
+
+  const input = buildQuoteInput({ id: 'renewal', clientId: 'birch' });
+
+  await assert.rejects(workspace.run('sales', quoteCommands.update, input), { field: 'clientId' });
 });

@@ -130,6 +130,16 @@ test('deleting a draft releases its time, which stays locked in a submitted week
   );
 });
 
+test('an invoice for time cannot move to another client', async () => {
+  const workspace = await createWorkspaceWithTime([{}]);
+  await workspace.seed({ 'clients/birch': { name: 'Birch' } });
+  await invoiceTime(workspace);
+
+  const input = buildInvoiceInput({ id: 'invoice', clientId: 'birch' });
+
+  await assert.rejects(workspace.run('sales', invoiceCommands.update, input), { field: 'clientId' });
+});
+
 test('voiding an invoice releases its time', async () => {
   const workspace = await createWorkspaceWithTime([{}]);
   await invoiceTime(workspace);

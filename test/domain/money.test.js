@@ -68,7 +68,10 @@ test('arbitrary text gives null or a decimal string that reads as itself', () =>
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('text of a million digits is rejected', () => assert.equal(parseAmount('1'.repeat(1_000_000)), null));
+test('text of over 40 characters is rejected', () => {
+  const amounts = [40, 41, 1_000_000].map((length) => parseAmount('1'.repeat(length)));
+  assert.deepEqual(amounts, ['1'.repeat(40), null, null]);
+});
 
 test('cents survive a round trip through a decimal string', () => {
   fc.assert(

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findUnprintableText } from '../../backend/domain/pdfText.js';
+import { findUnprintableDocumentText } from '../../backend/domain/salesDocuments.js';
 import { drawParagraph } from '../../backend/services/pdf/blocks.js';
 import { renderBrandedPdf } from '../../backend/services/pdf/document.js';
 import { readPdf } from '../support/sales.js';
@@ -32,6 +33,20 @@ test('thousands of blank lines add no pages', async () => {
 
 for (const name of ['张伟', 'محمد', 'דנה', '👍']) {
   test(`${name} is found to be unprintable`, () => assert.equal(findUnprintableText(`Dr ${name} Ltd`), name));
+}
+
+for (const [description, record, parties] of [
+  ['client name', { clientName: '张伟' }],
+  ['line', { lines: [{ desc: '张伟' }] }],
+  ['signer', { signers: [{ name: '张伟' }] }],
+  ['recipient', {}, { contact: { name: '张伟' } }],
+]) {
+  test(`an unprintable ${description} is found before a document is sent`, () => {
+    assert.equal(
+      findUnprintableDocumentText(record, { workspace: { name: 'Test MSP' }, ...parties }),
+      '张伟',
+    );
+  });
 }
 
 test('a PDF with a missing glyph says so in its footer', async () => {

@@ -208,6 +208,8 @@ test('two signers sign on accessible pages, and the app follows each of them', a
     await signerPage.goto(getMailedLink(mail));
     await clickButton(signerPage, 'Read the agreement');
     await signerPage.getByLabel('Your full name').fill(`Signer ${index}`);
+    // Enter must not sign: the button below would be gone.
+    await signerPage.keyboard.press('Enter');
     expect((await new AxeBuilder({ page: signerPage }).analyze()).violations).toEqual([]);
     await clickButton(signerPage, 'Sign the agreement');
     await expect(signerPage.getByRole('heading', { name: 'You have signed' })).toBeVisible();

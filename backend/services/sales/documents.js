@@ -41,7 +41,10 @@ export async function createDraft(context, documentType, input) {
 
 export async function updateDraft(context, documentType, input) {
   const { store } = context;
-  await getDraft(store, documentType, input.id);
+  const draft = await getDraft(store, documentType, input.id);
+  if (input.clientId !== draft.clientId && DOCUMENT_TYPES[documentType].isClientFixed(draft)) {
+    throw new CommandError('invalid', `This ${documentType} must stay with ${draft.clientName}.`, 'clientId');
+  }
   const changes = getDraftChanges(documentType, input, { ...context, ...(await getParties(store, input)) });
   store.update(getDocumentPath(documentType, input.id), changes);
 }

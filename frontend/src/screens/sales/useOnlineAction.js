@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/DialogProvider';
@@ -5,10 +6,12 @@ import { useCommands } from '../../hooks/useCommands';
 
 /**
  * `run(command, input, { promptKey, onSuccess })` calls an online command, after asking the question
- * `sales.prompts.<promptKey>` when one is named. `isRunning` drives a button's spinner.
+ * `sales.prompts.<promptKey>` when one is named. `isRunning` drives a button's spinner. `onSuccess` is
+ * skipped once the member has left the screen, so that a late response cannot navigate.
  */
 export function useOnlineAction() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dialogs = useDialogs();
   const { call } = useCommands();
   const [isRunning, setIsRunning] = useState(false);
@@ -25,7 +28,7 @@ export function useOnlineAction() {
     setIsRunning(true);
     const { ok, value } = await call(command, input);
     setIsRunning(false);
-    if (ok) onSuccess?.(value);
+    if (ok && navigation.isFocused()) onSuccess?.(value);
   }
 
   return { isRunning, run };

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SelectField, TextField } from '../../../components';
 import { useQuery } from '../../../hooks/useQuery';
-import { ClientField } from '../../clients/ClientField';
 import { formatTerm } from '../describeRecord';
 import { DraftEditor } from '../editor/DraftEditor';
 import { SignerEditor } from './SignerEditor';
@@ -21,7 +20,6 @@ function AgreementFields({ form }) {
   }));
   return (
     <>
-      <ClientField form={form} name="clientId" onChange={() => form.setValue('contractId', null)} />
       <SelectField
         isClearable
         form={form}
@@ -52,6 +50,7 @@ export function AgreementEditorScreen() {
     <DraftEditor
       type="agreement"
       blankValues={{ contractId, text: '', signers: [] }}
+      clientDependentField="contractId"
       renderFields={(form) => <AgreementFields form={form} />}
     />
   );

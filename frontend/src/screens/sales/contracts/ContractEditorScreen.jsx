@@ -4,11 +4,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, TextField } from '../../../components';
+import { useToday } from '../../../hooks/useToday';
 import { createId } from '../../../services/ids';
 import { ClientField } from '../../clients/ClientField';
 import { SourceRecordLoader } from '../editor/SourceRecordLoader';
 import { useQueuedForm } from '../editor/useQueuedForm';
-import { useToday } from '../../../hooks/useToday';
 import { TermFields } from './TermFields';
 
 const DEFAULT_TERM_MONTHS = 12;

@@ -1,3 +1,5 @@
+import { shiftRenewalDate } from '@rovedesk/backend/domain/contracts.js';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField, TextField } from '../../../components';
 import { useWorkspace } from '../../../hooks/useMember';
@@ -5,6 +7,13 @@ import { useWorkspace } from '../../../hooks/useMember';
 export function TermFields({ form }) {
   const { t } = useTranslation();
   const { currency } = useWorkspace();
+  const [end, renewalDate] = useWatch({ control: form.control, name: ['end', 'renewalDate'] });
+
+  function handleEndChange(newEnd) {
+    const newTerm = { start: form.getValues('start'), end: newEnd };
+    form.setValue('renewalDate', shiftRenewalDate({ end, renewalDate }, newTerm), { shouldValidate: true });
+  }
+
   return (
     <>
       <TextField
@@ -16,7 +25,7 @@ export function TermFields({ form }) {
         hint={t('sales.contract.valueHint')}
       />
       <DateField form={form} name="start" label={t('sales.fields.start')} />
-      <DateField form={form} name="end" label={t('sales.fields.end')} />
+      <DateField form={form} name="end" label={t('sales.fields.end')} onChange={handleEndChange} />
       <DateField
         form={form}
         name="renewalDate"

@@ -2,9 +2,10 @@ import { quoteCommands } from '@rovedesk/backend/domain/commands/quotes.js';
 import { countDaysBetween } from '@rovedesk/backend/domain/dates.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { createId } from '../../../services/ids';
-import { useOnlineAction } from '../useOnlineAction';
 import { useToday } from '../../../hooks/useToday';
+import { createId } from '../../../services/ids';
+import { useHasUnsentChanges } from '../useHasUnsentChanges';
+import { useOnlineAction } from '../useOnlineAction';
 
 function getUrgencyTone(dayCount) {
   if (dayCount <= 7) return 'red';
@@ -15,6 +16,7 @@ function getUrgencyTone(dayCount) {
 export function useRenewal({ id: contractId, renewalDate, renewalQuoteId }) {
   const { t } = useTranslation();
   const { isRunning, run } = useOnlineAction();
+  const hasUnsentChanges = useHasUnsentChanges(contractId);
   const dayCount = countDaysBetween(useToday(), renewalDate);
   const labelKey = dayCount < 0 ? 'sales.contract.renewalOverdue' : 'sales.contract.renewsIn';
   const openQuote = ({ id }) => router.push(`/quotes/${id}`);
@@ -28,6 +30,7 @@ export function useRenewal({ id: contractId, renewalDate, renewalQuoteId }) {
     countdown: { label: t(labelKey, { count: Math.abs(dayCount) }), tone: getUrgencyTone(dayCount) },
     quoteButton: {
       label: t(renewalQuoteId ? 'sales.contract.openQuote' : 'sales.contract.quoteRenewal'),
+      disabled: hasUnsentChanges && !renewalQuoteId,
       isLoading: isRunning,
       onPress: openOrCreateQuote,
     },

@@ -6,12 +6,12 @@ import { ActionSheet, IconButton, Notice, Screen } from '../../../components';
 import { useDialogs } from '../../../context/DialogProvider';
 import { useCommands } from '../../../hooks/useCommands';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { useUnsentItems } from '../../../hooks/useOutbox';
 import { describeRecord } from '../describeRecord';
 import { FooterButtons } from '../FooterButtons';
 import { RECORD_TYPES } from '../recordTypes';
 import { RelatedRecords } from '../RelatedRecords';
 import { SummaryCard } from '../SummaryCard';
+import { useHasUnsentChanges } from '../useHasUnsentChanges';
 import { DeliveryNotices } from './DeliveryNotices';
 import { Timeline } from './Timeline';
 
@@ -39,8 +39,7 @@ export function DocumentScreen({
   const { collection, commands } = RECORD_TYPES[type];
   const routePath = `/${getDocumentPath(type, record.id)}`;
   const isDraft = record.status === 'draft';
-  // The server would send or preview its own, older version of the draft.
-  const hasUnsentEdits = useUnsentItems().some((item) => item.input.id === record.id) && isDraft;
+  const hasUnsentEdits = useHasUnsentChanges(record.id) && isDraft;
 
   async function deleteDraft() {
     const prompt = t('sales.prompts.deleteDraft', { returnObjects: true });

@@ -1,8 +1,10 @@
+import { findUnprintableDocumentText } from '@rovedesk/backend/domain/salesDocuments.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, Text, TextField } from '../../../components';
+import { FormSheet, Notice, Text, TextField } from '../../../components';
 import { useSession } from '../../../context/session';
-import { useCachedRecord } from '../../../hooks/useRecord';
+import { useWorkspace } from '../../../hooks/useMember';
+import { useCachedRecord, useRecord } from '../../../hooks/useRecord';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { ContactField } from '../../clients/ContactField';
 import { RECORD_TYPES } from '../recordTypes';
@@ -11,12 +13,15 @@ import { RECORD_TYPES } from '../recordTypes';
 export function SendSheet({ type, record, onClose }) {
   const { t } = useTranslation();
   const session = useSession();
+  const workspace = useWorkspace();
   const command = RECORD_TYPES[type].commands.send;
   const previousDelivery = record.deliveries.contact;
   const message = previousDelivery?.state === 'failed' ? previousDelivery.message : '';
   const form = useSchemaForm(command.schema, { id: record.id, contactId: record.contactId, message });
   const contactId = useWatch({ control: form.control, name: 'contactId' });
   const contact = useCachedRecord(contactId && `contacts/${contactId}`);
+  const { record: client } = useRecord(`clients/${record.clientId}`);
+  const unprintableText = findUnprintableDocumentText(record, { workspace, client, contact });
 
   return (
     <FormSheet
@@ -35,6 +40,9 @@ export function SendSheet({ type, record, onClose }) {
           hint={contact?.email}
           clientId={record.clientId}
         />
+      )}
+      {unprintableText !== null && (
+        <Notice tone="amber" message={t('sales.document.unprintable', { text: unprintableText })} />
       )}
       <TextField multiline form={form} name="message" label={t('sales.fields.message')} />
     </FormSheet>

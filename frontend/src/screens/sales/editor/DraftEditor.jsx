@@ -1,4 +1,4 @@
-import { getDocumentPath } from '@rovedesk/backend/domain/salesDocuments.js';
+import { DOCUMENT_TYPES, getDocumentPath } from '@rovedesk/backend/domain/salesDocuments.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +6,21 @@ import { FormScreen, Notice } from '../../../components';
 import { useRecord } from '../../../hooks/useRecord';
 import { createId } from '../../../services/ids';
 import { navigateBack } from '../../../utils/navigation';
+import { ClientField } from '../../clients/ClientField';
 import { RECORD_TYPES } from '../recordTypes';
 import { SourceRecordLoader } from './SourceRecordLoader';
 import { useQueuedForm } from './useQueuedForm';
 
-function DraftForm({ type, title, editedId, initialValues, renderFields, renderAccessory, onQueued }) {
+function DraftForm({
+  type,
+  title,
+  editedId,
+  initialValues,
+  clientDependentField,
+  renderFields,
+  renderAccessory,
+  onQueued,
+}) {
   const { t } = useTranslation();
   const { collection, commands } = RECORD_TYPES[type];
   const createTarget = { command: commands.create, editPath: `/${collection}/new` };
@@ -22,6 +32,7 @@ function DraftForm({ type, title, editedId, initialValues, renderFields, renderA
   });
   const { record, status } = useRecord(editedId ? getDocumentPath(type, editedId) : null);
   const isLocked = Boolean(editedId) && (record ? record.status !== 'draft' : status === 'missing');
+  const isClientFixed = record?.status === 'draft' && DOCUMENT_TYPES[type].isClientFixed(record);
 
   async function handleSubmit(values) {
     const id = isLocked ? newId : values.id;
@@ -48,6 +59,12 @@ function DraftForm({ type, title, editedId, initialValues, renderFields, renderA
       onSubmit={handleSubmit}
       onSaved={handleSaved}
     >
+      <ClientField
+        form={form}
+        name="clientId"
+        disabled={isClientFixed}
+        onChange={() => form.setValue(clientDependentField, null)}
+      />
       {renderFields(form)}
     </FormScreen>
   );
@@ -55,7 +72,8 @@ function DraftForm({ type, title, editedId, initialValues, renderFields, renderA
 
 /**
  * Edits the draft that the route's `id` names, or starts one: a copy of `?copyOf=`, or `blankValues` for
- * `?clientId=`. A new draft, copied or not, also gets `freshValues`.
+ * `?clientId=`. A new draft, copied or not, also gets `freshValues`. Choosing a client clears the field
+ * named `clientDependentField`.
  */
 export function DraftEditor({ type, blankValues, freshValues, ...formProps }) {
   const { t } = useTranslation();

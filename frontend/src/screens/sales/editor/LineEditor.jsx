@@ -1,6 +1,6 @@
 import { MAX_LINE_COUNT } from '@rovedesk/backend/domain/lines.js';
 import { queryRecentProducts } from '@rovedesk/backend/domain/queries/salesDocuments.js';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToaster } from '../../../context/ToastProvider';
@@ -8,6 +8,8 @@ import { useQuery } from '../../../hooks/useQuery';
 import { CollapsedLine } from './CollapsedLine';
 import { FieldArrayFrame } from './FieldArrayFrame';
 import { LineFields } from './LineFields';
+
+const FIRST_RENDER_LINE_COUNT = 12;
 
 export function buildBlankLine(taxPct = 0) {
   return { desc: '', qty: '1', unitPrice: '', taxPct: String(taxPct) };
@@ -21,6 +23,8 @@ export function LineEditor({ form }) {
   const { errors } = useFormState({ control: form.control, name: 'lines' });
   const { records: products } = useQuery(queryRecentProducts());
   const [openIndex, setOpenIndex] = useState(fields.length === 1 ? 0 : null);
+  // The lines below the first screenful mount in a background render, after the editor has opened.
+  const mountedLineCount = useDeferredValue(Infinity, FIRST_RENDER_LINE_COUNT);
 
   function addLine() {
     append(buildBlankLine(form.getValues('lines').at(-1)?.taxPct), {
@@ -34,15 +38,17 @@ export function LineEditor({ form }) {
     setOpenIndex(index - 1);
   }
 
+  function restoreLine(index, line) {
+    insert(index, line, { shouldFocus: false });
+    setOpenIndex(index);
+  }
+
   function removeLine(index) {
     const line = form.getValues(`lines.${index}`);
     remove(index);
     setOpenIndex(null);
     if (!line.desc) return;
-    const undoAction = {
-      label: t('common.undo'),
-      onPress: () => insert(index, line, { shouldFocus: false }),
-    };
+    const undoAction = { label: t('common.undo'), onPress: () => restoreLine(index, line) };
     toaster.show({ message: t('sales.lines.removed'), tone: 'blue', actions: [undoAction] });
   }
 
@@ -75,7 +81,7 @@ export function LineEditor({ form }) {
       limitMessage={t('sales.lines.limit', { maxCount: MAX_LINE_COUNT })}
       onAdd={addLine}
     >
-      {fields.map(renderLine)}
+      {fields.slice(0, mountedLineCount).map(renderLine)}
     </FieldArrayFrame>
   );
 }

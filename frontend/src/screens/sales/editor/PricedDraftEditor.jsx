@@ -3,9 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField, TextField } from '../../../components';
 import { useDeviceValue } from '../../../hooks/useDeviceValue';
-import { ClientField } from '../../clients/ClientField';
-import { ContactField } from '../../clients/ContactField';
 import { useToday } from '../../../hooks/useToday';
+import { ContactField } from '../../clients/ContactField';
 import { DraftEditor } from './DraftEditor';
 import { buildBlankLine, LineEditor } from './LineEditor';
 import { LiveTotal } from './LiveTotal';
@@ -21,7 +20,6 @@ export function PricedDraftEditor({ type, dateField, defaultDayCount }) {
   function renderFields(form) {
     return (
       <>
-        <ClientField form={form} name="clientId" onChange={() => form.setValue('contactId', null)} />
         <ClientContactField form={form} />
         <TextField form={form} name="title" label={t('sales.fields.title')} />
         <LineEditor form={form} />
@@ -42,6 +40,7 @@ export function PricedDraftEditor({ type, dateField, defaultDayCount }) {
       type={type}
       blankValues={{ contactId: null, lines: [buildBlankLine(lastUsed.taxPct)], terms: lastUsed.terms }}
       freshValues={{ [dateField]: addDays(today, defaultDayCount) }}
+      clientDependentField="contactId"
       renderFields={renderFields}
       renderAccessory={(form) => <LiveTotal form={form} />}
       onQueued={({ terms, lines }) => setLastUsed({ terms, taxPct: lines[0].taxPct })}

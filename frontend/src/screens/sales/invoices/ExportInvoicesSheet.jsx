@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DateField, FormSheet } from '../../../components';
 import { useSession } from '../../../context/session';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { shareFile } from '../../../services/shareFile';
 import { useToday } from '../../../hooks/useToday';
+import { shareFile } from '../../../services/shareFile';
 
 const DEFAULT_PERIOD_DAYS = 90;
 

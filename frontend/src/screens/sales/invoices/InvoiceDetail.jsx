@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { DatePicker } from '../../../components';
 import { useToaster } from '../../../context/ToastProvider';
 import { useCommands } from '../../../hooks/useCommands';
+import { useToday } from '../../../hooks/useToday';
 import { DocumentScreen } from '../document/DocumentScreen';
 import { LineTable } from '../document/LineTable';
 import { SendSheet } from '../document/SendSheet';
 import { TextSection } from '../TextSection';
 import { useOnlineAction } from '../useOnlineAction';
-import { useToday } from '../../../hooks/useToday';
 
 export function InvoiceDetail({ record: invoice, onDeleted }) {
   const { t } = useTranslation();

@@ -9,10 +9,10 @@ import { useDeviceValue } from '../../../hooks/useDeviceValue';
 import { useServerRead } from '../../../hooks/useFetchedValue';
 import { useWorkspace } from '../../../hooks/useMember';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useToday } from '../../../hooks/useToday';
 import { createId } from '../../../services/ids';
 import { formatDuration, formatMoney } from '../../../utils/format';
 import { ClientField } from '../../clients/ClientField';
-import { useToday } from '../../../hooks/useToday';
 
 const MESSAGE_KEYS_BY_STATUS = { loading: 'sales.unbilled.loading', offline: 'errors.offline' };
 
@@ -20,12 +20,15 @@ function UnbilledTimePreview({ form }) {
   const { t } = useTranslation();
   const { currency } = useWorkspace();
   const [clientId, throughDate] = useWatch({ control: form.control, name: ['clientId', 'throughDate'] });
-  const { value, status } = useServerRead(
+  const { value, fetchStatus } = useServerRead(
     invoiceCommands.previewUnbilledTime,
     clientId && { clientId, throughDate },
   );
   if (!clientId) return null;
-  if (!value) return <Notice tone="grey" message={t(MESSAGE_KEYS_BY_STATUS[status] ?? 'errors.fault')} />;
+  // A cached preview may count time that has been invoiced since.
+  if (fetchStatus !== 'ready') {
+    return <Notice tone="grey" message={t(MESSAGE_KEYS_BY_STATUS[fetchStatus] ?? 'errors.fault')} />;
+  }
 
   const { entryCount, minutes, subtotal, unratedCount, hasMore } = value;
   const figures = {

@@ -5,9 +5,9 @@ import { RecordList, Row, Text } from '../../../components';
 import { useAggregate } from '../../../hooks/useFetchedValue';
 import { useWorkspace } from '../../../hooks/useMember';
 import { useQuery } from '../../../hooks/useQuery';
+import { useToday } from '../../../hooks/useToday';
 import { formatMoney } from '../../../utils/format';
 import { RECORD_TYPES } from '../recordTypes';
-import { useToday } from '../../../hooks/useToday';
 import { RenewalRow } from './RenewalRow';
 import { SalesRow } from './SalesRow';
 
