@@ -72,7 +72,7 @@ function planTicket(date, workspace) {
     repliedAt,
     closedAt,
     isReopened: getRandomFraction('reopening') < 0.06,
-    billable: getRandomFraction('billing') < 0.8,
+    billable: getRandomFraction('billing') < 0.95,
   };
 }
 

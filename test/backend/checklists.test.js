@@ -3,6 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { MAX_STEP_COUNT } from '../../backend/domain/checklists.js';
 import { buildClient } from '../../backend/domain/clients.js';
 import { checklistCommands, processCommands } from '../../backend/domain/commands/checklists.js';
+import { queryProcesses } from '../../backend/domain/queries/checklists.js';
 import { buildTicket } from '../../backend/domain/tickets.js';
 import { startTestBackend } from '../support/backend.js';
 import { LEAVER_TEMPLATE } from '../support/operations.js';
@@ -74,8 +75,16 @@ test('a tick on a deleted run is refused', async () => {
   await assert.rejects(tickItem('tech', 0), /has been deleted/);
 });
 
-test('a viewer cannot tick', async () => {
-  await assert.rejects(tickItem('viewer', 0), { code: 'forbidden' });
+test('a viewer cannot change templates or runs', async () => {
+  for (const command of [...Object.values(processCommands), ...Object.values(checklistCommands)]) {
+    await assert.rejects(workspace.run('viewer', command, {}), { code: 'forbidden' });
+  }
+});
+
+test('every other role can tick', async () => {
+  for (const memberKey of ['owner', 'admin', 'lead', 'tech', 'sales']) {
+    await assert.doesNotReject(tickItem(memberKey, 0));
+  }
 });
 
 test("a run for a ticket takes the ticket's client", async () => {
@@ -111,3 +120,9 @@ for (const [field, fields] of [
     await assert.rejects(saveTemplate(fields), { field });
   });
 }
+
+test('the template picker lists at most 200 templates', async () => {
+  const entries = Array.from({ length: 201 }, (_, index) => [`processes/p${index}`, { sortName: 'leaver' }]);
+  await workspace.seed(Object.fromEntries(entries));
+  assert.equal((await workspace.find(queryProcesses())).length, 200);
+});

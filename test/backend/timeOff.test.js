@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { timeOffCommands } from '../../backend/domain/commands/timeOff.js';
 import { toInstant } from '../../backend/domain/dates.js';
+import { queryAbsences } from '../../backend/domain/queries/hr.js';
 import { startTestBackend } from '../support/backend.js';
 
 const backend = await startTestBackend();
@@ -209,4 +210,12 @@ test('nobody cancels the request of another member', async () => {
 
   for (const memberKey of ['owner', 'tech2'])
     await assert.rejects(cancelLeave({ memberKey }), { code: 'not-owner' });
+});
+
+test('at most 100 absences are listed', async () => {
+  const range = { from: '2030-03-10', to: '2030-03-12' };
+  const entries = Array.from({ length: 101 }, (_, index) => [`absences/a${index}`, range]);
+  await workspace.seed(Object.fromEntries(entries));
+
+  assert.equal((await workspace.find(queryAbsences(range))).length, 100);
 });

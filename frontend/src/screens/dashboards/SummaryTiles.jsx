@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, Icon, IconTile, Row, Text } from '../../components';
 import { LIST_GAP } from '../../config/theme';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { formatMeanDuration, formatPercent } from './figureFormat';
+
+// Scaled with the text, so that large text gets fewer columns.
+const MIN_TILE_WIDTH = 90;
 
 const TILES = [
   { figure: 'opened', field: 'openedCount', format: formatNumber, icon: 'mail-unread', tone: 'blue' },
@@ -25,20 +28,21 @@ const TILES = [
 
 export function SummaryTiles({ dashboard: { summary }, getPressHandler }) {
   const { t } = useTranslation();
-  const tileStyle = useIsTablet() ? styles.quarterWidth : styles.halfWidth;
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const tileStyle = [useIsTablet() ? styles.quarterWidth : styles.halfWidth, { minWidth }];
   const tiles = TILES.map((tile) => ({ ...tile, onPress: getPressHandler(tile.figure) }));
   return (
     <Row wrap align="stretch" gap={LIST_GAP}>
       {tiles.map(({ figure, field, format, icon, tone, onPress }) => (
         <Card key={figure} gap={6} onPress={onPress} style={tileStyle}>
-          <Row>
+          <Row wrap>
             <IconTile size={26} name={icon} tone={tone} />
-            <Text variant="smallStrong" color="textSecondary" style={styles.text}>
+            <Text variant="smallStrong" color="textSecondary">
               {t(`dashboards.figures.${figure}`)}
             </Text>
           </Row>
           <Row gap={0}>
-            <Text variant="figure" style={styles.text}>
+            <Text variant="figure" style={styles.value}>
               {format(summary[field])}
             </Text>
             {onPress && <Icon name="chevron-forward" size={16} color="textMuted" />}
@@ -52,5 +56,5 @@ export function SummaryTiles({ dashboard: { summary }, getPressHandler }) {
 const styles = StyleSheet.create({
   halfWidth: { flexGrow: 1, flexBasis: '40%' },
   quarterWidth: { flexGrow: 1, flexBasis: '22%' },
-  text: { flex: 1 },
+  value: { flex: 1 },
 });

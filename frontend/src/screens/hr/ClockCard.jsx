@@ -1,17 +1,14 @@
 import { shiftCommands } from '@rovedesk/backend/domain/commands/shifts.js';
 import { getWeekStart, getZonedDate, MINUTE_MS } from '@rovedesk/backend/domain/dates.js';
 import { countShiftMinutes } from '@rovedesk/backend/domain/shifts.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, IconTile, Row, Text } from '../../components';
 import { useCommands } from '../../hooks/useCommands';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useWorkspace } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { createId } from '../../services/ids';
 import { formatDateTime, formatDuration } from '../../utils/format';
-
-// The button reverses its action after a tap, so the second tap of a double tap would undo the first.
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 function Total({ label, minutes }) {
   return (
@@ -28,7 +25,6 @@ function Total({ label, minutes }) {
 export function ClockCard({ shifts }) {
   const { t } = useTranslation();
   const { submit } = useCommands();
-  const [isDisabled, setIsDisabled] = useState(false);
   const now = useNow(MINUTE_MS / 4);
   const today = getZonedDate(now, useWorkspace().timeZone);
   const openShift = shifts.find(({ end }) => end === null);
@@ -40,12 +36,10 @@ export function ClockCard({ shifts }) {
       .reduce((total, shift) => total + countShiftMinutes(shift, now), 0);
   }
 
-  function handlePress() {
-    setIsDisabled(true);
-    setTimeout(() => setIsDisabled(false), DOUBLE_TAP_INTERVAL_MS);
+  const handlePress = useDoubleTapGuard(() => {
     const input = { shiftId: openShift?.id ?? createId(), at: Date.now() };
     submit(shiftCommands[action], input, { summary: t(`hr.clock.${action}`) });
-  }
+  });
 
   return (
     <Card gap={16}>
@@ -66,7 +60,6 @@ export function ClockCard({ shifts }) {
         variant={openShift ? 'secondary' : 'primary'}
         icon={openShift ? 'log-out-outline' : 'log-in-outline'}
         label={t(`hr.clock.${action}`)}
-        disabled={isDisabled}
         onPress={handlePress}
       />
     </Card>

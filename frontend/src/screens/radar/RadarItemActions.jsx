@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Button, OptionSheet, Row } from '../../components';
 import { useToaster } from '../../context/ToastProvider';
 import { useCommands } from '../../hooks/useCommands';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { createId } from '../../services/ids';
 
 const MUTE_DURATIONS_MS = { hour: HOUR_MS, fourHours: 4 * HOUR_MS, day: DAY_MS, week: MAX_MUTE_MS };
@@ -45,6 +46,11 @@ export function RadarItemActions({ item }) {
     if (ok) toaster.show({ message: t(`operations.radar.outcomes.${status}`), actions: [undoAction] });
   }
 
+  const handleAction = useDoubleTapGuard((action) => {
+    if (action === 'mute') setIsMuteSheetOpen(true);
+    else changeStatus(STATUSES_BY_ACTION[action]);
+  });
+
   async function createTicket() {
     const input = { itemId: item.id, ticketId: createId() };
     const { ok } = await submit(radarCommands.createTicket, input, {
@@ -61,9 +67,7 @@ export function RadarItemActions({ item }) {
             key={action}
             variant="secondary"
             label={t(`operations.radar.actions.${action}`)}
-            onPress={() =>
-              action === 'mute' ? setIsMuteSheetOpen(true) : changeStatus(STATUSES_BY_ACTION[action])
-            }
+            onPress={() => handleAction(action)}
             style={styles.action}
           />
         ))}
