@@ -39,6 +39,9 @@ async function attemptJob(scope, jobId) {
   const job = await leaseJob(scope, jobId);
   if (!job) return false;
   try {
+    // A run that crashes or times out throws nothing, and would otherwise block its queue for ever.
+    if (job.attemptCount > MAX_JOB_ATTEMPTS && !job.mailBodyStarted)
+      throw new Error(`The lease expired on attempt ${job.attemptCount - 1}`);
     await jobHandlers[job.type].run({ ...scope, job }, job.payload);
     await scope.transact(({ store }) => store.delete(`jobs/${jobId}`));
   } catch (error) {

@@ -173,3 +173,16 @@ test('a partly refused reply is sent and names the refused address', async () =>
   assert.equal(sendState, 'sent');
   assert.deepEqual(sendError, { code: 'partial', message: 'The mail server refused lee@alder.example.' });
 });
+
+test('a delivery whose last attempt crashed fails, and the next mail of its ticket leaves', async () => {
+  const { workspace, sendMessage, getMessage } = await openConversation();
+  const crashedId = await sendMessage();
+  const job = (await workspace.list('jobs')).find(({ type }) => type === 'message.deliver');
+  await workspace.seed({ [`jobs/${job.id}`]: { ...job, attemptCount: MAX_JOB_ATTEMPTS } });
+  const nextId = await sendMessage();
+
+  await workspace.drainJobs();
+
+  assert.equal((await getMessage(crashedId)).sendState, 'failed');
+  assert.equal((await getMessage(nextId)).sendState, 'sent');
+});

@@ -58,6 +58,13 @@ It=92s =8030`);
   assert.deepEqual([from.name, subject, bodyText], Array(3).fill('It’s €30'));
 });
 
+for (const encoding of ['utf8', 'latin1']) {
+  test(`${encoding} text with no declared charset is readable`, async () => {
+    const { bodyText } = await readMail(Buffer.from('From: dana@alder.example\n\nGrüße', encoding));
+    assert.equal(bodyText, 'Grüße');
+  });
+}
+
 describe('reads a saved file like the original', () => {
   const sources = {
     'with a BOM': `\uFEFF${SIMPLE_MAIL}`,

@@ -1,4 +1,3 @@
-import { ticketCommands } from '../../backend/domain/commands/tickets.js';
 import { seedTickets } from '../support/tickets.js';
 import { expect, getVisibleText, test } from './fixtures.js';
 
@@ -66,18 +65,15 @@ test('a refused change shows its reason in the Outbox and can be discarded', asy
   workspace,
   openApp,
 }) => {
-  const [ticketId] = await seedTickets(workspace, [{}]);
-  const { page, goOffline, goOnline } = await openApp('tech', `/tickets/${ticketId}`);
-  await getButton(page, 'More actions').click();
-  await goOffline();
-  await getButton(page, 'Take').click();
-  await workspace.run('tech2', ticketCommands.take, { ticketId, seenAssigneeId: null });
+  const { page, goOnline } = await queueNoteOffline(workspace, openApp);
+  const { transact } = await workspace.openScope();
+  await transact(({ store }) => store.delete('tickets/ticket-0'));
   await getButton(page, 'View').click();
   await expect(getVisibleText(page, 'Waiting', { exact: true })).toBeVisible();
 
   await goOnline();
   await expect(getVisibleText(page, 'Failed', { exact: true })).toBeVisible();
-  await expect(getVisibleText(page, 'Tom Tanaka').first()).toBeVisible();
+  await expect(getVisibleText(page, 'no longer exists').first()).toBeVisible();
   await getButton(page, 'Discard').click();
   await getButton(page.getByRole('dialog'), 'Discard').click();
 

@@ -7,7 +7,7 @@ import { useSession } from '../../context/session';
 import { defineStyles } from '../../context/theme';
 import { useTeam } from '../../hooks/useTeam';
 import { formatTime } from '../../utils/format';
-import { FailedItemNotice } from '../composer/FailedItemNotice';
+import { FailedItemNotice } from '../outbox/FailedItemNotice';
 import { HighlightedText } from '../search/HighlightedText';
 import { formatNames } from './formatNames';
 import { ReactionChips } from './ReactionChips';

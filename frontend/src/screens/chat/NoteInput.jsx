@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Input, Row } from '../../components';
 import { GUTTER } from '../../config/theme';
 import { defineStyles } from '../../context/theme';
-import { useTextInsertion } from '../composer/useTextInsertion';
+import { useTextInsertion } from '../../hooks/useTextInsertion';
 import { MentionPicker } from './MentionPicker';
 
 /** The amber note field, with its mention picker and its Send or Save button. */

@@ -1,7 +1,7 @@
 import { useImperativeHandle } from 'react';
 import { useController } from 'react-hook-form';
 import { TextField } from '../../components';
-import { useTextInsertion } from './useTextInsertion';
+import { useTextInsertion } from '../../hooks/useTextInsertion';
 
 /** A multiline TextField whose `ref` has `insertText(text)`, which inserts at the cursor. */
 export function InsertableTextField({ ref, onEdit, ...props }) {

@@ -9,7 +9,7 @@ import { useCommands } from '../../hooks/useCommands';
 import { usePermission } from '../../hooks/useMember';
 import { restoreDraft, toResendInput } from '../../services/replyDrafts';
 import { openComposer } from './composerModes';
-import { FailedItemNotice } from './FailedItemNotice';
+import { FailedItemNotice } from '../outbox/FailedItemNotice';
 
 const APPEARANCE_BY_STATE = {
   queued: { icon: 'time-outline', tone: 'amber' },

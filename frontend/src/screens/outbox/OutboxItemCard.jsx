@@ -23,17 +23,19 @@ export function OutboxItemCard({ item }) {
 
   return (
     <Card gap={12}>
-      <Row gap={12}>
+      <Row gap={12} align="flex-start">
         <IconTile name={icon} tone={tone} />
-        <Column grow>
+        <Column grow gap={4}>
           <Text variant="bodyStrong" numberOfLines={3}>
             {item.summary}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {formatDateTime(item.createdAt)}
-          </Text>
+          <Row wrap gap={6}>
+            <Badge tone={tone} label={t(`outbox.states.${item.state}`)} />
+            <Text variant="caption" color="textMuted">
+              {formatDateTime(item.createdAt)}
+            </Text>
+          </Row>
         </Column>
-        <Badge tone={tone} label={t(`outbox.states.${item.state}`)} />
       </Row>
       {item.error && <Notice tone="red" message={getErrorMessage(item.error)} />}
       <Row wrap justify="flex-end">

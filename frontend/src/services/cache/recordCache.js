@@ -88,13 +88,18 @@ export function createRecordCache(diskCache) {
     if (record) diskCache.put(path, record);
   }
 
-  /** Merges an applied item into the records that no listener has refreshed. */
+  /** Merges an applied item into the records that no listener has refreshed, and returns their paths. */
   function settleItem(item) {
+    const mergedPaths = [];
     for (const patch of item.patches) {
       const { collection, id } = splitPath(patch.path);
       const record = getServerRecords(collection)[id] ?? null;
-      if (!hasCaughtUp(patch, item, record)) saveRecord(patch.path, applyPatch(record, patch));
+      if (hasCaughtUp(patch, item, record)) continue;
+      const mergedRecord = applyPatch(record, patch);
+      saveRecord(patch.path, mergedRecord);
+      if (mergedRecord) mergedPaths.push(patch.path);
     }
+    return mergedPaths;
   }
 
   function getRecord(path) {
