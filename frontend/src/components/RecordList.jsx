@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { GUTTER, LIST_GAP, READABLE_WIDTH } from '../config/theme';
+import { KEYBOARD_SCROLLING } from './Screen';
 import { EmptyState, ResultState } from './States';
 
 const getRowKey = (row) => row.id;
@@ -29,6 +30,7 @@ export function RecordList({ result, rows = result.records, renderRow, empty, he
   const placeholder = result.status === 'ready' ? <EmptyState {...empty} /> : <ResultState {...result} />;
   return (
     <FlashList
+      {...KEYBOARD_SCROLLING}
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowType}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -17,6 +17,9 @@ import { Text } from './Text';
 
 // Keeps the focused field and its error above the footer while the keyboard is open.
 const KEYBOARD_CLEARANCE = 110;
+
+/** Lets a browser's keyboard scroll a region that has no focusable content. */
+export const KEYBOARD_SCROLLING = Platform.select({ web: { tabIndex: 0 } });
 
 const MAX_LARGE_TITLE_LENGTH = 22;
 
@@ -101,7 +104,7 @@ export function Screen({
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
-            tabIndex={0}
+            {...KEYBOARD_SCROLLING}
             bottomOffset={KEYBOARD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
