@@ -156,6 +156,7 @@ test('a quote accepted by phone is invoiced, sent and marked paid', async ({ wor
   const { page } = await openApp('sales', `/quotes/${await createSentQuote(workspace)}`);
 
   await clickButton(page, 'Record decision');
+  await chooseOption(page, 'Decision', 'Accepted');
   await clickButton(page, 'Save');
   await clickButton(page, 'Create invoice');
   await clickButton(page, 'Send invoice');

@@ -26,6 +26,7 @@ input, textarea { display: block; width: 100%; padding: 0.75rem; border: 1px sol
 textarea { resize: vertical; }
 [aria-invalid="true"] { border: 2px solid ${tones.red.text}; }
 button, .button { display: block; min-height: 3rem; padding: 0.75rem 1rem; border: 0; border-radius: 0.75rem; background: ${colors.accent}; color: ${colors.onAccent}; font: inherit; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer; }
+[hidden] { display: none; }
 button:active, .button:active { opacity: 0.7; }
 :focus-visible { outline: 3px solid ${colors.primary}; outline-offset: 2px; }
 .secondary { background: ${colors.primaryTint}; color: ${colors.primary}; }

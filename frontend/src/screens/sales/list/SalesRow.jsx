@@ -9,9 +9,10 @@ import { listUnfinishedDeliveries } from '../document/DeliveryNotices';
 import { StatusBadge } from '../StatusBadge';
 
 export function RowHeading({ record, figure }) {
+  const styles = useRowStyles();
   return (
-    <Row align="flex-start" gap={12}>
-      <Column grow>
+    <Row wrap align="flex-start">
+      <Column style={styles.names}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {record.title}
         </Text>
@@ -19,7 +20,7 @@ export function RowHeading({ record, figure }) {
           {record.clientName}
         </Text>
       </Column>
-      <Text variant="bodyStrong" style={useRowStyles().figure}>
+      <Text variant="bodyStrong" style={styles.figure}>
         {figure}
       </Text>
     </Row>
@@ -47,5 +48,7 @@ export const SalesRow = memo(function SalesRow({ type, record, isSelected, onOpe
 
 export const useRowStyles = defineStyles(({ colors }) => ({
   selected: { borderColor: colors.primary },
-  figure: { maxWidth: '50%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  // A figure too wide for the rest of the row moves below the names instead of breaking between digits.
+  names: { flexBasis: '55%', flexGrow: 1, flexShrink: 1 },
+  figure: { fontVariant: ['tabular-nums'] },
 }));

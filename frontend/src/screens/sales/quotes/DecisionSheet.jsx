@@ -10,7 +10,7 @@ export function DecisionSheet({ quote, onClose }) {
   const command = quoteCommands.recordDecision;
   const form = useSchemaForm(command.schema, {
     id: quote.id,
-    status: 'accepted',
+    status: null,
     name: quote.contactName,
     note: '',
   });
