@@ -26,7 +26,7 @@ const ACTIONS_BY_STATUS = {
   resolved: ['reopen'],
 };
 
-export function RadarItemActions({ item }) {
+export function RadarStatusButtons({ item }) {
   const { t } = useTranslation();
   const { submit } = useCommands();
   const toaster = useToaster();
@@ -51,14 +51,6 @@ export function RadarItemActions({ item }) {
     else changeStatus(STATUSES_BY_ACTION[action]);
   });
 
-  async function createTicket() {
-    const input = { itemId: item.id, ticketId: createId() };
-    const { ok } = await submit(radarCommands.createTicket, input, {
-      summary: t('operations.radar.ticketSummary', { title }),
-    });
-    if (ok) router.push(`/tickets/${input.ticketId}`);
-  }
-
   return (
     <>
       <Row wrap>
@@ -72,9 +64,6 @@ export function RadarItemActions({ item }) {
           />
         ))}
       </Row>
-      {!item.ticketId && (
-        <Button icon="add" label={t('operations.radar.makeTicket')} onPress={createTicket} />
-      )}
       {isMuteSheetOpen && (
         <OptionSheet
           title={t('operations.radar.muteTitle')}
@@ -90,6 +79,21 @@ export function RadarItemActions({ item }) {
       )}
     </>
   );
+}
+
+export function RadarTicketButton({ item }) {
+  const { t } = useTranslation();
+  const { submit } = useCommands();
+
+  async function createTicket() {
+    const input = { itemId: item.id, ticketId: createId() };
+    const { ok } = await submit(radarCommands.createTicket, input, {
+      summary: t('operations.radar.ticketSummary', { title: getRadarTitle(item) }),
+    });
+    if (ok) router.push(`/tickets/${input.ticketId}`);
+  }
+
+  return <Button icon="add" label={t('operations.radar.makeTicket')} onPress={createTicket} />;
 }
 
 const styles = StyleSheet.create({ action: { flexGrow: 1 } });

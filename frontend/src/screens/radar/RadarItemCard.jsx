@@ -41,4 +41,4 @@ export const RadarItemCard = memo(function RadarItemCard({ item, isSelected, onP
   );
 });
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row' }, title: { flex: 1 } });
+const styles = StyleSheet.create({ card: { flexDirection: 'row' }, title: { flex: 1, minWidth: 0 } });

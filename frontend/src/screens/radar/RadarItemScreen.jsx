@@ -7,7 +7,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDateTime } from '../../utils/format';
 import { LinkedTicket } from '../ticket/LinkedTicket';
-import { RadarItemActions } from './RadarItemActions';
+import { RadarStatusButtons, RadarTicketButton } from './RadarItemActions';
 import { RadarItemCard } from './RadarItemCard';
 
 function AffectedRecords({ item }) {
@@ -75,13 +75,15 @@ export function RadarItemDetail({ itemId }) {
   const item = result.record;
   if (!item) return <StateScreen title={t('operations.radar.itemTitle')} result={result} />;
 
+  const isActionable = canAct && !hasRecovered(item);
   return (
     <Screen
       title={t('operations.radar.itemTitle')}
       subtitle={t(`operations.radar.sources.${item.source}`)}
-      footer={canAct && !hasRecovered(item) && <RadarItemActions item={item} />}
+      footer={isActionable && !item.ticketId && <RadarTicketButton item={item} />}
     >
       <RadarItemCard item={item} />
+      {isActionable && <RadarStatusButtons item={item} />}
       {item.ticketId && <LinkedTicket ticketId={item.ticketId} />}
       <AffectedRecords item={item} />
       <Timeline item={item} />
