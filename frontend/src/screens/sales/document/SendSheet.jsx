@@ -1,3 +1,4 @@
+import { CommandError } from '@rovedesk/backend/domain/errors.js';
 import { findUnprintableDocumentText } from '@rovedesk/backend/domain/salesDocuments.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { useCachedRecord, useRecord } from '../../../hooks/useRecord';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { ContactField } from '../../clients/ContactField';
 import { RECORD_TYPES } from '../recordTypes';
+import { useHasUnsentChanges } from '../useHasUnsentChanges';
 
 /** Mails a document: an agreement to its signers, any other to a chosen contact. */
 export function SendSheet({ type, record, onClose }) {
@@ -22,13 +24,20 @@ export function SendSheet({ type, record, onClose }) {
   const contact = useCachedRecord(contactId && `contacts/${contactId}`);
   const { record: client } = useRecord(`clients/${record.clientId}`);
   const unprintableText = findUnprintableDocumentText(record, { workspace, client, contact });
+  const hasUnsentContactChanges = useHasUnsentChanges(contactId) && Boolean(contactId);
+
+  function sendDocument(values) {
+    if (hasUnsentContactChanges)
+      throw new CommandError('unsent', t('sales.document.unsentContact'), 'contactId');
+    return session.call(command, values);
+  }
 
   return (
     <FormSheet
       form={form}
       title={t(`sales.${type}.send`)}
       submitLabel={t('sales.document.send')}
-      onSubmit={(values) => session.call(command, values)}
+      onSubmit={sendDocument}
       onClose={onClose}
     >
       <Text color="textSecondary">{t(`sales.${type}.sendHint`)}</Text>
