@@ -28,6 +28,11 @@ function SwipeHint({ action, icon, tone, justify }) {
 const renderTakeHint = () => <SwipeHint action="take" icon="hand-right" tone="green" justify="flex-start" />;
 const renderSnoozeHint = () => <SwipeHint action="snooze" icon="moon" tone="amber" justify="flex-end" />;
 
+// A browser follows a touch with a click, which would press whatever the row has just opened under it.
+function preventEmulatedClick(event) {
+  if (event.cancelable) event.preventDefault();
+}
+
 /**
  * An Inbox row: swipe right takes, swipe left snoozes, and a long press selects. `isHighlighted` marks a
  * ticket that is selected or open beside the list.
@@ -96,6 +101,7 @@ export const SwipeableTicketRow = memo(function SwipeableTicketRow({
         tabIndex={0}
         underlayColor={colors.text}
         delayLongPress={LONG_PRESS_DELAY_MS}
+        onTouchEnd={preventEmulatedClick}
         onPress={handlers.activate}
         onLongPress={canEdit ? handleLongPress : undefined}
       >
