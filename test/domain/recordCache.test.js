@@ -138,18 +138,3 @@ test('a dropped listener is reported and then resubscribes', async (context) => 
   assert.deepEqual(Object.values(liveQueries.store.getState()), [{ state: 'dropped' }]);
   await waitUntil(() => listeners.length === 2);
 });
-
-for (const [description, writtenAt, expectedListenCount] of [
-  ['missed an applied write is restarted', 9, 2],
-  ['delivered an applied write is left running', 10, 1],
-]) {
-  test(`a listener that ${description}`, async () => {
-    const { emitSnapshot, settleItem, listeners, liveQueries } = await openTestCache();
-    const patches = [updateRecord('tickets/a', { priority: 'high' })];
-    emitSnapshot([buildTicket('a', { writtenAt })]);
-
-    settleItem({ state: 'applied', writtenAt: 10, patches }).forEach(liveQueries.restartForRecord);
-
-    assert.equal(listeners.length, expectedListenCount);
-  });
-}

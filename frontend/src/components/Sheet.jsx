@@ -92,7 +92,7 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.border,
   },
   header: { paddingLeft: GUTTER, paddingRight: 6, paddingVertical: 2 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   bar: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
   content: { gap: 14, paddingHorizontal: GUTTER, paddingVertical: 8 },
 }));

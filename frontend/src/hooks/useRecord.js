@@ -15,7 +15,10 @@ export function useCachedRecord(path) {
 /** Serves the record at `path` from the cache, then live. `status` is also `missing` when it does not exist. */
 export function useRecord(path) {
   const record = useCachedRecord(path);
-  const { status, retry } = useListener(path && RECORD_PATH_PATTERN.test(path) ? splitPath(path) : null);
+  // A listener that starts while its record's create is committing can go on reporting it as missing.
+  const isAwaitingCreate = Boolean(record?.pending) && record.pending.state !== 'applied';
+  const shouldListen = path && RECORD_PATH_PATTERN.test(path) && !isAwaitingCreate;
+  const { status, retry } = useListener(shouldListen ? splitPath(path) : null);
   if (record) return { record, status: 'ready', isSynced: status === 'ready', retry };
   return { record, status: status === 'ready' ? 'missing' : status, isSynced: status === 'ready', retry };
 }

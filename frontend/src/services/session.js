@@ -22,13 +22,13 @@ export async function openSession({ firebase, storage, media, createId, workspac
 
   const diskCache = await loadDiskCache(openStorage('cache'));
   const recordCache = createRecordCache(diskCache);
-  const liveQueries = createLiveQueries({ source, recordCache, diskCache });
   const deviceValues = await loadDeviceValues(openStorage('values'));
   const outbox = await loadOutbox({
     storage: openStorage('outbox'),
     transport: createTransport({ sendRequest, source, connection, media, createId }),
-    onSettled: (item) => recordCache.settleItem(item).forEach(liveQueries.restartForRecord),
+    onSettled: recordCache.settleItem,
   });
+  const liveQueries = createLiveQueries({ source, recordCache, diskCache });
   recordCache.setOutboxItems(outbox.store.getState().items);
 
   const cleanups = [

@@ -1,4 +1,3 @@
-import { splitPath } from '@rovedesk/backend/domain/paths.js';
 import { compareRecords, matchesQuery } from '@rovedesk/backend/domain/queries/evaluateQuery.js';
 import { createStore } from 'zustand/vanilla';
 
@@ -83,17 +82,6 @@ export function createLiveQueries({ source, recordCache, diskCache }) {
     );
   }
 
-  /** Restarts the listeners that cover the cached record at `path`, after they missed a write to it. */
-  function restartForRecord(path) {
-    const { collection, id } = splitPath(path);
-    const record = recordCache.getServerRecords(collection)[id];
-    for (const listener of listeners.values()) {
-      const { target } = listener;
-      if (!record || target.collection !== collection) continue;
-      if (target.id ? target.id === id : matchesQuery(record, target)) startListener(listener);
-    }
-  }
-
   function removeListener(listener) {
     stopListener(listener);
     clearTimeout(listener.releaseTimeoutId);
@@ -124,7 +112,6 @@ export function createLiveQueries({ source, recordCache, diskCache }) {
   return {
     store,
     subscribe,
-    restartForRecord,
     stopAll: () => listeners.forEach(stopListener),
     restartAll: () => listeners.forEach(startListener),
     close: () => listeners.forEach(removeListener),

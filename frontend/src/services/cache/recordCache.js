@@ -88,18 +88,13 @@ export function createRecordCache(diskCache) {
     if (record) diskCache.put(path, record);
   }
 
-  /** Merges an applied item into the records that no listener has refreshed, and returns their paths. */
+  /** Merges an applied item into the records that no listener has refreshed. */
   function settleItem(item) {
-    const mergedPaths = [];
     for (const patch of item.patches) {
       const { collection, id } = splitPath(patch.path);
       const record = getServerRecords(collection)[id] ?? null;
-      if (hasCaughtUp(patch, item, record)) continue;
-      const mergedRecord = applyPatch(record, patch);
-      saveRecord(patch.path, mergedRecord);
-      if (mergedRecord) mergedPaths.push(patch.path);
+      if (!hasCaughtUp(patch, item, record)) saveRecord(patch.path, applyPatch(record, patch));
     }
-    return mergedPaths;
   }
 
   function getRecord(path) {
