@@ -36,7 +36,13 @@ export function CountBadge({ count, style }) {
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
+/** `label` is the dot's accessible name. */
+export function UnreadDot({ label }) {
+  return <View role="img" aria-label={label} style={useStyles().unreadDot} />;
+}
+
+const useStyles = defineStyles(({ colors, tones }) => ({
+  unreadDot: { width: 8, height: 8, borderRadius: 4, backgroundColor: tones.blue.text },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

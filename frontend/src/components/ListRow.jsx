@@ -4,7 +4,7 @@ import { Divider, Switch } from 'react-native-paper';
 import { Card } from './Card';
 import { Icon, IconTile } from './Icon';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { GroupHeading, Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A card of rows under an optional `title`. `action` sits at the right of the title. */
@@ -13,9 +13,7 @@ export function RowGroup({ title, action, footer, children }) {
     <Column gap={action ? 2 : 8}>
       {Boolean(title) && (
         <Row wrap justify="space-between" style={styles.caption}>
-          <Text role="heading" aria-level={2} variant="overline" color="textMuted">
-            {title}
-          </Text>
+          <GroupHeading>{title}</GroupHeading>
           {action}
         </Row>
       )}

@@ -33,8 +33,8 @@ export function PdfView({ title, base64, url = `data:application/pdf;base64,${ba
   return (
     <EmptyState
       icon="document-text-outline"
-      title={t('reports.pdf.noViewerTitle')}
-      message={t('reports.pdf.noViewerMessage')}
+      title={t('pdf.noViewerTitle')}
+      message={t('pdf.noViewerMessage')}
     />
   );
 }

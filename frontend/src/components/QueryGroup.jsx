@@ -34,7 +34,7 @@ export function QueryGroup({ title, query, renderRow, emptyLabel, action }) {
       {records.length > rowCount && (
         <Button
           variant="text"
-          label={t('clients.showMore')}
+          label={t('common.showMore')}
           onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
         />
       )}

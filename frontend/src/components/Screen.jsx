@@ -23,7 +23,7 @@ export const KEYBOARD_SCROLLING = Platform.select({ web: { tabIndex: 0 } });
 
 const MAX_LARGE_TITLE_LENGTH = 22;
 
-export function TitleBar({ title, subtitle, actions }) {
+function TitleBar({ title, subtitle, actions }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { hasBackButton } = useScreenFrame();

@@ -6,3 +6,8 @@ import { useColor } from '../context/theme';
 export function Text({ variant = 'body', color = 'text', style, ...props }) {
   return <NativeText {...props} style={[TEXT_VARIANTS[variant], { color: useColor(color) }, style]} />;
 }
+
+/** The uppercase caption above a group of rows. */
+export function GroupHeading(props) {
+  return <Text {...props} role="heading" aria-level={2} variant="overline" color="textMuted" />;
+}

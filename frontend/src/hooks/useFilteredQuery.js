@@ -79,7 +79,7 @@ export function useFilteredQuery(buildQuery, parameters, filter) {
     noMatches: {
       icon: 'search',
       title: t('common.noMatches'),
-      message: t(search.status === 'ready' ? 'clients.noMatchesMessage' : 'clients.noMatchesOffline'),
+      message: t(search.status === 'ready' ? 'common.noMatchesMessage' : 'common.noMatchesOffline'),
     },
   };
 }

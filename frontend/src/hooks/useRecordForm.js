@@ -32,14 +32,14 @@ export function useRecordForm({ record, schema, blankValues, commands, basePath,
     const cachedRecords = Object.values(session.recordCache.store.getState()[collection] ?? {});
     assertUnique({ ...values, id }, cachedRecords);
     if (record) {
-      const options = { summary: t('clients.editSummary', { name }), editPath: `${basePath}/${id}/edit` };
+      const options = { summary: t('form.editSummary', { name }), editPath: `${basePath}/${id}/edit` };
       await session.submit(
         commands.update,
         { id, changes: pickChanges(values) },
         { ...options, replacedItemId: item?.id },
       );
     } else {
-      const options = { summary: t('clients.addSummary', { name }), editPath: `${basePath}/new` };
+      const options = { summary: t('form.addSummary', { name }), editPath: `${basePath}/new` };
       await session.submit(commands.create, { ...values, id }, { ...options, replacedItemId: item?.id });
     }
   }

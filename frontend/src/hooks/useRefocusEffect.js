@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { AppState } from 'react-native';
+import { addForegroundListener } from '../services/foregroundListener';
 
 /** Calls `onRefocus` when the member returns to this screen from another screen or another app. */
 export function useRefocusEffect(onRefocus) {
@@ -11,9 +11,6 @@ export function useRefocusEffect(onRefocus) {
   useEffect(() => {
     if (isFocused && !wasFocused.current) handleRefocus();
     wasFocused.current = isFocused;
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (isFocused && state === 'active') handleRefocus();
-    });
-    return () => subscription.remove();
+    return isFocused ? addForegroundListener(() => handleRefocus()) : undefined;
   }, [isFocused]);
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useToaster } from '../context/ToastProvider';
+import { buildUndoAction } from '../utils/prompts';
 import { useCommands } from './useCommands';
 
 /** Returns a function that queues `command` with `input`, then offers an Undo that queues `undoInput`. */
@@ -10,7 +11,7 @@ export function useUndoableCommand(command) {
 
   return async function submitWithUndo({ input, undoInput, message }) {
     const { ok } = await submit(command, input, { summary: message });
-    const undo = () => submit(command, undoInput, { summary: t('clients.undoSummary', { message }) });
-    if (ok) toaster.show({ message, actions: [{ label: t('common.undo'), onPress: undo }] });
+    const undo = () => submit(command, undoInput, { summary: t('common.undoSummary', { message }) });
+    if (ok) toaster.show({ message, actions: [buildUndoAction(undo)] });
   };
 }

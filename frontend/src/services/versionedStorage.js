@@ -1,7 +1,7 @@
 import { StorageError } from './errors.js';
 
 /** The version of everything stored on the device. A change to a stored shape raises it. */
-export const DEVICE_FORMAT_VERSION = 1;
+const DEVICE_FORMAT_VERSION = 1;
 
 export function serialiseValue(value) {
   return JSON.stringify({ formatVersion: DEVICE_FORMAT_VERSION, value });

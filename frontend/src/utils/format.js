@@ -75,6 +75,20 @@ export function formatNumber(value, options) {
   return numberFormatters.get(key).format(value);
 }
 
+export function formatPercent(percent) {
+  return percent === null ? t('common.noValue') : formatNumber(percent / 100, { style: 'percent' });
+}
+
+export function formatMeanDuration(minutes) {
+  return minutes === null ? t('common.noValue') : formatDuration(minutes);
+}
+
+/** A list's count line, such as "30+ assets", from the plural string `key`. */
+export function formatResultCount(key, { records, hasMore, status }) {
+  if (status !== 'ready') return null;
+  return t(key, { count: records.length, suffix: hasMore ? '+' : '' });
+}
+
 export function formatFileSize(byteCount) {
   const kilobytes = Math.max(1, Math.round(byteCount / 1024));
   if (kilobytes < 1000) return t('common.kilobytes', { size: kilobytes });
@@ -84,4 +98,23 @@ export function formatFileSize(byteCount) {
 /** Returns the `YYYY-MM-DD` date of a Date or instant in the device's zone. */
 export function toDeviceDate(value) {
   return lightFormat(value, 'yyyy-MM-dd');
+}
+
+/** Returns the `HH:mm` clock time of `instant` in the device's zone. */
+export function toDeviceClockTime(instant) {
+  return lightFormat(instant, 'HH:mm');
+}
+
+/** Returns the instant of `clockTime` on `date` in the device's zone. */
+export function toDeviceInstant(date, clockTime) {
+  return parseISO(`${date}T${clockTime}`).getTime();
+}
+
+export function formatTimeZone(timeZone) {
+  return timeZone.replaceAll('_', ' ');
+}
+
+/** Joins the truthy `parts` of a caption with middle dots. */
+export function joinParts(parts) {
+  return parts.filter(Boolean).join(' · ');
 }

@@ -8,3 +8,9 @@ export const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({
   value,
   label: formatDate(addDays(REFERENCE_SUNDAY, value), 'weekday'),
 }));
+
+export function formatWeekdays(weekdays) {
+  return WEEKDAY_OPTIONS.filter(({ value }) => weekdays.includes(value))
+    .map(({ label }) => label)
+    .join(', ');
+}

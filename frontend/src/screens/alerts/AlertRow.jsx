@@ -1,9 +1,8 @@
 import { ALERT_TYPES } from '@rovedesk/backend/domain/alerts.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge, Card, Column, IconTile, Row, Text } from '../../components';
-import { defineStyles } from '../../context/theme';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, Column, IconTile, Row, Text, UnreadDot } from '../../components';
 import { getAlertTypeLabel } from '../../services/alerts/alertDelivery';
 import { formatListTime } from '../../utils/format';
 
@@ -12,7 +11,6 @@ const UNKNOWN_TYPE = { icon: 'notifications', tone: 'primary' };
 
 export const AlertRow = memo(function AlertRow({ alert, onPress }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { icon, tone } = ALERT_TYPES[alert.type] ?? UNKNOWN_TYPE;
   const isUnread = alert.readAt === null;
 
@@ -30,7 +28,7 @@ export const AlertRow = memo(function AlertRow({ alert, onPress }) {
           <Text variant="caption" color="textMuted">
             {formatListTime(alert.createdAt)}
           </Text>
-          {isUnread && <View role="img" aria-label={t('alerts.unread')} style={styles.dot} />}
+          {isUnread && <UnreadDot label={t('alerts.unread')} />}
         </Row>
         <Text variant={isUnread ? 'bodyStrong' : 'body'} numberOfLines={2}>
           {alert.title}
@@ -45,7 +43,4 @@ export const AlertRow = memo(function AlertRow({ alert, onPress }) {
   );
 });
 
-const useStyles = defineStyles(({ tones }) => ({
-  card: { flexDirection: 'row' },
-  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: tones.blue.text },
-}));
+const styles = StyleSheet.create({ card: { flexDirection: 'row' } });

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { useServices } from '../../context/services';
+import { addForegroundListener } from '../../services/foregroundListener';
 
 const permissionStore = createStore(() => ({ permission: null }));
 
@@ -16,10 +16,7 @@ export function useNotificationPermission() {
 
   useEffect(() => {
     refreshPermission(notifications);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') refreshPermission(notifications);
-    });
-    return () => subscription.remove();
+    return addForegroundListener(() => refreshPermission(notifications));
   }, [notifications]);
 
   async function requestPermission() {

@@ -3,6 +3,7 @@ import { countDaysBetween } from '@rovedesk/backend/domain/dates.js';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../components';
 import { useToday } from '../../hooks/useToday';
+import { joinParts } from '../../utils/format';
 
 const TONES_BY_WARRANTY_STATUS = { covered: 'green', ending: 'amber', expired: 'red', unknown: 'grey' };
 
@@ -25,7 +26,7 @@ export function describeAsset(asset, detailField = 'model') {
     icon: 'hardware-chip',
     tone: asset.retired ? 'grey' : 'green',
     label: asset.name,
-    hint: [asset.label, asset[detailField]].filter(Boolean).join(' · '),
+    hint: joinParts([asset.label, asset[detailField]]),
   };
 }
 

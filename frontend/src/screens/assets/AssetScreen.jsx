@@ -8,6 +8,7 @@ import { Button, MenuButton, Notice, Screen, StateScreen } from '../../component
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { useUndoableCommand } from '../../hooks/useUndoableCommand';
+import { joinParts } from '../../utils/format';
 import { TicketGroup } from '../clients/TicketGroup';
 import { TicketSheet } from '../ticket/TicketField';
 import { AssetPasswords } from './AssetPasswords';
@@ -70,7 +71,7 @@ export function AssetDetail({ assetId }) {
   return (
     <Screen
       title={name}
-      subtitle={[asset.label, asset.clientName].filter(Boolean).join(' · ')}
+      subtitle={joinParts([asset.label, asset.clientName])}
       actions={<MenuButton title={name} actions={menuActions} />}
       footer={
         canWorkDesk && (

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Badge, FactRow, ListRow, PlaceholderRow, RowGroup } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
 import { formatDate } from '../../utils/format';
+import { ClientLinkRow } from '../clients/ClientLinkRow';
 import { ContactRow } from '../clients/ContactRow';
 import { useWarranty } from './AssetRow';
 
@@ -43,13 +43,7 @@ export function AssetFacts({ asset }) {
   const { t } = useTranslation();
   return (
     <RowGroup title={t('clients.details')}>
-      <ListRow
-        icon="business"
-        tone="blue"
-        label={asset.clientName}
-        hint={t('clients.client')}
-        onPress={() => router.push(`/client/${asset.clientId}`)}
-      />
+      <ClientLinkRow record={asset} hint={t('clients.client')} />
       {asset.model && <FactRow label={t('assets.model')} value={asset.model} />}
       {asset.serial && <FactRow label={t('assets.serial')} value={asset.serial} />}
       <FactRow label={t('assets.label')} value={asset.label ?? t('assets.labelPending')} />

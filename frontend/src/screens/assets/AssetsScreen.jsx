@@ -20,7 +20,7 @@ import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { useToday } from '../../hooks/useToday';
-import { formatResultCount } from '../../utils/formatResultCount';
+import { formatResultCount, joinParts } from '../../utils/format';
 import { ClientSheet } from '../clients/ClientField';
 import { AssetRow } from './AssetRow';
 import { AssetDetail } from './AssetScreen';
@@ -48,7 +48,7 @@ export function AssetsScreen() {
   const result = useAssets({ view, clientId, filter });
 
   const closeSheet = () => setOpenSheet(null);
-  const clientName = client?.name ?? t('assets.allClients');
+  const clientName = client?.name ?? t('common.allClients');
   const addAction = canEdit && {
     label: t('assets.newAsset'),
     onPress: () => router.push(clientId ? `/asset/new?clientId=${clientId}` : '/asset/new'),
@@ -77,14 +77,14 @@ export function AssetsScreen() {
       detail={selectedId && <AssetDetail key={selectedId} assetId={selectedId} />}
       placeholder={{
         icon: empty.icon,
-        title: t('clients.placeholderTitle'),
+        title: t('common.noSelection'),
         message: t('assets.placeholderMessage'),
       }}
     >
       <Screen
         isScrollable={false}
         title={t('sections.assets')}
-        subtitle={[formatResultCount('assets.count', result), client?.name].filter(Boolean).join(' · ')}
+        subtitle={joinParts([formatResultCount('assets.count', result), client?.name])}
         actions={
           <>
             <IconButton
@@ -133,7 +133,7 @@ export function AssetsScreen() {
         />
         {openSheet === 'client' && (
           <ClientSheet
-            noneLabel={t('assets.allClients')}
+            noneLabel={t('common.allClients')}
             value={clientId}
             onSelect={setClientId}
             onClose={closeSheet}

@@ -4,9 +4,9 @@ import { openSettings } from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { Button, Column, EmptyState, FieldFrame, Input, Notice, Row, Screen } from '../../components';
 import { useToaster } from '../../context/ToastProvider';
+import { addForegroundListener } from '../../services/foregroundListener';
 import { useLabelScanner } from './useLabelScanner';
 import { Viewfinder } from './Viewfinder';
 
@@ -68,13 +68,7 @@ export function ScanScreen() {
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   const { hasForeignCode, handleScan } = useLabelScanner(openLabel);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && refreshPermission(),
-    );
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  useEffect(() => addForegroundListener(refreshPermission), [refreshPermission]);
 
   return (
     <Screen title={t('assets.scan.title')} subtitle={t('assets.scan.hint')}>

@@ -6,7 +6,7 @@ import { Avatar, Column, IconButton, Row, Text } from '../../components';
 import { useSession } from '../../context/session';
 import { defineStyles } from '../../context/theme';
 import { useTeam } from '../../hooks/useTeam';
-import { formatTime } from '../../utils/format';
+import { formatTime, joinParts } from '../../utils/format';
 import { FailedItemNotice } from '../outbox/FailedItemNotice';
 import { HighlightedText } from '../search/HighlightedText';
 import { formatNames } from './formatNames';
@@ -57,7 +57,7 @@ export const NoteBubble = memo(function NoteBubble({ note, isLast, highlight, on
       {!isMine && <Avatar name={authorName} size={32} />}
       <Column grow gap={3} align={isMine ? 'flex-end' : 'flex-start'}>
         <Text variant="caption" color="textMuted">
-          {captionParts.filter(Boolean).join(' · ')}
+          {joinParts(captionParts)}
         </Text>
         <Row gap={0} style={[styles.fullWidth, isMine && styles.reversed]}>
           <View

@@ -18,7 +18,7 @@ import {
 } from '../../components';
 import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { usePermission, useWorkspace } from '../../hooks/useMember';
-import { formatResultCount } from '../../utils/formatResultCount';
+import { formatResultCount } from '../../utils/format';
 import { ClientDetail } from './ClientScreen';
 import { ContactRow } from './ContactRow';
 import { ContactDetail } from './ContactScreen';
@@ -88,7 +88,7 @@ export function ClientsScreen() {
       detail={selectedId && <Detail key={selectedId} id={selectedId} />}
       placeholder={{
         icon: empty.icon,
-        title: t('clients.placeholderTitle'),
+        title: t('common.noSelection'),
         message: t('clients.placeholderMessage'),
       }}
     >

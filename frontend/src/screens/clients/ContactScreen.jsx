@@ -4,11 +4,12 @@ import { queryContactTickets } from '@rovedesk/backend/domain/queries/tickets.js
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, FactRow, ListRow, Row, RowGroup, StateScreen } from '../../components';
+import { Button, FactRow, Row, RowGroup, StateScreen } from '../../components';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { AssetGroup } from '../assets/AssetGroup';
 import { ArchivableScreen } from './ArchivableScreen';
+import { ClientLinkRow } from './ClientLinkRow';
 import { TicketGroup } from './TicketGroup';
 import { useContactActions } from './useContactActions';
 
@@ -53,13 +54,7 @@ export function ContactDetail({ id: contactId }) {
     >
       <ContactButtons contact={contact} />
       <RowGroup title={t('clients.details')}>
-        <ListRow
-          icon="business"
-          tone="blue"
-          label={contact.clientName}
-          hint={t('clients.client')}
-          onPress={() => router.push(`/client/${contact.clientId}`)}
-        />
+        <ClientLinkRow record={contact} hint={t('clients.client')} />
         {contact.email && <FactRow label={t('clients.email')} value={contact.email} />}
         {contact.phone && <FactRow label={t('clients.phone')} value={contact.phone} />}
       </RowGroup>

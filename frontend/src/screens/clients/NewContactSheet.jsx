@@ -15,7 +15,7 @@ export function NewContactSheet({ initialValues, hasClientField, onCreated, onCl
   async function createContact(values) {
     const contact = { ...values, id: createId() };
     await session.submit(contactCommands.create, contact, {
-      summary: t('clients.addSummary', values),
+      summary: t('form.addSummary', values),
       editPath: '/contacts/new',
     });
     await onCreated(contact);

@@ -6,8 +6,7 @@ import {
   Column,
   IconButton,
   Notice,
-  OptionSheet,
-  Pill,
+  OptionPill,
   ResultState,
   Row,
   Screen,
@@ -18,7 +17,7 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { useMember } from '../../hooks/useMember';
 import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import { formatDateRange, formatListTime } from '../../utils/format';
-import { ClientFilterPill } from '../reports/ClientFilterPill';
+import { ClientFilterPill } from '../clients/ClientFilterPill';
 import { LatestReportGroup } from '../reports/LatestReportGroup';
 import { BacklogCard, PipelineCard, WorkloadCard, WorkTypeCard } from './BreakdownCards';
 import { createFigureLinks } from './figureLists';
@@ -27,28 +26,16 @@ import { TrendCard } from './TrendCard';
 
 function PeriodPill({ value, onChange }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const getLabel = (period) => t(`dashboards.periods.${period}`);
   return (
-    <>
-      <Pill
-        icon="calendar-outline"
-        trailingIcon="chevron-down"
-        label={t(`dashboards.periods.${value}`)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={t('dashboards.period')}
-          options={DASHBOARD_PERIODS.map((period) => ({
-            value: period,
-            label: t(`dashboards.periods.${period}`),
-          }))}
-          value={value}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <OptionPill
+      icon="calendar-outline"
+      label={getLabel(value)}
+      title={t('dashboards.period')}
+      options={DASHBOARD_PERIODS.map((period) => ({ value: period, label: getLabel(period) }))}
+      value={value}
+      onSelect={onChange}
+    />
   );
 }
 

@@ -6,7 +6,7 @@ import { useWorkspace } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
-import { formatDateRange } from '../../utils/format';
+import { formatDateRange, joinParts } from '../../utils/format';
 import { useToday } from '../../hooks/useToday';
 import { FIGURE_LISTS, figureParamsSchema } from './figureLists';
 import { ROW_COMPONENTS_BY_COLLECTION } from './FigureRows';
@@ -21,7 +21,7 @@ function useFilterDescription({ figure, from, to, clientId, assigneeId, age, sta
     workload: [assigneeId ? getMemberName(assigneeId) : t('dashboards.workload.unassigned')],
     pipeline: [t(`dashboards.pipeline.stages.${stage}`), PIPELINE_STAGES[stage].isDecided && range],
   };
-  return [...(partsByFigure[figure] ?? [workType, range]), client?.name].filter(Boolean).join(' · ');
+  return joinParts([...(partsByFigure[figure] ?? [workType, range]), client?.name]);
 }
 
 function FigureList({ params }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Skeleton } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
-import { formatDate, formatDateTime } from '../../utils/format';
+import { formatDate, formatDateTime, joinParts } from '../../utils/format';
 import { TicketRow } from '../inbox/TicketRow';
 import { SalesRow } from '../sales/list/SalesRow';
 import { EntryRow } from '../time/EntryRow';
@@ -39,7 +39,7 @@ function TimeEntryRow({ record: entry }) {
     <RowGroup>
       <EntryRow
         entry={entry}
-        caption={captionParts.filter(Boolean).join(' · ')}
+        caption={joinParts(captionParts)}
         onPress={entry.ticketId && (() => openTicket(entry.ticketId))}
       />
     </RowGroup>

@@ -3,8 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, Icon, IconTile, Row, Text } from '../../components';
 import { LIST_GAP } from '../../config/theme';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { formatDuration, formatNumber } from '../../utils/format';
-import { formatMeanDuration, formatPercent } from './figureFormat';
+import { formatDuration, formatMeanDuration, formatNumber, formatPercent } from '../../utils/format';
 
 // Scaled with the text, so that large text gets fewer columns.
 const MIN_TILE_WIDTH = 90;

@@ -2,7 +2,7 @@ import { countRangeDays } from '@rovedesk/backend/domain/periods.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionSheet, Column, Row, Text, Touchable } from '../../components';
+import { ActionSheet, ChartLegend, Column, Row, Text, Touchable } from '../../components';
 import { defineStyles } from '../../context/theme';
 import { formatDate, formatDateRange, formatNumber } from '../../utils/format';
 import { ChartCard } from './ChartCard';
@@ -72,16 +72,12 @@ export function TrendCard({ dashboard: { trend }, getPressHandler }) {
           />
         ))}
       </Row>
-      <Row gap={16} justify="center">
-        {SERIES.map(({ figure }) => (
-          <Row key={figure} gap={6}>
-            <View style={[styles.swatch, styles[figure]]} />
-            <Text variant="caption" color="textSecondary">
-              {t(`dashboards.figures.${figure}`)}
-            </Text>
-          </Row>
-        ))}
-      </Row>
+      <ChartLegend
+        series={SERIES.map(({ figure }) => ({
+          label: t(`dashboards.figures.${figure}`),
+          style: styles[figure],
+        }))}
+      />
       {selectedInterval && (
         <ActionSheet
           title={formatDateRange(selectedInterval)}
@@ -107,5 +103,4 @@ const useStyles = defineStyles(({ colors }) => ({
   opened: { backgroundColor: colors.primary },
   closed: { backgroundColor: colors.accent },
   date: { textAlign: 'center' },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
 }));

@@ -3,14 +3,13 @@ import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, IconButton, Row, Text } from '../../components';
+import { BrandMark, Column, IconButton, Row, Text } from '../../components';
 import { GUTTER } from '../../config/theme';
 import { useScreenFrame } from '../../context/screenFrame';
 import { defineStyles } from '../../context/theme';
 import { useWorkspace } from '../../hooks/useMember';
 import { navigateBack } from '../../utils/navigation';
 import { useUnreadAlerts } from '../alerts/useUnreadAlerts';
-import { BrandMark } from '../shell/BrandMark';
 
 export function HomeHeader() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { queryOpenShifts, queryOwnShifts } from '@rovedesk/backend/domain/queries/hr.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Column, ListRow, RowGroup, Text } from '../../components';
+import { Avatar, Column, GroupHeading, ListRow, RowGroup } from '../../components';
 import { useMember } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useTeam } from '../../hooks/useTeam';
@@ -55,9 +55,7 @@ export function ClockTab() {
         />
       </RowGroup>
       <ClockedInTeammates />
-      <Text role="heading" aria-level={2} variant="overline" color="textMuted">
-        {t('hr.shifts.mine')}
-      </Text>
+      <GroupHeading>{t('hr.shifts.mine')}</GroupHeading>
     </Column>
   );
   return <ShiftList isEditable result={result} header={result.status !== 'loading' && header} />;

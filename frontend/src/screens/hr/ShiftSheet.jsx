@@ -2,8 +2,6 @@ import { shiftCommands } from '@rovedesk/backend/domain/commands/shifts.js';
 import { addDays } from '@rovedesk/backend/domain/dates.js';
 import { clockTimeSchema, dateSchema } from '@rovedesk/backend/domain/schemas.js';
 import { assertShiftIsInPast } from '@rovedesk/backend/domain/shifts.js';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Button, DateField, FormSheet, Row, TimeField } from '../../components';
@@ -11,10 +9,10 @@ import { useDialogs } from '../../context/DialogProvider';
 import { useSession } from '../../context/session';
 import { useCommands } from '../../hooks/useCommands';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { toDeviceClockTime, toDeviceDate, toDeviceInstant } from '../../utils/format';
+import { buildDeletePrompt } from '../../utils/prompts';
 
 const formSchema = z.object({ date: dateSchema, start: clockTimeSchema, end: clockTimeSchema.nullable() });
-
-const toDeviceInstant = (date, clockTime) => parseISO(`${date}T${clockTime}`).getTime();
 
 /** Corrects or deletes one of the member's own shifts. */
 export function ShiftSheet({ shift, onClose }) {
@@ -23,9 +21,9 @@ export function ShiftSheet({ shift, onClose }) {
   const commands = useCommands();
   const dialogs = useDialogs();
   const form = useSchemaForm(formSchema, {
-    date: lightFormat(shift.start, 'yyyy-MM-dd'),
-    start: lightFormat(shift.start, 'HH:mm'),
-    end: shift.end && lightFormat(shift.end, 'HH:mm'),
+    date: toDeviceDate(shift.start),
+    start: toDeviceClockTime(shift.start),
+    end: shift.end && toDeviceClockTime(shift.end),
   });
 
   async function correctShift({ date, start, end }) {
@@ -39,12 +37,9 @@ export function ShiftSheet({ shift, onClose }) {
   }
 
   async function removeShift() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('hr.shifts.deleteTitle'),
-      message: t('hr.shifts.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await dialogs.confirm(
+      buildDeletePrompt({ title: t('hr.shifts.deleteTitle'), message: t('hr.shifts.deleteMessage') }),
+    );
     if (!isConfirmed) return;
     onClose();
     commands.submit(shiftCommands.remove, { shiftId: shift.id }, { summary: t('hr.shifts.delete') });

@@ -2,7 +2,7 @@ import { addDays } from '@rovedesk/backend/domain/dates.js';
 import { queryOwnTimeOff } from '@rovedesk/backend/domain/queries/hr.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, RecordList, Text } from '../../components';
+import { Button, Column, GroupHeading, RecordList } from '../../components';
 import { useMember } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useToday';
@@ -25,9 +25,7 @@ export function TimeOffTab() {
         to={addDays(today, UPCOMING_DAY_COUNT)}
         excludedMemberId={member.id}
       />
-      <Text role="heading" aria-level={2} variant="overline" color="textMuted">
-        {t('hr.timeOff.mine')}
-      </Text>
+      <GroupHeading>{t('hr.timeOff.mine')}</GroupHeading>
     </Column>
   );
 

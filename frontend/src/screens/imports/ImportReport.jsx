@@ -1,8 +1,18 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, ListRow, Notice, RecordList, Row, RowGroup, Text } from '../../components';
+import {
+  Card,
+  Column,
+  GroupHeading,
+  ListRow,
+  Notice,
+  RecordList,
+  Row,
+  RowGroup,
+  Text,
+} from '../../components';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { formatDate, formatNumber } from '../../utils/format';
+import { formatDate, formatNumber, joinParts } from '../../utils/format';
 import { TYPE_APPEARANCE } from './typeAppearance';
 
 const SAMPLE_ROW_COUNT = 3;
@@ -54,15 +64,7 @@ function Report({ notice, newLabel, newCount, storedCount, errors, children }) {
       </Row>
       {children}
       {errors.length > 0 && (
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="overline"
-          color="textMuted"
-          style={{ paddingHorizontal: 4 }}
-        >
-          {t('imports.errorsTitle')}
-        </Text>
+        <GroupHeading style={{ paddingHorizontal: 4 }}>{t('imports.errorsTitle')}</GroupHeading>
       )}
     </Column>
   );
@@ -94,9 +96,7 @@ function SampleRow({ type, row: { fields, clientName } }) {
     warranty,
     username,
   ];
-  return (
-    <ListRow {...TYPE_APPEARANCE[type]} label={name ?? title} hint={details.filter(Boolean).join(' · ')} />
-  );
+  return <ListRow {...TYPE_APPEARANCE[type]} label={name ?? title} hint={joinParts(details)} />;
 }
 
 /** What an import would do. `error` is why its last run was interrupted. */

@@ -1,9 +1,9 @@
 import { getReadMarkPath, isTicketUnread } from '@rovedesk/backend/domain/tickets.js';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, Badge, Column, Icon, Row, Text } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Badge, Column, Icon, Row, Text, UnreadDot } from '../../components';
 import { useSession } from '../../context/session';
-import { defineStyles, useColor } from '../../context/theme';
+import { useColor } from '../../context/theme';
 import { useCachedRecord } from '../../hooks/useRecord';
 import { formatListTime } from '../../utils/format';
 import { SlaBadge } from '../ticket/SlaBadge';
@@ -31,7 +31,6 @@ function StatusBadge({ ticket }) {
 /** The content of a ticket's row. */
 export function TicketSummary({ ticket }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { memberId } = useSession();
   const assignee = useCachedRecord(ticket.assigneeId && `members/${ticket.assigneeId}`);
   const isUnread = isTicketUnread(ticket, useCachedRecord(getReadMarkPath(memberId, ticket.id)), memberId);
@@ -42,7 +41,7 @@ export function TicketSummary({ ticket }) {
     <Column gap={2} style={styles.summary}>
       <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
       <Row gap={6}>
-        {isUnread && <View role="img" aria-label={t('inbox.unread')} style={styles.unreadDot} />}
+        {isUnread && <UnreadDot label={t('inbox.unread')} />}
         <Text variant="bodyStrong" numberOfLines={1} style={[styles.fill, !isUnread && styles.readSubject]}>
           {formatSubject(ticket)}
         </Text>
@@ -80,11 +79,10 @@ export function TicketSummary({ ticket }) {
   );
 }
 
-const useStyles = defineStyles(({ tones }) => ({
+const styles = StyleSheet.create({
   summary: { paddingLeft: 16, paddingRight: 12, paddingVertical: 9 },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
-  unreadDot: { width: 8, height: 8, borderRadius: 4, backgroundColor: tones.blue.text },
   readSubject: { fontWeight: '500' },
   footer: { minHeight: 22, marginTop: 1 },
   fill: { flex: 1 },
-}));
+});

@@ -7,6 +7,7 @@ import {
   Avatar,
   EmptyState,
   formatCount,
+  GroupHeading,
   Icon,
   ListRow,
   Row,
@@ -91,9 +92,7 @@ function ViewList({ value, onSelect }) {
       {matches.slice(0, MAX_SHOWN_VIEWS).map((option, index) => (
         <Fragment key={option.view}>
           {option.group !== 'fixed' && option.group !== matches[index - 1]?.group && (
-            <Text role="heading" aria-level={2} variant="overline" color="textMuted" style={styles.caption}>
-              {t(`inbox.groups.${option.group}`)}
-            </Text>
+            <GroupHeading style={styles.caption}>{t(`inbox.groups.${option.group}`)}</GroupHeading>
           )}
           <ViewRow option={option} isSelected={option.view === value} onSelect={onSelect} />
         </Fragment>

@@ -10,6 +10,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDate } from '../../utils/format';
 import { navigateBack } from '../../utils/navigation';
+import { buildDeletePrompt } from '../../utils/prompts';
 
 function ReviewActions({ reviewId }) {
   const { t } = useTranslation();
@@ -17,12 +18,9 @@ function ReviewActions({ reviewId }) {
   const { submit } = useCommands();
 
   async function removeReview() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('hr.reviews.deleteTitle'),
-      message: t('hr.reviews.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await dialogs.confirm(
+      buildDeletePrompt({ title: t('hr.reviews.deleteTitle'), message: t('hr.reviews.deleteMessage') }),
+    );
     if (!isConfirmed) return;
     navigateBack();
     submit(reviewCommands.remove, { reviewId }, { summary: t('hr.reviews.delete') });

@@ -1,5 +1,5 @@
 import { checklistCommands } from '@rovedesk/backend/domain/commands/checklists.js';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, IconButton, ListRow, RowGroup, Screen, StateScreen, Text } from '../../components';
 import { useCommands } from '../../hooks/useCommands';
@@ -8,6 +8,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDateTime } from '../../utils/format';
 import { navigateBack } from '../../utils/navigation';
+import { ClientLinkRow } from '../clients/ClientLinkRow';
 import { LinkedTicket } from '../ticket/LinkedTicket';
 import { ChecklistProgress } from './ChecklistProgress';
 import { useDeleteAction } from './useDeleteAction';
@@ -96,12 +97,7 @@ export function ChecklistDetail({ id: checklistId, onDeleted }) {
       {checklist.ticketId && <LinkedTicket ticketId={checklist.ticketId} />}
       {checklist.clientId && (
         <RowGroup title={t('clients.client')}>
-          <ListRow
-            icon="business"
-            tone="blue"
-            label={checklist.clientName}
-            onPress={() => router.push(`/client/${checklist.clientId}`)}
-          />
+          <ClientLinkRow record={checklist} />
         </RowGroup>
       )}
     </Screen>

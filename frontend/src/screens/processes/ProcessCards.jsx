@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, IconTile, Row, Text } from '../../components';
-import { formatListTime } from '../../utils/format';
+import { formatListTime, joinParts } from '../../utils/format';
 import { ChecklistProgress } from './ChecklistProgress';
 
 function SummaryCard({ icon, tone, title, hint, isSelected, onPress, children }) {
@@ -31,9 +31,7 @@ export const ChecklistCard = memo(function ChecklistCard({ record: checklist, is
       icon={status === 'complete' ? 'checkmark-done' : 'checkbox'}
       tone={status === 'complete' ? 'green' : 'purple'}
       title={title}
-      hint={[ticketNumber && `#${ticketNumber}`, clientName, formatListTime(createdAt)]
-        .filter(Boolean)
-        .join(' · ')}
+      hint={joinParts([ticketNumber && `#${ticketNumber}`, clientName, formatListTime(createdAt)])}
       isSelected={isSelected}
       onPress={() => onPress(id)}
     >
@@ -51,7 +49,7 @@ export const ProcessCard = memo(function ProcessCard({ record: template, isSelec
       icon="list"
       tone="blue"
       title={template.title}
-      hint={[stepCount, template.description].filter(Boolean).join(' · ')}
+      hint={joinParts([stepCount, template.description])}
       isSelected={isSelected}
       onPress={() => onPress(template.id)}
     />

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { useDialogs } from '../../context/DialogProvider';
 import { useCommands } from '../../hooks/useCommands';
+import { buildDeletePrompt } from '../../utils/prompts';
 
 /** Returns a function that asks, queues the delete `command`, and then calls `onDeleted`. */
 export function useDeleteAction({ command, message, onDeleted }) {
@@ -9,12 +10,7 @@ export function useDeleteAction({ command, message, onDeleted }) {
 
   return async function confirmDelete(title, input) {
     const summary = t('operations.deleteSummary', { title });
-    const prompt = {
-      title: t('operations.deleteTitle', { title }),
-      message,
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    };
+    const prompt = buildDeletePrompt({ title: t('operations.deleteTitle', { title }), message });
     if (!(await dialogs.confirm(prompt))) return;
     const { ok } = await submit(command, input, { summary });
     if (ok) onDeleted();

@@ -10,6 +10,7 @@ import { useToaster } from '../../context/ToastProvider';
 import { useCommands } from '../../hooks/useCommands';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { createId } from '../../services/ids';
+import { buildUndoAction } from '../../utils/prompts';
 
 const MUTE_DURATIONS_MS = { hour: HOUR_MS, fourHours: 4 * HOUR_MS, day: DAY_MS, week: MAX_MUTE_MS };
 
@@ -42,7 +43,7 @@ export function RadarStatusButtons({ item }) {
 
   async function changeStatus(status, mutedUntil = null) {
     const { ok } = await submitStatus(status, mutedUntil);
-    const undoAction = { label: t('common.undo'), onPress: () => submitStatus(item.status, item.mutedUntil) };
+    const undoAction = buildUndoAction(() => submitStatus(item.status, item.mutedUntil));
     if (ok) toaster.show({ message: t(`operations.radar.outcomes.${status}`), actions: [undoAction] });
   }
 

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, IconTile, Row, Text } from '../../components';
-import { formatListTime } from '../../utils/format';
+import { formatListTime, joinParts } from '../../utils/format';
 import { listRadarBadges, SEVERITY_TONES, SOURCE_ICONS } from './radarLabels';
 
 /** A list row that calls `onPress(itemId)`. Without `onPress` it shows the item's text in full. */
 export const RadarItemCard = memo(function RadarItemCard({ item, isSelected, onPress }) {
   const lineLimit = onPress ? 2 : undefined;
-  const location = [item.assetName, item.clientName].filter(Boolean).join(' · ');
+  const location = joinParts([item.assetName, item.clientName]);
   const description = onPress ? location || item.summary : item.summary;
 
   return (

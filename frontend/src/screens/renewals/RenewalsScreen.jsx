@@ -7,7 +7,7 @@ import { Button, Column, FilterPills, RecordList, Row, Screen } from '../../comp
 import { GUTTER } from '../../config/theme';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useWorkspace } from '../../hooks/useMember';
-import { formatDate, formatMoney } from '../../utils/format';
+import { formatDate, formatMoney, joinParts } from '../../utils/format';
 import { useToday } from '../../hooks/useToday';
 import { MonthCalendar } from './MonthCalendar';
 import { RENEWAL_TYPES, RenewalRow } from './RenewalRow';
@@ -65,7 +65,7 @@ export function RenewalsScreen() {
     <Screen
       isScrollable={false}
       title={t('sections.renewals')}
-      subtitle={result.status === 'ready' && subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={result.status === 'ready' && joinParts(subtitleParts)}
       actions={
         month !== getMonth(today) && (
           <Button variant="secondary" label={t('common.today')} onPress={() => showMonth(getMonth(today))} />

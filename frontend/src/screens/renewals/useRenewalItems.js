@@ -3,6 +3,7 @@ import { queryWarrantiesEnding } from '@rovedesk/backend/domain/queries/assets.j
 import { queryContractsRenewing, queryRenewals } from '@rovedesk/backend/domain/queries/contracts.js';
 import { usePermission } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
+import { combineResults } from '../../utils/combineResults';
 
 function toContractItem({ id, title, clientName, renewalDate, valueCents }) {
   return {
@@ -53,16 +54,6 @@ export function useRenewalItems(month) {
     ...warranties.records.map(toWarrantyItem),
   ];
 
-  function loadMore() {
-    contracts.loadMore();
-    warranties.loadMore();
-  }
-
-  return {
-    ...contracts,
-    records: items.sort((left, right) => left.date.localeCompare(right.date)),
-    status: contracts.status === 'ready' ? warranties.status : contracts.status,
-    hasMore: contracts.hasMore || warranties.hasMore,
-    loadMore,
-  };
+  items.sort((left, right) => left.date.localeCompare(right.date));
+  return combineResults(contracts, warranties, items);
 }

@@ -51,7 +51,7 @@ export function NewReportSheet({ initialKind = 'monthly', clientId, onGenerated,
         isClearable
         form={form}
         name="clientId"
-        placeholder={kind === 'monthly' ? t('reports.allClients') : undefined}
+        placeholder={kind === 'monthly' ? t('common.allClients') : undefined}
       />
       <SelectField
         form={form}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Icon, IconTile, Row, Text } from '../../components';
-import { formatDuration } from '../../utils/format';
-import { formatPercent } from '../dashboards/figureFormat';
+import { formatDuration, formatPercent, joinParts } from '../../utils/format';
 import { formatReportClient, formatReportName, REPORT_APPEARANCE } from './reportFormat';
 
 export function ReportCard({ report, isSelected, onPress }) {
@@ -25,7 +24,7 @@ export function ReportCard({ report, isSelected, onPress }) {
             {formatReportName(report)}
           </Text>
           <Text variant="caption" color="textMuted">
-            {highlights.filter(Boolean).join(' · ')}
+            {joinParts(highlights)}
           </Text>
         </Column>
         <Icon name="chevron-forward" size={18} color="textMuted" />

@@ -12,7 +12,7 @@ import {
   useSplitSelection,
 } from '../../components';
 import { useQuery } from '../../hooks/useQuery';
-import { ClientFilterPill } from './ClientFilterPill';
+import { ClientFilterPill } from '../clients/ClientFilterPill';
 import { NewReportSheet } from './NewReportSheet';
 import { ReportCard } from './ReportCard';
 import { ReportDetail } from './ReportScreen';

@@ -17,5 +17,5 @@ export function formatReportName(report) {
 }
 
 export function formatReportClient({ clientName }) {
-  return clientName ?? t('reports.allClients');
+  return clientName ?? t('common.allClients');
 }

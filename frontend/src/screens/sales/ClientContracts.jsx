@@ -49,7 +49,7 @@ export function ClientContracts({ clientId }) {
       {records.length === 0 && (
         <ListRow icon={icon} tone="grey" label={t(PLACEHOLDER_KEYS[status] ?? `states.${status}.title`)} />
       )}
-      {hasMore && <Button variant="text" label={t('sales.showMore')} onPress={loadMore} />}
+      {hasMore && <Button variant="text" label={t('common.showMore')} onPress={loadMore} />}
     </RowGroup>
   );
 }

@@ -21,6 +21,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createId } from '../../services/ids';
 import { navigateBack } from '../../utils/navigation';
+import { buildUndoAction } from '../../utils/prompts';
 import { InsertableTextField } from '../composer/InsertableTextField';
 import { useSavedReplyWrites } from './useSavedReplyWrites';
 
@@ -56,7 +57,7 @@ function SavedReplyForm({ reply, editedItem }) {
     setIsDeleted(true);
     toaster.show({
       message: t('composer.savedReplies.deleted'),
-      actions: [{ label: t('common.undo'), onPress: () => saveReply(reply).catch(toaster.showError) }],
+      actions: [buildUndoAction(() => saveReply(reply).catch(toaster.showError))],
     });
   }
 

@@ -1,6 +1,7 @@
 import { querySavedReplies } from '@rovedesk/backend/domain/queries/savedReplies.js';
 import { useSession } from '../../context/session';
 import { useQuery } from '../../hooks/useQuery';
+import { combineResults } from '../../utils/combineResults';
 
 /** The member's own and the shared replies by title, as one result of useQuery. */
 export function useSavedReplies() {
@@ -10,18 +11,6 @@ export function useSavedReplies() {
   const records = [...personal.records, ...shared.records].sort((left, right) =>
     left.title.localeCompare(right.title),
   );
-  const emptyStatus = personal.status === 'ready' ? shared.status : personal.status;
-
-  function loadMore() {
-    personal.loadMore();
-    shared.loadMore();
-  }
-
-  return {
-    ...shared,
-    records,
-    status: records.length > 0 ? 'ready' : emptyStatus,
-    hasMore: personal.hasMore || shared.hasMore,
-    loadMore,
-  };
+  const result = combineResults(personal, shared, records);
+  return records.length > 0 ? { ...result, status: 'ready' } : result;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Notice, RecordList, Text } from '../../components';
+import { Button, GroupHeading, Notice, RecordList } from '../../components';
 import { ResultRow } from './ResultRow';
 
 function buildResultRows(groups, canShowMore) {
@@ -26,11 +26,7 @@ export function ResultList({ search, selectedId, onOpen, onShowMore, onClearType
     ),
   };
   const renderersByRowType = {
-    heading: ({ type }) => (
-      <Text role="heading" aria-level={2} variant="overline" color="textMuted" style={styles.heading}>
-        {t(`search.types.${type}`)}
-      </Text>
-    ),
+    heading: ({ type }) => <GroupHeading style={styles.heading}>{t(`search.types.${type}`)}</GroupHeading>,
     result: (row) => (
       <ResultRow
         {...row}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, IconTile, Row, Text } from '../../components';
-import { useColor } from '../../context/theme';
 import { useTeam } from '../../hooks/useTeam';
 import { formatListTime } from '../../utils/format';
 import { HighlightedText } from './HighlightedText';
@@ -10,7 +9,6 @@ import { getInactiveLabel, RESULT_TYPES } from './resultTypes';
 export function ResultRow({ type, record, match, queryText, isSelected, onPress }) {
   const { t } = useTranslation();
   const { getMemberName } = useTeam();
-  const borderColor = useColor(isSelected ? 'primary' : 'border');
   const { icon, tone, titleField, getDetail } = RESULT_TYPES[type];
   const highlight = { text: queryText };
   const detail = getDetail(record);
@@ -18,7 +16,7 @@ export function ResultRow({ type, record, match, queryText, isSelected, onPress 
   const author = match.authorId ? getMemberName(match.authorId) : match.authorName;
 
   return (
-    <Card onPress={onPress} style={{ borderColor }}>
+    <Card onPress={onPress} isSelected={isSelected}>
       <Row gap={12} align="flex-start">
         <IconTile name={icon} tone={tone} />
         <Column grow gap={2}>

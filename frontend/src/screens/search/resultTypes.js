@@ -1,8 +1,7 @@
 import { getReference } from '@rovedesk/backend/domain/salesDocuments.js';
 import { t } from 'i18next';
+import { joinParts } from '../../utils/format';
 import { formatClientName, formatTicketNumber } from '../ticket/ticketLabels';
-
-const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
 // How each searchable type is shown. `titleField` is the field that a result has as its title.
 export const RESULT_TYPES = {
@@ -11,28 +10,28 @@ export const RESULT_TYPES = {
     tone: 'blue',
     route: '/tickets',
     titleField: 'subject',
-    getDetail: (ticket) => joinParts(formatTicketNumber(ticket), formatClientName(ticket)),
+    getDetail: (ticket) => joinParts([formatTicketNumber(ticket), formatClientName(ticket)]),
   },
   client: {
     icon: 'business',
     tone: 'primary',
     route: '/client',
     titleField: 'name',
-    getDetail: ({ tier, domains }) => joinParts(tier, domains[0]),
+    getDetail: ({ tier, domains }) => joinParts([tier, domains[0]]),
   },
   contact: {
     icon: 'person',
     tone: 'purple',
     route: '/contacts',
     titleField: 'name',
-    getDetail: ({ clientName, jobTitle }) => joinParts(clientName, jobTitle),
+    getDetail: ({ clientName, jobTitle }) => joinParts([clientName, jobTitle]),
   },
   asset: {
     icon: 'hardware-chip',
     tone: 'green',
     route: '/asset',
     titleField: 'name',
-    getDetail: ({ clientName, model }) => joinParts(clientName, model),
+    getDetail: ({ clientName, model }) => joinParts([clientName, model]),
   },
   vaultEntry: {
     icon: 'key',
@@ -46,7 +45,7 @@ export const RESULT_TYPES = {
     tone: 'green',
     route: '/quotes',
     titleField: 'title',
-    getDetail: (quote) => joinParts(getReference('quote', quote), quote.clientName),
+    getDetail: (quote) => joinParts([getReference('quote', quote), quote.clientName]),
   },
   report: {
     icon: 'document-text',

@@ -3,6 +3,7 @@ import { IconButton, ListRow, RecordList, RowGroup, Screen } from '../../compone
 import { useToaster } from '../../context/ToastProvider';
 import { useCommands } from '../../hooks/useCommands';
 import { usePrefs } from '../../hooks/useMember';
+import { buildUndoAction } from '../../utils/prompts';
 
 export function ImageSendersScreen() {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function ImageSendersScreen() {
 
   async function removeSender(address) {
     const { ok } = await updatePrefs({ imageSenders: imageSenders.filter((sender) => sender !== address) });
-    const undoAction = { label: t('common.undo'), onPress: () => updatePrefs({ imageSenders }) };
+    const undoAction = buildUndoAction(() => updatePrefs({ imageSenders }));
     if (ok) toaster.show({ message: t('settings.senderRemoved'), actions: [undoAction] });
   }
 

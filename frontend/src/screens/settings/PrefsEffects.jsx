@@ -2,7 +2,6 @@ import { updateRecord } from '@rovedesk/backend/domain/patches.js';
 import { getCalendars } from 'expo-localization';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { resolveSections } from '../../config/sections';
 import { useSession } from '../../context/session';
@@ -11,6 +10,7 @@ import { useMember, usePrefs } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { addShortcutListener, setAppShortcuts } from '../../services/appShortcuts';
 import { addSignOutHandler } from '../../services/authState';
+import { addForegroundListener } from '../../services/foregroundListener';
 
 // Runs when this device comes into use, never on a change of prefs: two devices in different zones would
 // otherwise overwrite each other without end.
@@ -29,10 +29,7 @@ function useTimeZoneSync() {
   useEffect(() => {
     if (!isSynced) return undefined;
     saveTimeZone();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') saveTimeZone();
-    });
-    return () => subscription.remove();
+    return addForegroundListener(() => saveTimeZone());
   }, [isSynced]);
 }
 

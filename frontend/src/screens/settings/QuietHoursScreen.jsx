@@ -3,17 +3,15 @@ import { useState } from 'react';
 import { ListRow, OptionSheet, RowGroup, Screen, SwitchRow, TimePicker } from '../../components';
 import { useCommands } from '../../hooks/useCommands';
 import { usePrefs } from '../../hooks/useMember';
-import { formatTime } from '../../utils/format';
-import { WEEKDAY_OPTIONS } from '../../utils/weekdays';
+import { formatTime, formatTimeZone } from '../../utils/format';
+import { formatWeekdays, WEEKDAY_OPTIONS } from '../../utils/weekdays';
 import { SuppressionNotice } from '../alerts/SuppressionNotice';
 
 const EVERY_DAY = WEEKDAY_OPTIONS.map(({ value }) => value);
 
 function formatQuietDays(quietDays) {
   if (quietDays.length === EVERY_DAY.length) return t('settings.everyDay');
-  return WEEKDAY_OPTIONS.filter(({ value }) => quietDays.includes(value))
-    .map(({ label }) => label)
-    .join(', ');
+  return formatWeekdays(quietDays);
 }
 
 export function formatQuietHours({ quietDays, quietStart, quietEnd }) {
@@ -53,7 +51,7 @@ export function QuietHoursScreen() {
       {isEnabled && (
         <RowGroup
           title={t('settings.schedule')}
-          footer={t('settings.quietFooter', { timeZone: timeZone.replaceAll('_', ' ') })}
+          footer={t('settings.quietFooter', { timeZone: formatTimeZone(timeZone) })}
         >
           <ListRow
             icon="moon"

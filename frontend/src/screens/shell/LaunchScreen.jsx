@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../../components';
+import { BrandMark, Text } from '../../components';
 import { useSession } from '../../context/session';
 import { defineStyles } from '../../context/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { BrandMark } from './BrandMark';
 
 function OfflineMessage() {
   const { t } = useTranslation();

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card, Notice, Text } from '../../components';
+import { BrandMark, Card, Notice, Text } from '../../components';
 import { GUTTER } from '../../config/theme';
 import { defineStyles } from '../../context/theme';
 import { useSignIn } from '../../hooks/useSignIn';
-import { BrandMark } from '../shell/BrandMark';
 import { EmailLinkForm } from './EmailLinkForm';
 import { PasswordForm } from './PasswordForm';
 

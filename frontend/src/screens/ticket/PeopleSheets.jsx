@@ -8,6 +8,7 @@ import { useAggregate } from '../../hooks/useFetchedValue';
 import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { useRecords } from '../../hooks/useRecords';
 import { useTeam } from '../../hooks/useTeam';
+import { joinParts } from '../../utils/format';
 import { useDeskMembers } from './useDeskMembers';
 
 /** Returns OptionSheet options for `members`, with the signed-in member first. */
@@ -28,7 +29,7 @@ function WorkloadHint({ member }) {
   const { t } = useTranslation();
   const { value } = useAggregate(queryViewTickets({ view: `member:${member.id}` }));
   const openCountText = value && t('ticket.openCount', { countText: formatCount(value.count) });
-  return [t(`availability.${member.status}`), openCountText].filter(Boolean).join(' · ');
+  return joinParts([t(`availability.${member.status}`), openCountText]);
 }
 
 /** Calls `onSelect(member)`, with `null` for nobody. */

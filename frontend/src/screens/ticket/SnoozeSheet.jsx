@@ -8,8 +8,6 @@ import {
   toInstant,
 } from '@rovedesk/backend/domain/dates.js';
 import { clockTimeSchema, dateSchema } from '@rovedesk/backend/domain/schemas.js';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 import { useState } from 'react';
 import * as z from 'zod';
@@ -17,13 +15,11 @@ import { DateField, FormSheet, ListRow, Sheet, TimeField } from '../../component
 import { useWorkspace } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { formatDateTime, toDeviceDate } from '../../utils/format';
-
-const toDeviceInstant = ({ date, clockTime }) => parseISO(`${date}T${clockTime}`).getTime();
+import { formatDateTime, toDeviceClockTime, toDeviceDate, toDeviceInstant } from '../../utils/format';
 
 const customTimeSchema = z
   .object({ date: dateSchema, clockTime: clockTimeSchema })
-  .refine((values) => toDeviceInstant(values) > Date.now(), {
+  .refine(({ date, clockTime }) => toDeviceInstant(date, clockTime) > Date.now(), {
     path: ['clockTime'],
     error: () => t('ticket.snooze.mustBeFuture'),
   });
@@ -44,14 +40,14 @@ function getPresets(now, workspace) {
 function CustomTimeSheet({ initialInstant, now, onSelect, onClose }) {
   const form = useSchemaForm(customTimeSchema, {
     date: toDeviceDate(initialInstant),
-    clockTime: lightFormat(initialInstant, 'HH:mm'),
+    clockTime: toDeviceClockTime(initialInstant),
   });
   return (
     <FormSheet
       form={form}
       title={t('ticket.snooze.title')}
       submitLabel={t('ticket.actions.snooze')}
-      onSubmit={(values) => onSelect(toDeviceInstant(values))}
+      onSubmit={({ date, clockTime }) => onSelect(toDeviceInstant(date, clockTime))}
       onClose={onClose}
     >
       <DateField form={form} name="date" label={t('ticket.snooze.date')} minDate={toDeviceDate(now)} />

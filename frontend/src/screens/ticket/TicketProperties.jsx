@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
 import { t } from 'i18next';
 import { ListRow, RowGroup } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
 import { useRecords } from '../../hooks/useRecords';
 import { useTeam } from '../../hooks/useTeam';
-import { formatDateTime } from '../../utils/format';
+import { formatDateTime, joinParts } from '../../utils/format';
 import { TicketAssets } from '../assets/TicketAssets';
+import { ClientLinkRow } from '../clients/ClientLinkRow';
 import { ContactRow } from '../clients/ContactRow';
 import { ChecklistGroup } from '../processes/ChecklistGroup';
 import { formatSubject, getTicketTags } from './ticketLabels';
@@ -52,11 +52,7 @@ export function TicketProperties({ ticket, onEdit }) {
       </RowGroup>
       <RowGroup title={t('ticket.groups.people')}>
         {requester && (
-          <PropertyRow
-            field="requester"
-            icon="mail"
-            value={[requester.name, requester.address].filter(Boolean).join(' · ')}
-          />
+          <PropertyRow field="requester" icon="mail" value={joinParts([requester.name, requester.address])} />
         )}
         <PropertyRow
           field="contacts"
@@ -75,15 +71,7 @@ export function TicketProperties({ ticket, onEdit }) {
       </RowGroup>
       {Boolean(clientId || contacts.length) && (
         <RowGroup title={t('ticket.groups.client')}>
-          {clientId && (
-            <ListRow
-              icon="business"
-              tone="blue"
-              label={ticket.clientName}
-              hint={t('ticket.clientHint')}
-              onPress={() => router.push(`/client/${clientId}`)}
-            />
-          )}
+          {clientId && <ClientLinkRow record={ticket} hint={t('ticket.clientHint')} />}
           {contacts.map((contact) => (
             <ContactRow key={contact.id} contact={contact} />
           ))}

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
 import { formatDateTime } from '../../utils/format';
+import { buildUndoAction } from '../../utils/prompts';
 import { formatSubject, formatTicketNumber } from './ticketLabels';
 import {
   buildAssignRequest,
@@ -52,7 +53,7 @@ function createTicketActions(session, toaster) {
     const onUndo = () => undoRequest(request, { itemId, summary, changedTickets }).catch(toaster.showError);
     toaster.show({
       message: summary,
-      actions: [...toastActions, { label: t('common.undo'), onPress: onUndo }],
+      actions: [...toastActions, buildUndoAction(onUndo)],
     });
   }
 
@@ -67,7 +68,7 @@ function createTicketActions(session, toaster) {
     markUnread(ticket) {
       toaster.show({
         message: formatSummary('markUnread', [ticket]),
-        actions: [{ label: t('common.undo'), onPress: () => writeReadMark(ticket, false) }],
+        actions: [buildUndoAction(() => writeReadMark(ticket, false))],
       });
       return writeReadMark(ticket, true);
     },

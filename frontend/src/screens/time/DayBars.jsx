@@ -2,7 +2,7 @@ import { listWeekDates } from '@rovedesk/backend/domain/timesheets.js';
 import { sumEntries } from '@rovedesk/backend/domain/timeEntries.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Row, Text, Touchable } from '../../components';
+import { ChartLegend, Row, Text, Touchable } from '../../components';
 import { defineStyles } from '../../context/theme';
 import { formatDate, formatDuration } from '../../utils/format';
 import { formatHours } from './timeFormat';
@@ -48,16 +48,12 @@ export function DayBars({ weekStart, entries, onSelect }) {
           </Container>
         ))}
       </Row>
-      <Row wrap gap={16} justify="center">
-        {['billable', 'notBillable'].map((name) => (
-          <Row key={name} gap={6}>
-            <View style={[styles.swatch, styles[name]]} />
-            <Text variant="caption" color="textMuted">
-              {t(`time.week.${name}`)}
-            </Text>
-          </Row>
-        ))}
-      </Row>
+      <ChartLegend
+        series={['billable', 'notBillable'].map((name) => ({
+          label: t(`time.week.${name}`),
+          style: styles[name],
+        }))}
+      />
     </>
   );
 }
@@ -75,5 +71,4 @@ const useStyles = defineStyles(({ colors }) => ({
   },
   billable: { backgroundColor: colors.primary },
   notBillable: { backgroundColor: colors.accent },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
 }));

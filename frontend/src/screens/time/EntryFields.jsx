@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Notice, Pill, Row, SwitchField, Text, TextField, TimeField } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
-import { formatDuration, formatTime } from '../../utils/format';
+import { formatDuration, formatTime, formatTimeZone } from '../../utils/format';
 import { formatEntryRange, formatTicketTitle } from './timeFormat';
 import { useOwnWeek } from './useOwnWeek';
 import { WorkTypeField } from './WorkTypeField';
@@ -35,7 +35,7 @@ export function RangeSummary({ form, entry }) {
           duration: formatDuration(roundedMinutes(period.start, period.end, timeIncrement)),
           increment: timeIncrement,
         })}
-        {!isDeviceZone && ` ${t('time.entry.zone', { timeZone: timeZone.replaceAll('_', ' ') })}`}
+        {!isDeviceZone && ` ${t('time.entry.zone', { timeZone: formatTimeZone(timeZone) })}`}
       </Text>
       {overlappingEntry && (
         <Notice

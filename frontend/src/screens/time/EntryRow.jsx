@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Row, Text, Touchable } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
-import { formatDuration } from '../../utils/format';
+import { formatDuration, joinParts } from '../../utils/format';
 import { formatEntryRange, formatTicketTitle } from './timeFormat';
 
 function getBadges(entry, isOverlapping) {
@@ -45,7 +45,7 @@ export function EntryRow({
       </Row>
       <Row wrap gap={2} justify="space-between" style={styles.details}>
         <Text variant="caption" color="textMuted">
-          {[caption, entry.workType].filter(Boolean).join(' · ')}
+          {joinParts([caption, entry.workType])}
         </Text>
         {Boolean(entry.end) && (
           <Text variant="caption" color="textMuted">

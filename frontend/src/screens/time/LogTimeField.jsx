@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Column, FieldFrame, Input, OptionSheet, Pill, Row } from '../../components';
+import { Column, FieldFrame, Input, OptionPill, Pill, Row } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
 import { createId } from '../../services/ids';
 import { formatDuration } from '../../utils/format';
@@ -14,7 +13,6 @@ function TimeDetails({ time, onChange }) {
   const { t } = useTranslation();
   const { workTypes } = useWorkspace();
   const [, setDefaultWorkType] = useDefaultWorkType();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function handleWorkType(workType) {
     setDefaultWorkType(workType);
@@ -23,11 +21,13 @@ function TimeDetails({ time, onChange }) {
 
   return (
     <Row wrap>
-      <Pill
+      <OptionPill
         aria-label={`${t('time.fields.workType')}: ${time.workType}`}
         label={time.workType}
-        trailingIcon="chevron-down"
-        onPress={() => setIsPickerOpen(true)}
+        title={t('time.fields.workType')}
+        options={workTypes.map((workType) => ({ value: workType, label: workType }))}
+        value={time.workType}
+        onSelect={handleWorkType}
       />
       <Pill
         role="checkbox"
@@ -36,15 +36,6 @@ function TimeDetails({ time, onChange }) {
         label={t('time.fields.billable')}
         onPress={() => onChange({ ...time, billable: !time.billable })}
       />
-      {isPickerOpen && (
-        <OptionSheet
-          title={t('time.fields.workType')}
-          options={workTypes.map((workType) => ({ value: workType, label: workType }))}
-          value={time.workType}
-          onSelect={handleWorkType}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
     </Row>
   );
 }

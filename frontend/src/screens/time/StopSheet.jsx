@@ -1,7 +1,7 @@
 import { TIMER_REMINDER_DELAY_MS } from '@rovedesk/backend/domain/timers.js';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, FormSheet, IconTile, Notice, Row, Text, TimeField } from '../../components';
-import { formatDate, formatDuration } from '../../utils/format';
+import { formatDate, formatDuration, joinParts } from '../../utils/format';
 import { DetailFields, RangeSummary } from './EntryFields';
 import { formatTicketTitle } from './timeFormat';
 import { useDeleteEntry } from './useDeleteEntry';
@@ -29,7 +29,7 @@ export function StopSheet({ entry, onClose }) {
             {formatTicketTitle(entry)}
           </Text>
           <Text variant="caption" color="textMuted">
-            {[entry.clientName, formatDate(entry.date, 'day')].filter(Boolean).join(' · ')}
+            {joinParts([entry.clientName, formatDate(entry.date, 'day')])}
           </Text>
         </Column>
         <Text variant="figure">{duration}</Text>

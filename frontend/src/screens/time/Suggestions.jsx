@@ -10,6 +10,7 @@ import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useWorkspace } from '../../hooks/useMember';
 import { createId } from '../../services/ids';
 import { formatDuration } from '../../utils/format';
+import { buildUndoAction } from '../../utils/prompts';
 import { formatTicketTitle } from './timeFormat';
 import { useDefaultWorkType } from './useDefaultWorkType';
 
@@ -36,7 +37,7 @@ export function Suggestions({ date, tickets }) {
       tone: 'green',
       message: t('time.suggestions.logged', { duration }),
       actions: [
-        { label: t('common.undo'), onPress: removeEntry },
+        buildUndoAction(removeEntry),
         { label: t('common.edit'), onPress: () => router.push(`/time-entries/${id}`) },
       ],
     });

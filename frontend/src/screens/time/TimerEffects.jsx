@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../../context/services';
 import { useDeviceValue } from '../../hooks/useDeviceValue';
 import { useRecord } from '../../hooks/useRecord';
+import { addForegroundListener } from '../../services/foregroundListener';
 import { STOPPED_ENTRY_KEY } from '../../services/timer/timerActions';
 import { StopSheet } from './StopSheet';
 import { formatTicketTitle } from './timeFormat';
@@ -33,10 +33,7 @@ function useLockScreenTimer(running) {
 
     enqueueUpdate();
     // iOS starts a Live Activity only in the foreground and ends it after 8 hours; users can dismiss it too.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') enqueueUpdate();
-    });
-    return () => subscription.remove();
+    return addForegroundListener(enqueueUpdate);
   }, [lockScreenTimer, running]);
 }
 

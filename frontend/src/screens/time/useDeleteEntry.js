@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useDialogs } from '../../context/DialogProvider';
 import { useCommands } from '../../hooks/useCommands';
 import { formatDuration } from '../../utils/format';
+import { buildDeletePrompt } from '../../utils/prompts';
 import { formatTicketTitle } from './timeFormat';
 
 /** `deleteEntry()` asks for confirmation, queues the deletion of `entry` and then calls `onDeleted`. */
@@ -13,12 +14,12 @@ export function useDeleteEntry(entry, onDeleted) {
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function deleteEntry() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('time.entry.deleteTitle'),
-      message: t('time.entry.deleteMessage', { duration: formatDuration(entry.minutes) }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await dialogs.confirm(
+      buildDeletePrompt({
+        title: t('time.entry.deleteTitle'),
+        message: t('time.entry.deleteMessage', { duration: formatDuration(entry.minutes) }),
+      }),
+    );
     if (!isConfirmed) return;
     setIsDeleting(true);
     const summary = t('time.summaries.remove', { title: formatTicketTitle(entry) });

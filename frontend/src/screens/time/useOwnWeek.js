@@ -7,6 +7,7 @@ import { useToaster } from '../../context/ToastProvider';
 import { useCommands } from '../../hooks/useCommands';
 import { useQuery } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecord';
+import { buildUndoAction } from '../../utils/prompts';
 import { formatWeek } from './timeFormat';
 
 /** The member's entries and timesheet for the week that begins on `weekStart`, and the actions on it. */
@@ -31,7 +32,7 @@ export function useOwnWeek(weekStart) {
     }
     const summary = t('time.summaries.submit', { week });
     const { ok } = await commands.submit(timesheetCommands.submit, { weekStart }, { summary });
-    const undoAction = { label: t('common.undo'), onPress: recallWeek };
+    const undoAction = buildUndoAction(recallWeek);
     if (ok) toaster.show({ tone: 'green', message: t('time.week.submitted'), actions: [undoAction] });
   }
 

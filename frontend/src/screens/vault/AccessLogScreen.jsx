@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ListCard,
   ListRow,
-  OptionSheet,
-  Pill,
+  OptionPill,
   RecordList,
   RoleGate,
   Row,
@@ -32,7 +31,6 @@ export function AccessLogScreen() {
   const entry = useCachedRecord(entryId && `vaultEntries/${entryId}`);
   const { activeMembers, getMemberName } = useTeam();
   const [memberId, setMemberId] = useState(null);
-  const [isPickingMember, setIsPickingMember] = useState(false);
   const result = useQuery(queryVaultAccess({ entryId, memberId }));
   // Ids from the log bring in removed members, whose access is what an offboarding review needs.
   const memberIds = new Set([
@@ -67,12 +65,14 @@ export function AccessLogScreen() {
         toolbar={
           <ToolbarItem>
             <Row>
-              <Pill
+              <OptionPill
                 icon="person-outline"
-                trailingIcon="chevron-down"
                 label={getMemberLabel(memberId)}
                 isSelected={Boolean(memberId)}
-                onPress={() => setIsPickingMember(true)}
+                title={t('vault.log.member')}
+                options={[null, ...memberIds].map((id) => ({ value: id, label: getMemberLabel(id) }))}
+                value={memberId}
+                onSelect={setMemberId}
               />
             </Row>
           </ToolbarItem>
@@ -87,15 +87,6 @@ export function AccessLogScreen() {
             message: t('vault.log.emptyMessage'),
           }}
         />
-        {isPickingMember && (
-          <OptionSheet
-            title={t('vault.log.member')}
-            options={[null, ...memberIds].map((id) => ({ value: id, label: getMemberLabel(id) }))}
-            value={memberId}
-            onSelect={setMemberId}
-            onClose={() => setIsPickingMember(false)}
-          />
-        )}
       </Screen>
     </RoleGate>
   );

@@ -21,6 +21,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { copyPlainText } from '../../services/vault/secretClipboard';
 import { formatDate } from '../../utils/format';
 import { navigateBack } from '../../utils/navigation';
+import { buildDeletePrompt } from '../../utils/prompts';
 import { AssetGroup } from '../assets/AssetGroup';
 import { DeviceLockGate } from './DeviceLockGate';
 import { SecretRow } from './SecretRow';
@@ -53,12 +54,12 @@ export function VaultEntryDetail({ entryId, onDeleted }) {
   if (!entry) return <StateScreen title={t('vault.fields.secret')} result={result} />;
 
   async function deleteEntry() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('vault.deleteTitle', { title: entry.title }),
-      message: t('vault.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await dialogs.confirm(
+      buildDeletePrompt({
+        title: t('vault.deleteTitle', { title: entry.title }),
+        message: t('vault.deleteMessage'),
+      }),
+    );
     if (isConfirmed && (await call(vaultCommands.delete, { id: entryId })).ok) onDeleted();
   }
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   ActionRow,
+  GroupHeading,
   IconButton,
   ListCard,
   MenuButton,
@@ -12,7 +13,6 @@ import {
   Screen,
   SearchInput,
   SplitView,
-  Text,
   ToolbarItem,
   useSplitSelection,
 } from '../../components';
@@ -56,11 +56,7 @@ export function VaultScreen() {
 
   function renderRow(row) {
     if (row.rowType === 'heading') {
-      return (
-        <Text role="heading" aria-level={2} variant="overline" color="textMuted" style={styles.heading}>
-          {row.title ?? t('vault.internal')}
-        </Text>
-      );
+      return <GroupHeading style={styles.heading}>{row.title ?? t('vault.internal')}</GroupHeading>;
     }
     return (
       <ListCard isSelected={row.id === selectedId}>
@@ -83,7 +79,7 @@ export function VaultScreen() {
         }
         placeholder={{
           icon: 'key-outline',
-          title: t('clients.placeholderTitle'),
+          title: t('common.noSelection'),
           message: t('vault.placeholderMessage'),
         }}
       >

@@ -9,6 +9,7 @@ import { useCommands } from '../../hooks/useCommands';
 import { useWorkspace } from '../../hooks/useMember';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createId } from '../../services/ids';
+import { buildUndoAction } from '../../utils/prompts';
 
 const ICONS_BY_LIST = { boards: 'albums', tags: 'pricetag' };
 
@@ -29,10 +30,7 @@ function LabelSheet({ list, label, onClose }) {
   async function removeLabel() {
     onClose();
     const { ok } = await call(workspaceCommands.removeLabel, { list, id: label.id });
-    const undo = {
-      label: t('common.undo'),
-      onPress: () => call(workspaceCommands.saveLabel, { list, ...label }),
-    };
+    const undo = buildUndoAction(() => call(workspaceCommands.saveLabel, { list, ...label }));
     if (ok) toaster.show({ message: t('workspace.labelRemoved', { name: label.name }), actions: [undo] });
   }
 

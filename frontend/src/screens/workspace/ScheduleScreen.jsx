@@ -15,14 +15,13 @@ import { useSession } from '../../context/session';
 import { useServerRead } from '../../hooks/useFetchedValue';
 import { useWorkspace } from '../../hooks/useMember';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { formatTimeZone } from '../../utils/format';
 import { WEEKDAY_OPTIONS } from '../../utils/weekdays';
 
 const PRIORITY_ROWS = [
   ['urgent', 'high'],
   ['normal', 'low'],
 ];
-
-const formatTimeZone = (timeZone) => timeZone.replaceAll('_', ' ');
 
 // Hermes cannot list time zones, so the server does.
 function TimeZoneSheet(props) {

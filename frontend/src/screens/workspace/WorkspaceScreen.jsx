@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Screen } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
-import { formatTime } from '../../utils/format';
-import { WEEKDAY_OPTIONS } from '../../utils/weekdays';
+import { formatTime, formatTimeZone } from '../../utils/format';
+import { formatWeekdays } from '../../utils/weekdays';
 import { LabelGroup } from './LabelGroup';
 import { TestMailRow } from './TestMailRow';
 
@@ -11,12 +11,10 @@ export function WorkspaceScreen() {
   const { t } = useTranslation();
   const { name, deskName, deskAddress, businessHours, timeZone, currency, timeIncrement } = useWorkspace();
   const scheduleHint = t('workspace.scheduleHint', {
-    days: WEEKDAY_OPTIONS.filter(({ value }) => businessHours.days.includes(value))
-      .map(({ label }) => label)
-      .join(', '),
+    days: formatWeekdays(businessHours.days),
     start: formatTime(businessHours.start),
     end: formatTime(businessHours.end),
-    zone: timeZone.replaceAll('_', ' '),
+    zone: formatTimeZone(timeZone),
   });
   const openSettings = (page) => router.push(`/workspace-settings/${page}`);
 

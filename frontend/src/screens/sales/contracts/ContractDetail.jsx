@@ -1,14 +1,14 @@
 import { contractCommands } from '@rovedesk/backend/domain/commands/contracts.js';
 import { queryContractAgreements } from '@rovedesk/backend/domain/queries/salesDocuments.js';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, IconButton, ListRow, Notice, RowGroup, Screen } from '../../../components';
+import { IconButton, ListRow, MenuButton, Notice, RowGroup, Screen } from '../../../components';
 import { useToaster } from '../../../context/ToastProvider';
 import { useCommands } from '../../../hooks/useCommands';
 import { useWorkspace } from '../../../hooks/useMember';
 import { useQuery } from '../../../hooks/useQuery';
 import { formatDate, formatMoney } from '../../../utils/format';
+import { buildUndoAction } from '../../../utils/prompts';
 import { describeRecord, formatTerm } from '../describeRecord';
 import { FooterButtons } from '../FooterButtons';
 import { RelatedRecords } from '../RelatedRecords';
@@ -16,7 +16,7 @@ import { SummaryCard } from '../SummaryCard';
 import { TextSection } from '../TextSection';
 import { useRenewal } from './useRenewal';
 
-function ContractMenu({ contract: { id, title, clientId, status }, onClose }) {
+function ContractMenu({ contract: { id, title, clientId, status } }) {
   const { t } = useTranslation();
   const toaster = useToaster();
   const { submit } = useCommands();
@@ -28,7 +28,7 @@ function ContractMenu({ contract: { id, title, clientId, status }, onClose }) {
 
   async function endContract() {
     if (!(await setStatus('ended')).ok) return;
-    const undoAction = { label: t('common.undo'), onPress: () => setStatus('active') };
+    const undoAction = buildUndoAction(() => setStatus('active'));
     toaster.show({ message: t('sales.contract.ended'), actions: [undoAction] });
   }
 
@@ -46,7 +46,7 @@ function ContractMenu({ contract: { id, title, clientId, status }, onClose }) {
           onPress: () => setStatus('active'),
         },
   ];
-  return <ActionSheet title={title} actions={actions} onClose={onClose} />;
+  return <MenuButton title={title} actions={actions} />;
 }
 
 export function ContractDetail({ record: contract }) {
@@ -54,7 +54,6 @@ export function ContractDetail({ record: contract }) {
   const workspace = useWorkspace();
   const { countdown, quoteButton } = useRenewal(contract);
   const { records: agreements } = useQuery(queryContractAgreements({ contractId: contract.id }));
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const links = [
     { type: 'quote', id: contract.renewalQuoteId, label: t('sales.contract.renewalQuote') },
     ...agreements.map(({ id }) => ({ type: 'agreement', id, label: t('sales.agreement.name') })),
@@ -76,11 +75,7 @@ export function ContractDetail({ record: contract }) {
             label={t('common.edit')}
             onPress={() => router.push(`/contracts/${contract.id}/edit`)}
           />
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('common.moreActions')}
-            onPress={() => setIsMenuOpen(true)}
-          />
+          <ContractMenu contract={contract} />
         </>
       }
       footer={<FooterButtons buttons={[quoteButton, renewButton]} />}
@@ -106,7 +101,6 @@ export function ContractDetail({ record: contract }) {
           ))}
         </RowGroup>
       )}
-      {isMenuOpen && <ContractMenu contract={contract} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );
 }

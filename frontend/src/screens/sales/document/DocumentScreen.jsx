@@ -1,8 +1,7 @@
 import { getDocumentPath, getReference } from '@rovedesk/backend/domain/salesDocuments.js';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, IconButton, Notice, Screen } from '../../../components';
+import { IconButton, MenuButton, Notice, Screen } from '../../../components';
 import { useDialogs } from '../../../context/DialogProvider';
 import { useCommands } from '../../../hooks/useCommands';
 import { useIsOffline } from '../../../hooks/useIsOffline';
@@ -35,7 +34,6 @@ export function DocumentScreen({
   const dialogs = useDialogs();
   const { submit } = useCommands();
   const isOffline = useIsOffline();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { collection, commands } = RECORD_TYPES[type];
   const routePath = `/${getDocumentPath(type, record.id)}`;
   const isDraft = record.status === 'draft';
@@ -80,11 +78,7 @@ export function DocumentScreen({
             disabled={hasUnsentEdits}
             onPress={() => router.push(`${routePath}/pdf`)}
           />
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('common.moreActions')}
-            onPress={() => setIsMenuOpen(true)}
-          />
+          <MenuButton title={record.title} actions={allMenuActions} />
         </>
       }
       footer={footerButtons.length > 0 && <FooterButtons buttons={footerButtons} isBusy={isBusy} />}
@@ -95,9 +89,6 @@ export function DocumentScreen({
       <RelatedRecords record={record} links={links} />
       {children}
       <Timeline events={record.timeline} />
-      {isMenuOpen && (
-        <ActionSheet title={record.title} actions={allMenuActions} onClose={() => setIsMenuOpen(false)} />
-      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToaster } from '../../../context/ToastProvider';
 import { useQuery } from '../../../hooks/useQuery';
+import { buildUndoAction } from '../../../utils/prompts';
 import { CollapsedLine } from './CollapsedLine';
 import { FieldArrayFrame } from './FieldArrayFrame';
 import { LineFields } from './LineFields';
@@ -48,7 +49,7 @@ export function LineEditor({ form }) {
     remove(index);
     setOpenIndex(null);
     if (!line.desc) return;
-    const undoAction = { label: t('common.undo'), onPress: () => restoreLine(index, line) };
+    const undoAction = buildUndoAction(() => restoreLine(index, line));
     toaster.show({ message: t('sales.lines.removed'), tone: 'blue', actions: [undoAction] });
   }
 

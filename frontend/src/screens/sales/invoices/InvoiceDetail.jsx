@@ -7,6 +7,7 @@ import { DatePicker } from '../../../components';
 import { useToaster } from '../../../context/ToastProvider';
 import { useCommands } from '../../../hooks/useCommands';
 import { useToday } from '../../../hooks/useToday';
+import { buildUndoAction } from '../../../utils/prompts';
 import { DocumentScreen } from '../document/DocumentScreen';
 import { LineTable } from '../document/LineTable';
 import { SendSheet } from '../document/SendSheet';
@@ -33,7 +34,7 @@ export function InvoiceDetail({ record: invoice, onDeleted }) {
 
   async function markPaid() {
     if (!(await setPaidOn(today)).ok) return;
-    const undoAction = { label: t('common.undo'), onPress: () => setPaidOn(null) };
+    const undoAction = buildUndoAction(() => setPaidOn(null));
     toaster.show({ message: t('sales.invoice.markedPaid'), actions: [undoAction] });
   }
 

@@ -3,14 +3,13 @@ import { Badge, Button, Card, Row, Touchable } from '../../../components';
 import { useWorkspace } from '../../../hooks/useMember';
 import { useRenewal } from '../contracts/useRenewal';
 import { describeRecord } from '../describeRecord';
-import { RowHeading, useRowStyles } from './SalesRow';
+import { RowHeading } from './SalesRow';
 
 export function RenewalRow({ record: contract, isSelected, onOpen }) {
-  const rowStyles = useRowStyles();
   const { figure } = describeRecord('contract', contract, useWorkspace());
   const { countdown, quoteButton } = useRenewal(contract);
   return (
-    <Card gap={0} style={[styles.card, isSelected && rowStyles.selected]}>
+    <Card gap={0} isSelected={isSelected} style={styles.card}>
       <Touchable aria-current={isSelected} onPress={() => onOpen(contract.id)} style={styles.heading}>
         <RowHeading record={contract} figure={figure} />
       </Touchable>

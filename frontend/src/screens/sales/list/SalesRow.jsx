@@ -1,15 +1,15 @@
 import { getReference } from '@rovedesk/backend/domain/salesDocuments.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, Row, Text } from '../../../components';
-import { defineStyles } from '../../../context/theme';
 import { useWorkspace } from '../../../hooks/useMember';
+import { joinParts } from '../../../utils/format';
 import { describeRecord } from '../describeRecord';
 import { listUnfinishedDeliveries } from '../document/DeliveryNotices';
 import { StatusBadge } from '../StatusBadge';
 
 export function RowHeading({ record, figure }) {
-  const styles = useRowStyles();
   return (
     <Row wrap align="flex-start">
       <Column style={styles.names}>
@@ -29,26 +29,24 @@ export function RowHeading({ record, figure }) {
 
 export const SalesRow = memo(function SalesRow({ type, record, isSelected, onOpen }) {
   const { t } = useTranslation();
-  const styles = useRowStyles();
   const { figure, caption } = describeRecord(type, record, useWorkspace());
   const hasFailedDelivery = listUnfinishedDeliveries(record).some(({ state }) => state === 'failed');
   return (
-    <Card aria-current={isSelected} onPress={() => onOpen(record.id)} style={isSelected && styles.selected}>
+    <Card aria-current={isSelected} onPress={() => onOpen(record.id)} isSelected={isSelected}>
       <RowHeading record={record} figure={figure} />
       <Row wrap>
         <StatusBadge status={record.status} />
         {hasFailedDelivery && <Badge tone="red" icon="warning" label={t('sales.delivery.badge')} />}
         <Text variant="caption" color="textMuted">
-          {[getReference(type, record), caption].filter(Boolean).join(' · ')}
+          {joinParts([getReference(type, record), caption])}
         </Text>
       </Row>
     </Card>
   );
 });
 
-export const useRowStyles = defineStyles(({ colors }) => ({
-  selected: { borderColor: colors.primary },
+const styles = StyleSheet.create({
   // A figure too wide for the rest of the row moves below the names instead of breaking between digits.
   names: { flexBasis: '55%', flexGrow: 1, flexShrink: 1 },
   figure: { fontVariant: ['tabular-nums'] },
-}));
+});

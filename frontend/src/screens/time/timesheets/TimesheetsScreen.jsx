@@ -20,7 +20,6 @@ import {
   Text,
   useSplitSelection,
 } from '../../../components';
-import { useColor } from '../../../context/theme';
 import { useQuery } from '../../../hooks/useQuery';
 import { useTeam } from '../../../hooks/useTeam';
 import { useToday } from '../../../hooks/useToday';
@@ -34,9 +33,8 @@ const QUERIES_BY_TAB = { waiting: queryTimesheetsAwaitingApproval, approved: que
 function TimesheetRow({ timesheet, isSelected, onPress }) {
   const { t } = useTranslation();
   const name = useTeam().getMemberName(timesheet.memberId);
-  const selectedColor = useColor('primary');
   return (
-    <Card onPress={onPress} style={isSelected && { borderColor: selectedColor }}>
+    <Card onPress={onPress} isSelected={isSelected}>
       <Row gap={12}>
         <Avatar name={name} />
         <Column grow gap={2} align="flex-start">

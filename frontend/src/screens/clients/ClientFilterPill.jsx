@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
-import { ClientSheet } from '../clients/ClientField';
+import { ClientSheet } from './ClientField';
 
 /** `value` is a client id, or `null` for every client. */
 export function ClientFilterPill({ value, onChange }) {
@@ -15,12 +15,12 @@ export function ClientFilterPill({ value, onChange }) {
         icon="business-outline"
         trailingIcon="chevron-down"
         isSelected={value !== null}
-        label={client?.name ?? t('reports.allClients')}
+        label={client?.name ?? t('common.allClients')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <ClientSheet
-          noneLabel={t('reports.allClients')}
+          noneLabel={t('common.allClients')}
           value={value}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
