@@ -1,5 +1,6 @@
 import { memberCommands } from '../../backend/domain/commands/members.js';
 import { expect, getVisibleText, test, waitForMails } from './fixtures.js';
+import { getButton } from './locators.js';
 
 const UNINVITED_MESSAGE = 'Ask your workspace owner for an invite';
 
@@ -53,7 +54,7 @@ test('an email link opened on another device asks for the address', async ({ wor
   await page.goto(link);
   await expect(page.getByText('Confirm your email')).toBeVisible();
   await page.getByLabel('Work email').fill(email);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getButton(page, 'Sign in').click();
 
   await expect(getMoreTab(page)).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { receiveMail } from '../../backend/services/inbound/receiveMail.js';
 import { PUSH_RELAY_URL } from '../../dev/standIns/serverPush.js';
 import { buildRawMail } from '../support/buildMail.js';
 import { expect, getVisibleText, test, waitForMails } from './fixtures.js';
+import { getButton } from './locators.js';
 
 const PUSH_TIMEOUT = { timeout: 45_000 };
 const FIRST_MAIL_ID = 'first@alder.example';
@@ -23,7 +24,7 @@ async function turnOnNotifications(page, workspace) {
 async function signOut(page) {
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: /^Sign out/ }).click();
-  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await getButton(page, 'Sign out').click();
   await expect(page.getByLabel('Work email')).toBeVisible();
 }
 

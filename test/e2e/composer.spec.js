@@ -2,6 +2,7 @@ import { MAX_ATTACHMENT_BYTES } from '../../backend/domain/attachments.js';
 import { PORTS } from '../../dev/project.js';
 import { startConversation } from '../support/conversation.js';
 import { expect, getVisibleText, test as base, waitForMails } from './fixtures.js';
+import { getButton } from './locators.js';
 
 const REPLY_TEXT = 'Please restart the scanner.';
 const STEPS_FILE = { name: 'steps.txt', mimeType: 'text/plain', buffer: Buffer.from('Step one') };
@@ -14,7 +15,6 @@ const test = base.extend({
   },
 });
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getMessageField = (page) => page.getByRole('textbox', { name: 'Message' });
 
 async function startReply(page) {

@@ -1,6 +1,5 @@
 import { expect, getVisibleText, test } from './fixtures.js';
-
-const getButton = (page, name) => page.getByRole('button', { name });
+import { getButton, getButtonContaining } from './locators.js';
 
 test('leave picked as 10 March in Los Angeles is approved as 10 March in Auckland', async ({
   workspace,
@@ -11,21 +10,21 @@ test('leave picked as 10 March in Los Angeles is approved as 10 March in Aucklan
     'absences/a1': { memberId: workspace.members.tech2.id, from: `${year}-03-09`, to: `${year}-03-11` },
   });
   const { page } = await openApp('tech', '/hr?tab=timeOff', { timezoneId: 'America/Los_Angeles' });
-  await getButton(page, 'Request time off').click();
+  await getButtonContaining(page, 'Request time off').click();
   await getButton(page, /^First day/).click();
-  await getButton(page, 'Type in date').click();
+  await getButtonContaining(page, 'Type in date').click();
   await page.getByRole('dialog').getByRole('textbox').fill(`03/10/${year}`);
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Send request').click();
-  await expect(getButton(page, `Mar 10, ${year} Requested`)).toBeVisible();
+  await getButtonContaining(page, 'Save').click();
+  await getButtonContaining(page, 'Send request').click();
+  await expect(getButtonContaining(page, `Mar 10, ${year} Requested`)).toBeVisible();
 
   const { page: adminPage } = await openApp('admin', '/hr?tab=approvals', { timezoneId: 'Pacific/Auckland' });
-  await getButton(adminPage, `Tess Turner Mar 10, ${year}`).click();
+  await getButtonContaining(adminPage, `Tess Turner Mar 10, ${year}`).click();
   await expect(getVisibleText(adminPage, 'Tom Tanaka')).toBeVisible();
   await getButton(adminPage, /^Approve$/).click();
-  await getButton(adminPage, 'Approve time off').click();
+  await getButtonContaining(adminPage, 'Approve time off').click();
 
-  await expect(getButton(page, `Mar 10, ${year} Approved`)).toBeVisible();
+  await expect(getButtonContaining(page, `Mar 10, ${year} Approved`)).toBeVisible();
   expect(await workspace.list('timeOff')).toMatchObject([{ from: `${year}-03-10`, to: `${year}-03-10` }]);
 });
 
@@ -34,7 +33,7 @@ test('a double tap on Clock in with no connection saves one open shift', async (
   await expect(page.getByText('No shifts yet')).toBeVisible();
   await goOffline();
 
-  await getButton(page, 'Clock in').dblclick({ delay: 50 });
+  await getButtonContaining(page, 'Clock in').dblclick({ delay: 50 });
   await expect(page.getByText('You are clocked in')).toBeVisible();
   await goOnline();
 
@@ -45,10 +44,10 @@ test('a double tap on Clock in with no connection saves one open shift', async (
 
 test('a review is readable by its subject and not by a lead', async ({ workspace, openApp }) => {
   const { page: adminPage } = await openApp('admin', `/person/${workspace.members.tech.id}`);
-  await getButton(adminPage, 'Write review').click();
+  await getButtonContaining(adminPage, 'Write review').click();
   await adminPage.getByLabel('Period').fill('Annual review');
   await adminPage.getByLabel('Summary').fill('Ready to lead projects.');
-  await getButton(adminPage, 'Save').click();
+  await getButtonContaining(adminPage, 'Save').click();
   await expect.poll(() => workspace.list('reviews')).toHaveLength(1);
   const [review] = await workspace.list('reviews');
 

@@ -4,8 +4,8 @@ import { getReadMarkPath } from '../../backend/domain/tickets.js';
 import { VIEWPORTS } from '../support/device.js';
 import { openTicketByMail, seedTickets } from '../support/tickets.js';
 import { expect, getVisibleText, test } from './fixtures.js';
+import { getButton } from './locators.js';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getRow = (page, subject) =>
   page.getByRole('button').filter({ has: page.getByText(subject, { exact: true }) });
 const getUnreadDot = (page, subject) => getRow(page, subject).getByRole('img', { name: 'Unread' });

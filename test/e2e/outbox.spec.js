@@ -1,10 +1,9 @@
 import { seedTickets } from '../support/tickets.js';
 import { expect, getVisibleText, test } from './fixtures.js';
+import { getButton } from './locators.js';
 
 const NOTE_TEXT = 'Rack key is with reception.';
 const DRAFT_TEXT = 'Half a thought';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** As the technician, offline: queues one note, leaves a draft, and opens More. */
 async function queueNoteOffline(workspace, openApp) {

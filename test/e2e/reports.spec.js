@@ -6,10 +6,9 @@ import { addMonths, getMonth } from '../../backend/domain/periods.js';
 import { buildTicket } from '../../backend/domain/tickets.js';
 import { readPdf } from '../support/sales.js';
 import { expect, getVisibleText, test } from './fixtures.js';
+import { getButton, getButtonContaining } from './locators.js';
 
 const ALDER = { clientId: 'alder', clientName: 'Alder Dental' };
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 test.beforeEach(async ({ workspace }) => {
   const openedAt = Date.now() - 4 * DAY_MS;
@@ -28,17 +27,17 @@ test.beforeEach(async ({ workspace }) => {
 
 test('a dashboard leads to the QBR of its client, which can be shared', async ({ openApp }) => {
   const { page } = await openApp('lead', '/dashboards');
-  await expect(getButton(page, 'Opened 2')).toBeVisible();
-  await getButton(page, 'All clients').click();
+  await expect(getButtonContaining(page, 'Opened 2')).toBeVisible();
+  await getButtonContaining(page, 'All clients').click();
   await page.getByRole('radio', { name: 'Alder Dental' }).click();
-  await expect(getButton(page, 'Opened 1')).toBeVisible();
+  await expect(getButtonContaining(page, 'Opened 1')).toBeVisible();
 
-  await getButton(page, 'New report').click();
+  await getButtonContaining(page, 'New report').click();
   await getButton(page, /^Kind/).click();
   await page.getByRole('radio', { name: /^Business review/ }).click();
-  await getButton(page, 'Make report').click();
+  await getButtonContaining(page, 'Make report').click();
   const downloadEvent = page.waitForEvent('download');
-  await getButton(page, 'Share').click();
+  await getButtonContaining(page, 'Share').click();
 
   const download = await downloadEvent;
   const { text } = await readPdf(await readFile(await download.path(), 'base64'));
@@ -49,7 +48,7 @@ test('a dashboard leads to the QBR of its client, which can be shared', async ({
 test('a figure opens the tickets behind it, and is refreshed on return', async ({ workspace, openApp }) => {
   const { page } = await openApp('lead', '/dashboards');
 
-  await getButton(page, 'Opened 2').click();
+  await getButtonContaining(page, 'Opened 2').click();
   await expect(getVisibleText(page, 'Scanner offline')).toBeVisible();
   await workspace.seed({
     'tickets/t3': buildTicket({ number: 3, subject: 'New arrival' }, Date.now() - DAY_MS),
@@ -57,13 +56,13 @@ test('a figure opens the tickets behind it, and is refreshed on return', async (
   await expect(getVisibleText(page, 'New arrival')).toBeVisible();
   await getButton(page, /^Back$/).click();
 
-  await expect(getButton(page, 'Opened 3')).toBeVisible();
+  await expect(getButtonContaining(page, 'Opened 3')).toBeVisible();
 });
 
 test('the renewals calendar shows contract values to sales, and filters by day', async ({ openApp }) => {
   const { page } = await openApp('sales', '/renewals');
 
-  await getButton(page, 'Next month').click();
+  await getButtonContaining(page, 'Next month').click();
   await expect(getButton(page, /^Managed support.*\$12,000\.00/)).toBeVisible();
   await page.getByRole('checkbox', { name: / 20, 1 due$/ }).click();
 
@@ -74,7 +73,7 @@ test('the renewals calendar shows contract values to sales, and filters by day',
 test('the renewals calendar shows a technician no values', async ({ openApp }) => {
   const { page } = await openApp('tech', '/renewals');
 
-  await getButton(page, 'Next month').click();
+  await getButtonContaining(page, 'Next month').click();
 
   await expect(getButton(page, /^Managed support/)).toBeVisible();
   await expect(page.getByText('$')).toHaveCount(0);

@@ -9,10 +9,10 @@ import {
   seedSalesClient,
 } from '../support/sales.js';
 import { expect, getVisibleText, test, waitForMails } from './fixtures.js';
+import { getButton } from './locators.js';
 
 const LINE_LABELS = ['Product or service', 'Quantity', 'Unit price', 'Tax %'];
 
-const clickButton = (parent, name) => parent.getByRole('button', { name, exact: true }).click();
 const getLine = (page, number) => page.getByRole('group', { name: `Line ${number}`, exact: true });
 const expectText = (page, text) =>
   expect(getVisibleText(page, text, { exact: true }).first()).toBeVisible({ timeout: 30_000 });
@@ -42,23 +42,23 @@ test('acceptance 11: a quote of 380.00 is sent, and its acceptance shows in the 
   const { page } = await openApp('sales', '/sales');
   await startRecord(page, 'New quote', 'Wi-Fi refresh');
   await fillLine(page, 1, ['Access point', '3', '100', '10']);
-  await clickButton(page, 'Add line');
+  await getButton(page, 'Add line').click();
   await fillLine(page, 2, ['Setup', '1', '50', '0']);
   await expectText(page, '$380.00');
 
-  await clickButton(page, 'Save draft');
-  await clickButton(page, 'Send quote');
+  await getButton(page, 'Save draft').click();
+  await getButton(page, 'Send quote').click();
   await chooseOption(page, 'To', 'Dana Whitlock');
-  await clickButton(page, 'Send');
+  await getButton(page, 'Send').click();
 
   const [mail] = await waitForMails(contactAddress);
   const { page: clientPage } = await openDevice({ javaScriptEnabled: false });
   await clientPage.goto(getMailedLink(mail));
-  await clickButton(clientPage, 'View the quote');
+  await getButton(clientPage, 'View the quote').click();
   await expect(clientPage.getByRole('row', { name: 'Total $380.00' })).toBeVisible();
   await expectText(page, 'Viewed');
   await clientPage.getByLabel('Your full name').fill('Dana Whitlock');
-  await clickButton(clientPage, 'Accept the quote');
+  await getButton(clientPage, 'Accept the quote').click();
 
   await expect(clientPage.getByRole('heading', { name: 'This quote was accepted' })).toBeVisible();
   await expectText(page, 'Accepted');
@@ -88,7 +88,7 @@ test('the editor reads decimal commas, rounds once and marks bad amounts without
   await expectText(page, '$19.35');
 
   await fillLine(page, 1, ['Cable', '0', '-5', '1,2,3']);
-  await clickButton(page, 'Save draft');
+  await getButton(page, 'Save draft').click();
   await expect(getLine(page, 1).getByRole('alert')).toHaveText([
     'Must be above zero.',
     'Cannot be negative.',
@@ -96,12 +96,12 @@ test('the editor reads decimal commas, rounds once and marks bad amounts without
   ]);
   await expect(getLine(page, 1).getByLabel('Tax %')).toHaveValue('1,2,3');
 
-  await clickButton(page, 'Remove Line 1');
+  await getButton(page, 'Remove Line 1').click();
   await expectText(page, 'Add at least one line.');
 
   for (const number of [1, 2, 3]) {
-    await clickButton(page, 'Add line');
-    await clickButton(getLine(page, number), 'Patch lead · $10.10');
+    await getButton(page, 'Add line').click();
+    await getButton(getLine(page, number), 'Patch lead · $10.10').click();
   }
   await expectText(page, '$31.82');
 });
@@ -119,7 +119,7 @@ test('a quote written offline survives a restart and is numbered on reconnect', 
 
   await page.reload();
   await expectText(page, '$246.90');
-  await clickButton(page, 'Save draft');
+  await getButton(page, 'Save draft').click();
   await expect(page.getByRole('button', { name: 'Send quote' })).toBeDisabled();
   await goOnline();
 
@@ -139,12 +139,12 @@ test('a full quote takes no more lines, and edits made while it is sent become a
   await workspace.run('sales', quoteCommands.create, input);
   const { page } = await openApp('sales', `/quotes/${input.id}/edit`);
   await page.getByLabel('Title').fill('Late change');
-  await clickButton(page, 'Add line');
+  await getButton(page, 'Add line').click();
   await expectText(page, 'Use at most 200 lines.');
 
   await workspace.run('admin', quoteCommands.send, { id: input.id, contactId: 'dana' });
   await expectText(page, /has been sent and can no longer be changed/);
-  await clickButton(page, 'Save as new draft');
+  await getButton(page, 'Save as new draft').click();
 
   await expectText(page, 'Quote Q-1002');
   await expectText(page, 'Late change');
@@ -155,14 +155,14 @@ test('a quote accepted by phone is invoiced, sent and marked paid', async ({ wor
   await seedSalesClient(workspace);
   const { page } = await openApp('sales', `/quotes/${await createSentQuote(workspace)}`);
 
-  await clickButton(page, 'Record decision');
+  await getButton(page, 'Record decision').click();
   await chooseOption(page, 'Decision', 'Accepted');
-  await clickButton(page, 'Save');
-  await clickButton(page, 'Create invoice');
-  await clickButton(page, 'Send invoice');
-  await clickButton(page, 'Send');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Create invoice').click();
+  await getButton(page, 'Send invoice').click();
+  await getButton(page, 'Send').click();
   await expectText(page, 'Invoice INV-1001');
-  await clickButton(page, 'Mark paid');
+  await getButton(page, 'Mark paid').click();
 
   await expectText(page, 'Paid');
   await expect.poll(() => workspace.list('invoices')).toMatchObject([{ status: 'paid', total: '330.00' }]);
@@ -177,10 +177,10 @@ test("a client's unbilled time becomes a draft invoice", async ({ workspace, ope
   const { page } = await openApp('sales', '/sales?tab=invoices');
 
   await page.getByRole('button', { name: 'New invoice' }).first().click();
-  await clickButton(page, /From unbilled time/);
+  await getButton(page, /From unbilled time/).click();
   await chooseOption(page, 'Client', 'Alder Dental');
   await expectText(page, '1 entry has no rate and is left out.');
-  await clickButton(page, 'Create draft');
+  await getButton(page, 'Create draft').click();
 
   await expectText(page, '0.5 × $90.00 · 0% tax');
 });
@@ -194,25 +194,25 @@ test('two signers sign on accessible pages, and the app follows each of them', a
   const { page } = await openApp('sales', '/sales?tab=agreements');
   await startRecord(page, 'New agreement', 'Service agreement');
   await page.getByLabel('Text to sign').fill('We look after your network.');
-  await clickButton(page, 'Dana Whitlock');
-  await clickButton(page, 'Add signer');
+  await getButton(page, 'Dana Whitlock').click();
+  await getButton(page, 'Add signer').click();
   const secondSigner = page.getByRole('group', { name: 'Signer 2' });
   await secondSigner.getByLabel('Name').fill('Omar Haddad');
   await secondSigner.getByLabel('Email').fill(addresses[1]);
-  await clickButton(page, 'Save draft');
-  await clickButton(page, 'Send to sign');
-  await clickButton(page, 'Send');
+  await getButton(page, 'Save draft').click();
+  await getButton(page, 'Send to sign').click();
+  await getButton(page, 'Send').click();
 
   const { page: signerPage } = await openDevice();
   for (const [index, address] of addresses.entries()) {
     const [mail] = await waitForMails(address);
     await signerPage.goto(getMailedLink(mail));
-    await clickButton(signerPage, 'Read the agreement');
+    await getButton(signerPage, 'Read the agreement').click();
     await signerPage.getByLabel('Your full name').fill(`Signer ${index}`);
     // Enter must not sign: the button below would be gone.
     await signerPage.keyboard.press('Enter');
     expect((await new AxeBuilder({ page: signerPage }).analyze()).violations).toEqual([]);
-    await clickButton(signerPage, 'Sign the agreement');
+    await getButton(signerPage, 'Sign the agreement').click();
     await expect(signerPage.getByRole('heading', { name: 'You have signed' })).toBeVisible();
     await expectText(page, `${index + 1} of 2 signed`);
   }
@@ -230,17 +230,17 @@ test('a new contract is listed under Renewals, quoted in one tap and renewed', a
   const { page } = await openApp('sales', '/sales?tab=contracts');
   await startRecord(page, 'New contract', 'Managed IT');
   await page.getByLabel('Value (USD)').fill('12000');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expectText(page, 'Total $12,000.00');
   await expect.poll(() => workspace.list('contracts')).toHaveLength(1);
 
   await page.getByRole('tablist', { name: 'Sales' }).getByRole('tab', { name: 'Renewals' }).click();
   await page.getByRole('tab', { name: '12 months' }).click();
-  await clickButton(page, 'Quote renewal');
+  await getButton(page, 'Quote renewal').click();
   await expectText(page, /^Renewal of Managed IT/);
 
-  await clickButton(page, /^Contract to renew/);
-  await clickButton(page, 'Renew');
-  await clickButton(page, 'Renew contract');
+  await getButton(page, /^Contract to renew/).click();
+  await getButton(page, 'Renew').click();
+  await getButton(page, 'Renew contract').click();
   await expectText(page, 'Earlier terms');
 });

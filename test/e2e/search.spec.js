@@ -4,6 +4,7 @@ import { searchCommands } from '../../backend/domain/commands/search.js';
 import { deliverMail } from '../support/deliverMail.js';
 import { buildLongThread } from '../support/sampleMails.js';
 import { expect, getVisibleText, test } from './fixtures.js';
+import { getButton } from './locators.js';
 
 async function waitUntilIndexed(workspace, text) {
   await workspace.drainJobs();
@@ -46,7 +47,7 @@ test('a search leads through every match in mail, history and Team, and is remem
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByLabel('Search everything').clear();
-  await expect(page.getByRole('button', { name: 'toner', exact: true })).toBeVisible();
+  await expect(getButton(page, 'toner')).toBeVisible();
 });
 
 test('a match deep in a long thread is opened and scrolled to', async ({ workspace, openApp }) => {

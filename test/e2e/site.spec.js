@@ -4,10 +4,9 @@ import { receiveMail } from '../../backend/services/inbound/receiveMail.js';
 import { buildRawMail } from '../support/buildMail.js';
 import { seedSite } from '../support/site.js';
 import { expect, getVisibleText, test } from './fixtures.js';
+import { getButton } from './locators.js';
 
 test.beforeEach(({ workspace }) => seedSite(workspace));
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('a client and its contact made offline show at once and reach the server', async ({
   workspace,
@@ -17,14 +16,14 @@ test('a client and its contact made offline show at once and reach the server', 
   await expect(page.getByText('Alder Dental')).toBeVisible();
   await goOffline();
 
-  await pressButton(page, 'New client');
+  await getButton(page, 'New client').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Birch Legal');
   await page.getByRole('textbox', { name: 'Mail domains' }).fill('Birch.example');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'New contact');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'New contact').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Kim Osei');
   await page.getByRole('textbox', { name: 'Phone' }).fill('202 555 0121');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('button', { name: 'Call Kim Osei' })).toBeVisible();
   await goOnline();
 
@@ -38,10 +37,10 @@ test('an unknown sender is filed as a contact from the ticket', async ({ workspa
   const { ticketId } = await receiveMail(await workspace.openScope(), rawMail);
   const { page } = await openApp('tech', `/tickets/${ticketId}`);
 
-  await pressButton(page, 'Add contact');
-  await pressButton(page.getByRole('dialog'), 'Client: Choose');
+  await getButton(page, 'Add contact').click();
+  await getButton(page.getByRole('dialog'), 'Client: Choose').click();
   await page.getByRole('radio', { name: 'Alder Dental' }).click();
-  await pressButton(page.getByRole('dialog'), 'Add contact');
+  await getButton(page.getByRole('dialog'), 'Add contact').click();
 
   await expect.poll(() => workspace.get(`tickets/${ticketId}`)).toMatchObject({ clientId: 'alder' });
   const { contactIds } = await workspace.get(`tickets/${ticketId}`);
@@ -54,9 +53,9 @@ test('an unknown sender is filed as a contact from the ticket', async ({ workspa
 test('a label link leads to a ticket and a running timer with no typing', async ({ workspace, openApp }) => {
   const { page } = await openApp('tech', '/label/ALD-7');
 
-  await pressButton(page, 'New ticket for this asset');
-  await pressButton(page, 'Create ticket');
-  await pressButton(page, 'Start timer');
+  await getButton(page, 'New ticket for this asset').click();
+  await getButton(page, 'Create ticket').click();
+  await getButton(page, 'Start timer').click();
 
   await expect.poll(() => workspace.list('timers')).toHaveLength(1);
   expect(await workspace.list('tickets')).toMatchObject([{ assetIds: ['firewall'], clientId: 'alder' }]);
@@ -72,13 +71,13 @@ test('a warranty picked as 10 March in Los Angeles is 10 March everywhere', asyn
   });
   const { page } = await openApp('tech', '/asset/firewall', { timezoneId: 'America/Los_Angeles' });
 
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Edit');
-  await pressButton(page, 'Warranty ends: Mar 20, 2041');
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Warranty ends: Mar 20, 2041').click();
   await page.getByTestId('react-native-paper-dates-day-2041-2-10').click();
   await page.getByTestId('react-native-paper-dates-save').click();
   await expect(page.getByTestId('react-native-paper-dates-save')).toBeHidden();
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(getVisibleText(page, 'Ends Mar 10, 2041')).toBeVisible();
   await expect.poll(() => workspace.get('assets/firewall')).toMatchObject({ warrantyEnd: '2041-03-10' });

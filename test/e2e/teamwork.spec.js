@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../backend/domain/dates.js';
 import { startConversation } from '../support/conversation.js';
 import { expect, getVisibleText, test } from './fixtures.js';
+import { getButton } from './locators.js';
 
 const TYPING_DEADLINE_MS = 2000;
 
@@ -20,10 +21,10 @@ test('acceptance 06: a colleague sees "typing…" within 2 s, with a clock that 
   await expect(reader.getByText('Tess Turner typing…')).toBeVisible({ timeout: TYPING_DEADLINE_MS });
   await expect(reader.getByText('typing…')).toBeHidden();
 
-  await reader.getByRole('button', { name: 'Reply', exact: true }).click();
+  await getButton(reader, 'Reply').click();
   await writer.getByRole('textbox', { name: 'Message' }).press('i');
   await expect(reader.getByText('Tess Turner is also typing a reply.')).toBeVisible();
-  await expect(reader.getByRole('button', { name: 'Send', exact: true })).toBeEnabled();
+  await expect(getButton(reader, 'Send')).toBeEnabled();
 });
 
 test('a chat: mention, unread count, seen-by, reaction and edit', async ({ workspace, openApp }) => {

@@ -5,6 +5,7 @@ import { buildRawMail } from '../support/buildMail.js';
 import { deliverMail } from '../support/deliverMail.js';
 import { BACKUP_REPORT_MAIL, buildLongThread } from '../support/sampleMails.js';
 import { expect, getVisibleText, test } from './fixtures.js';
+import { getButton } from './locators.js';
 
 const REMOTE_IMAGE_HTML = `<div style="background:url(http://images.example/background.png)">See the offer.
 <img src="http://images.example/banner.png" srcset="http://images.example/banner-2x.png 2x" alt="Banner"></div>`;
@@ -116,9 +117,9 @@ test('my reply to a long mail scrolls into view', async ({ workspace, openApp })
   const { page } = await openApp('tech', `/tickets/${ticketId}`);
   await expect(page.getByText('The log follows.')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Reply', exact: true }).last().click();
+  await getButton(page, 'Reply').last().click();
   await page.getByRole('textbox', { name: 'Message' }).fill('Thanks for the log.');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
 
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeHidden();
   await expect(getVisibleText(page, 'Thanks for the log.')).toBeInViewport();

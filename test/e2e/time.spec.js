@@ -4,8 +4,8 @@ import { getZonedDate, MINUTE_MS } from '../../backend/domain/dates.js';
 import { changeTicket } from '../../backend/services/tickets.js';
 import { addEntry, seedTimeFixtures, WORK_TYPE } from '../support/timeFixtures.js';
 import { expect, getVisibleText, test } from './fixtures.js';
+import { getButton } from './locators.js';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const expectEntries = (workspace, entries) =>
   expect.poll(() => workspace.list('timeEntries')).toMatchObject(entries);
 

@@ -10,6 +10,7 @@ import {
   seedSite,
 } from '../support/site.js';
 import { expect, getVisibleText, test } from './fixtures.js';
+import { getButton } from './locators.js';
 
 const CONTEXT_OPTIONS = { permissions: CLIPBOARD_PERMISSIONS };
 
@@ -73,7 +74,7 @@ test('a saved, imported, revealed and copied secret is in no device storage, doc
   await page.getByRole('button', { name: 'New password' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Saved');
   await page.getByRole('textbox', { name: 'Password', exact: true }).fill(`${marker}Saved`);
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
 
   for (const title of ['Saved', 'Imported']) {
     await page.getByRole('button', { name: title, exact: true }).click();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionSheet } from './ActionSheet';
 import { IconButton } from './IconButton';
-import { ActionSheet } from './OptionSheet';
 
 /** A title-bar button that opens an ActionSheet of `actions`. */
 export function MenuButton({ title, actions }) {

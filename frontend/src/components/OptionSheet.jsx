@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { SearchInput } from './Input';
 import { ListRow } from './ListRow';
-import { Sheet, SheetPanel, SheetPortal } from './Sheet';
+import { SheetPanel, SheetPortal } from './Sheet';
 import { EmptyState, ResultState } from './States';
 
 const MIN_OPTIONS_FOR_SEARCH = 9;
@@ -20,6 +20,7 @@ function OptionPanel({
   value,
   isMultiple = false,
   status = 'ready',
+  empty,
   footer,
   onSearch,
   onSelect,
@@ -90,7 +91,7 @@ function OptionPanel({
       )}
       {matches.length === 0 &&
         (status === 'ready' ? (
-          <EmptyState icon="search" title={t('common.noMatches')} />
+          <EmptyState icon="search" title={t('common.noMatches')} {...(!filter && empty)} />
         ) : (
           <ResultState status={status} />
         ))}
@@ -101,27 +102,12 @@ function OptionPanel({
 /**
  * A picker, with search when the list is long. `options` are `{ value, label, hint, icon, tone, leading }`.
  * With `isMultiple`, `value` and the selection are arrays. With `onSearch(text)`, the caller filters.
+ * `empty` is the props of the EmptyState to show when there are no options and no search text.
  */
 export function OptionSheet(props) {
   return (
     <SheetPortal>
       <OptionPanel {...props} />
     </SheetPortal>
-  );
-}
-
-/** A menu. `actions` are `{ label, hint, icon, tone, disabled, onPress }`; falsy entries are skipped. */
-export function ActionSheet({ title, actions, onClose }) {
-  function handlePress(action) {
-    onClose();
-    action.onPress();
-  }
-
-  return (
-    <Sheet title={title} isPadded={false} onClose={onClose}>
-      {actions.filter(Boolean).map((action) => (
-        <ListRow key={action.label} {...action} trailing={null} onPress={() => handlePress(action)} />
-      ))}
-    </Sheet>
   );
 }

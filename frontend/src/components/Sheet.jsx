@@ -14,7 +14,7 @@ import { Text } from './Text';
 
 const SLIDE_ANIMATION = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' };
 
-function SheetPanel({ title, toolbar, footer, isPadded = true, onClose, children }) {
+export function SheetPanel({ title, toolbar, footer, isPadded = true, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -64,13 +64,11 @@ export function Sheet(props) {
   );
 }
 
-function SheetPortal({ children }) {
+export function SheetPortal({ children }) {
   // Runs during the first render, before an input inside the sheet takes focus.
   useState(() => Keyboard.dismiss());
   return <Portal>{children}</Portal>;
 }
-
-export { SheetPanel, SheetPortal };
 
 const useStyles = defineStyles(({ colors }) => ({
   overlay: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'flex-end' },

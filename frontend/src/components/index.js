@@ -1,4 +1,5 @@
 export { ActionRow } from './ActionRow';
+export { ActionSheet } from './ActionSheet';
 export { AVAILABILITY_TONES, Avatar } from './Avatar';
 export { Badge, CountBadge, formatCount, MAX_SHOWN_COUNT, UnreadDot } from './Badge';
 export { BrandMark } from './BrandMark';
@@ -22,7 +23,7 @@ export { ListRow, RowGroup, SwitchRow } from './ListRow';
 export { MenuButton } from './MenuButton';
 export { Notice } from './Notice';
 export { OptionPill } from './OptionPill';
-export { ActionSheet, OptionSheet } from './OptionSheet';
+export { OptionSheet } from './OptionSheet';
 export { FilterPills, Pill } from './Pills';
 export { PlaceholderRow, QueryGroup } from './QueryGroup';
 export { RecordList } from './RecordList';

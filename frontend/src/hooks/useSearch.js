@@ -12,7 +12,7 @@ const NO_GROUPS = [];
 
 /**
  * Searches as `text` changes. Returns `groups` of `{ type, results: [{ record, match }], hasMore }`, the
- * `resultText` that they answer, and a `status`: `loading`, `ready`, `offline` or `error`. When the server
+ * `resultText` that they match, and a `status`: `loading`, `ready`, `offline` or `error`. When the server
  * is slow, unreachable or failing, `groups` come from the records on this device.
  */
 export function useSearch({ text, types, limit = 20 }) {
@@ -20,12 +20,12 @@ export function useSearch({ text, types, limit = 20 }) {
   const { role } = useMember();
   const isOffline = useIsOffline();
   const [attempt, setAttempt] = useState(0);
-  const [answer, setAnswer] = useState(null);
+  const [response, setResponse] = useState(null);
   const queryText = text.trim().slice(0, MAX_QUERY_LENGTH);
   const input = { text: queryText, types: getAllowedSearchTypes(role, types), limit };
   const requestKey = queryText && JSON.stringify({ input, attempt, isOffline });
 
-  if (!requestKey && answer) setAnswer(null);
+  if (!requestKey && response) setResponse(null);
 
   useEffect(() => {
     if (!requestKey) return undefined;
@@ -33,21 +33,21 @@ export function useSearch({ text, types, limit = 20 }) {
     const searchCache = () => searchCachedRecords(session.recordCache.store.getState(), request.input);
     let isCurrent = true;
 
-    function publishAnswer(status, { groups }) {
-      if (isCurrent) setAnswer({ requestKey, status, groups, resultText: request.input.text });
+    function publishResponse(status, { groups }) {
+      if (isCurrent) setResponse({ requestKey, status, groups, resultText: request.input.text });
     }
 
     // A longer page of the same search keeps showing the shorter one.
     function previewCache() {
       const preview = { ...searchCache(), requestKey, status: 'loading', resultText: request.input.text };
-      setAnswer((previous) => (previous?.resultText === preview.resultText ? previous : preview));
+      setResponse((previous) => (previous?.resultText === preview.resultText ? previous : preview));
     }
 
     async function searchServer() {
       try {
-        publishAnswer('ready', await session.call(searchCommands.query, request.input));
+        publishResponse('ready', await session.call(searchCommands.query, request.input));
       } catch (error) {
-        publishAnswer(error.kind === 'offline' ? 'offline' : 'error', searchCache());
+        publishResponse(error.kind === 'offline' ? 'offline' : 'error', searchCache());
       }
       clearTimeout(previewTimeoutId);
     }
@@ -63,9 +63,9 @@ export function useSearch({ text, types, limit = 20 }) {
 
   const pendingStatus = requestKey ? 'loading' : 'ready';
   return {
-    groups: answer?.groups ?? NO_GROUPS,
-    resultText: answer?.resultText ?? queryText,
-    status: answer?.requestKey === requestKey ? answer.status : pendingStatus,
+    groups: response?.groups ?? NO_GROUPS,
+    resultText: response?.resultText ?? queryText,
+    status: response?.requestKey === requestKey ? response.status : pendingStatus,
     retry: () => setAttempt(attempt + 1),
   };
 }

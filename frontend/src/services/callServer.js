@@ -3,13 +3,13 @@ import { RequestError } from './errors.js';
 
 const CALL_TIMEOUT_MS = 30_000;
 
-// Without `details`, these codes mean that the request or a token refresh got no answer.
-const NO_ANSWER_CODES = ['functions/internal', 'functions/unavailable', 'functions/unauthenticated'];
+// Without `details`, these codes mean that the request or a token refresh got no response.
+const NO_RESPONSE_CODES = ['functions/internal', 'functions/unavailable', 'functions/unauthenticated'];
 
 function toRequestError(error) {
   const { details } = error;
   if (!details?.code)
-    return new RequestError(NO_ANSWER_CODES.includes(error.code) ? 'offline' : 'fault', { cause: error });
+    return new RequestError(NO_RESPONSE_CODES.includes(error.code) ? 'offline' : 'fault', { cause: error });
   if (details.code === 'server-fault') return new RequestError('fault', { cause: error });
   // The session refreshes the token after a role change, so the command only has to wait.
   if (details.code === 'stale-claims') return new RequestError('offline', details);

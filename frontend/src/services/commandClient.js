@@ -8,8 +8,8 @@ const toJson = (value) => JSON.parse(JSON.stringify(value));
 /** The three ways in which the app changes or requests server data. */
 export function createCommandClient({ memberId, outbox, recordCache, connection, sendRequest, createId }) {
   const { getRecord } = recordCache;
-  // A call whose answer was lost may have been applied, so the same call again reuses its id.
-  const unansweredIds = new Map();
+  // A call whose response was lost may have been applied, so the same call again reuses its id.
+  const unacknowledgedIds = new Map();
 
   /**
    * Queues a command and returns its id once it is saved. Options: `summary` (its name on the Outbox
@@ -45,12 +45,12 @@ export function createCommandClient({ memberId, outbox, recordCache, connection,
     if (connection.isOffline()) throw new RequestError('offline');
 
     const requestKey = JSON.stringify([name, input]);
-    const id = unansweredIds.get(requestKey) ?? createId();
-    unansweredIds.delete(requestKey);
+    const id = unacknowledgedIds.get(requestKey) ?? createId();
+    unacknowledgedIds.delete(requestKey);
     try {
       return (await sendRequest({ endpoint, id, name, input })).result;
     } catch (error) {
-      if (error.kind !== 'rejected') unansweredIds.set(requestKey, id);
+      if (error.kind !== 'rejected') unacknowledgedIds.set(requestKey, id);
       throw error;
     }
   }

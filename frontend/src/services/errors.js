@@ -1,5 +1,5 @@
 /**
- * A request that did not succeed. `kind` is `offline` (no answer: wait), `fault` (timeout or server error:
+ * A request that did not succeed. `kind` is `offline` (no response: wait), `fault` (timeout or server error:
  * retry) or `rejected` (the server refused it). Only a rejection has a `message` meant for the user.
  */
 export class RequestError extends Error {

@@ -5,7 +5,7 @@ import { serverTimestamp } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 import { createFirestoreSource } from './firestoreSource.js';
 
-const BEAT_INTERVAL_MS = 10_000;
+const HEARTBEAT_INTERVAL_MS = 10_000;
 const PRESENCE_TTL_MS = 30_000;
 const TYPING_TIMEOUT_MS = 5000;
 
@@ -16,14 +16,14 @@ const channelsBySession = new WeakMap();
 
 /**
  * One ticket's presence. `store` holds `viewers`, the other members there, as `{ memberId, typingIn }`.
- * Nothing is cached or queued. Expiry uses the server's clock, which each of our own beats reveals.
+ * Nothing is cached or queued. Expiry uses the server's clock, which each of our own heartbeats reveals.
  */
 export function createPresenceChannel({ source, connection, memberId, ticketId }) {
   const store = createStore(() => ({ viewers: [] }));
   const path = `tickets/${ticketId}/presence/${memberId}`;
   const timeoutIds = {};
   let records = [];
-  let lastOwnBeat = null; // { serverTime, deviceTime }
+  let lastOwnHeartbeat = null; // { serverTime, deviceTime }
   let typingIn = null;
   let joinCount = 0;
   let stopListening = null;
@@ -35,7 +35,9 @@ export function createPresenceChannel({ source, connection, memberId, ticketId }
   }
 
   function publishViewers() {
-    const serverNow = lastOwnBeat ? lastOwnBeat.serverTime + Date.now() - lastOwnBeat.deviceTime : Infinity;
+    const serverNow = lastOwnHeartbeat
+      ? lastOwnHeartbeat.serverTime + Date.now() - lastOwnHeartbeat.deviceTime
+      : Infinity;
     const getRemainingMs = ({ lastBeat }) => lastBeat.toMillis() + PRESENCE_TTL_MS - serverNow;
     const liveRecords = records.filter((record) => record.id !== memberId && getRemainingMs(record) > 0);
     const viewers = liveRecords.map((record) => ({ memberId: record.id, typingIn: record.typingIn }));
@@ -49,11 +51,11 @@ export function createPresenceChannel({ source, connection, memberId, ticketId }
     records = [...ids].sort().map((id) => recordsById.get(id));
     // `lastBeat` is null while our own write is unacknowledged.
     const serverTime = changedRecords.find(({ id }) => id === memberId)?.lastBeat?.toMillis();
-    if (serverTime) lastOwnBeat = { serverTime, deviceTime: Date.now() };
+    if (serverTime) lastOwnHeartbeat = { serverTime, deviceTime: Date.now() };
     publishViewers();
   }
 
-  // A listener that has errored never fires again, so the next beat opens another.
+  // A listener that has errored never fires again, so the next heartbeat opens another.
   function handleListenerError(error) {
     console.warn(`Presence listener of ticket ${ticketId} dropped: ${error.message}`);
     stopListening = null;
@@ -64,17 +66,17 @@ export function createPresenceChannel({ source, connection, memberId, ticketId }
     source.commitPatches([patch]).catch((error) => console.warn(`Presence write failed: ${error.code}`));
   }
 
-  function sendBeat() {
+  function sendHeartbeat() {
     const state = { viewing: true, typing: typingIn !== null, typingIn };
     writePatch(setRecord(path, { ticketId, memberId, ...state, lastBeat: serverTimestamp() }));
     stopListening ??= source.listen(queryTicketPresence({ ticketId }), handleSnapshot, handleListenerError);
-    restartTimeout('beat', sendBeat, BEAT_INTERVAL_MS);
+    restartTimeout('heartbeat', sendHeartbeat, HEARTBEAT_INTERVAL_MS);
   }
 
   function setTypingIn(target) {
     if (typingIn === target || !stopWatchingConnection) return;
     typingIn = target;
-    sendBeat();
+    sendHeartbeat();
   }
 
   /** Reports a keystroke. `target` is `reply` or `team`. */
@@ -95,13 +97,13 @@ export function createPresenceChannel({ source, connection, memberId, ticketId }
     writePatch(deleteRecord(path));
   }
 
-  /** Beats and listens until every caller has called the function that it was returned. */
+  /** Sends heartbeats and listens until every caller has called the function that it was returned. */
   function join() {
     joinCount += 1;
     clearTimeout(timeoutIds.leave);
     if (!stopWatchingConnection) {
-      stopWatchingConnection = connection.store.subscribe(sendBeat);
-      sendBeat();
+      stopWatchingConnection = connection.store.subscribe(sendHeartbeat);
+      sendHeartbeat();
     }
     return function leave() {
       joinCount -= 1;

@@ -1,24 +1,7 @@
-import { getWarrantyStatus } from '@rovedesk/backend/domain/assets.js';
-import { countDaysBetween } from '@rovedesk/backend/domain/dates.js';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../components';
-import { useToday } from '../../hooks/useToday';
 import { joinParts } from '../../utils/format';
-
-const TONES_BY_WARRANTY_STATUS = { covered: 'green', ending: 'amber', expired: 'red', unknown: 'grey' };
-
-/** Returns the `status` of an asset's warranty today, with the `tone` and `label` of its badge. */
-export function useWarranty({ warrantyEnd }) {
-  const { t } = useTranslation();
-  const today = useToday();
-  const status = getWarrantyStatus(warrantyEnd, today);
-  const count = status === 'ending' ? countDaysBetween(today, warrantyEnd) : undefined;
-  return {
-    status,
-    tone: TONES_BY_WARRANTY_STATUS[status],
-    label: t(`assets.warrantyBadges.${status}`, { count }),
-  };
-}
+import { useWarranty } from './useWarranty';
 
 /** The ListRow props that name an asset. `detailField` is the field shown after its label. */
 export function describeAsset(asset, detailField = 'model') {

@@ -10,7 +10,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useUndoableCommand } from '../../hooks/useUndoableCommand';
 import { joinParts } from '../../utils/format';
 import { TicketGroup } from '../clients/TicketGroup';
-import { TicketSheet } from '../ticket/TicketField';
+import { TicketSheet } from '../ticket/TicketSheet';
 import { AssetPasswords } from './AssetPasswords';
 import { AssetFacts, AssetSummary } from './AssetSummary';
 import { PrintLabelsSheet } from './PrintLabelsSheet';

@@ -4,7 +4,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { formatDate } from '../../utils/format';
 import { ClientLinkRow } from '../clients/ClientLinkRow';
 import { ContactRow } from '../clients/ContactRow';
-import { useWarranty } from './AssetRow';
+import { useWarranty } from './useWarranty';
 
 function UserRow({ contactId }) {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { useToday } from '../../hooks/useToday';
 import { formatResultCount, joinParts } from '../../utils/format';
-import { ClientSheet } from '../clients/ClientField';
+import { ClientSheet } from '../clients/ClientSheet';
 import { AssetRow } from './AssetRow';
 import { AssetDetail } from './AssetScreen';
 import { PrintLabelsSheet } from './PrintLabelsSheet';

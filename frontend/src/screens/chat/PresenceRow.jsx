@@ -15,9 +15,11 @@ export function PresenceRow({ ticketId }) {
   const { viewers } = usePresence(ticketId);
   if (viewers.length === 0) return null;
 
-  const typists = viewers.filter(({ typingIn }) => typingIn);
-  const isTyping = typists.length > 0;
-  const names = formatNames((isTyping ? typists : viewers).map(({ memberId }) => getMemberName(memberId)));
+  const typingViewers = viewers.filter(({ typingIn }) => typingIn);
+  const isTyping = typingViewers.length > 0;
+  const names = formatNames(
+    (isTyping ? typingViewers : viewers).map(({ memberId }) => getMemberName(memberId)),
+  );
   return (
     <Row role="status" style={styles.row}>
       <Row gap={2}>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
-import { ClientSheet } from './ClientField';
+import { ClientSheet } from './ClientSheet';
 
 /** `value` is a client id, or `null` for every client. */
 export function ClientFilterPill({ value, onChange }) {

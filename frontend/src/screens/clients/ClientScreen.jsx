@@ -39,7 +39,7 @@ export function ClientDetail({ id: clientId }) {
   const canWorkDesk = usePermission('desk.work');
   const canWorkSite = usePermission('site.work');
   // The groups below the first screenful mount after the first paint.
-  const showsLowerGroups = useDeferredValue(true, false);
+  const shouldRenderLowerGroups = useDeferredValue(true, false);
   const { record: client, ...result } = useRecord(`clients/${clientId}`);
   if (!client) return <StateScreen title={t('clients.client')} result={result} />;
 
@@ -69,7 +69,7 @@ export function ClientDetail({ id: clientId }) {
         query={queryClientTickets({ clientId })}
         action={canWorkDesk && buildAddAction('clients.newTicket', '/tickets/new')}
       />
-      {showsLowerGroups && (
+      {shouldRenderLowerGroups && (
         <>
           <AssetGroup
             query={queryClientAssets({ clientId })}

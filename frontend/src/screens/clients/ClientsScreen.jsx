@@ -45,21 +45,21 @@ export function ClientsScreen() {
   const canEdit = usePermission('desk.work');
   const [view, setView] = useState('clients');
   const [filter, setFilter] = useState('');
-  const showsContacts = view === 'contacts';
-  const basePath = showsContacts ? '/contacts' : '/client';
-  const Detail = showsContacts ? ContactDetail : ClientDetail;
+  const isContactsView = view === 'contacts';
+  const basePath = isContactsView ? '/contacts' : '/client';
+  const Detail = isContactsView ? ContactDetail : ClientDetail;
   const { selectedId, openRecord, clearSelection } = useSplitSelection(basePath);
   const result = useFilteredQuery(
-    showsContacts ? queryContactSuggestions : queryClients,
+    isContactsView ? queryContactSuggestions : queryClients,
     { archived: view === 'archived' },
     filter,
   );
   const addAction = canEdit && {
-    label: t(showsContacts ? 'clients.newContact' : 'clients.newClient'),
+    label: t(isContactsView ? 'clients.newContact' : 'clients.newClient'),
     onPress: () => router.push(`${basePath}/new`),
   };
   const empty = {
-    icon: showsContacts ? 'people-outline' : 'business-outline',
+    icon: isContactsView ? 'people-outline' : 'business-outline',
     title: t(`clients.empty.${view}.title`),
     message: t(`clients.empty.${view}.message`),
     action: view !== 'archived' && addAction,
@@ -74,7 +74,7 @@ export function ClientsScreen() {
     const onPress = () => openRecord(record.id);
     return (
       <ListCard isSelected={record.id === selectedId}>
-        {showsContacts ? (
+        {isContactsView ? (
           <ContactRow contact={record} hint={record.clientName} onPress={onPress} />
         ) : (
           <ClientRow client={record} onPress={onPress} />

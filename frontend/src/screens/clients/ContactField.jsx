@@ -33,6 +33,7 @@ function ContactSheet({ clientId, ...picker }) {
         leading: <Avatar name={name} />,
       }))}
       status={status}
+      empty={{ icon: 'people-outline', title: t('clients.empty.contacts.title') }}
       onSearch={setFilter}
       footer={
         <Button

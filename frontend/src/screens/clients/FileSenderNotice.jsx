@@ -19,7 +19,7 @@ export function FileSenderNotice({ ticket }) {
   // The sender can have become a contact since, from another of their tickets.
   const [knownContact] = records;
 
-  function fileUnder(contact) {
+  function linkContact(contact) {
     const input = { ticketId: ticket.id, clientId: contact.clientId, contactIds: [contact.id] };
     return submit(ticketCommands.setClient, input, {
       summary: t('clients.fileSummary', { name: contact.name }),
@@ -39,14 +39,14 @@ export function FileSenderNotice({ ticket }) {
         <Notice
           icon="person"
           message={t('clients.knownSender', { name: knownContact.name, clientName: knownContact.clientName })}
-          actions={[{ label: t('clients.linkSender'), onPress: () => fileUnder(knownContact) }]}
+          actions={[{ label: t('clients.linkSender'), onPress: () => linkContact(knownContact) }]}
         />
       )}
       {isAdding && (
         <NewContactSheet
           hasClientField
           initialValues={{ clientId: ticket.clientId, name: name ?? '', email: address }}
-          onCreated={fileUnder}
+          onCreated={linkContact}
           onClose={() => setIsAdding(false)}
         />
       )}

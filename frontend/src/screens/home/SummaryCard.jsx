@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Card, Icon, IconTile, Row, Text } from '../../components';
 
-export function CardSummary({ icon, tone, label, hint, children }) {
+export function SummaryContent({ icon, tone, label, hint, children }) {
   return (
     <Row gap={12} grow>
       <IconTile name={icon} tone={tone} size={44} />
@@ -28,10 +28,10 @@ export function SummaryCard({ path, status = 'ready', figure, hint, ...summaryPr
   return (
     <Card onPress={() => router.navigate(path)}>
       <Row>
-        <CardSummary {...summaryProps} hint={isReady ? hint : t(`home.statuses.${status}`)}>
+        <SummaryContent {...summaryProps} hint={isReady ? hint : t(`home.statuses.${status}`)}>
           {isReady && figure !== undefined && <Text variant="figure">{figure}</Text>}
           {status === 'loading' && <ActivityIndicator size={20} aria-label={t('common.loading')} />}
-        </CardSummary>
+        </SummaryContent>
         <Icon name="chevron-forward" size={18} color="textMuted" />
       </Row>
     </Card>

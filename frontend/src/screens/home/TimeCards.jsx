@@ -12,7 +12,7 @@ import { formatDuration } from '../../utils/format';
 import { ElapsedTime } from '../time/ElapsedTime';
 import { formatTicketTitle } from '../time/timeFormat';
 import { useTimer } from '../time/useTimer';
-import { CardSummary, SummaryCard } from './SummaryCard';
+import { SummaryContent, SummaryCard } from './SummaryCard';
 
 export function RunningTimerCard() {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function RunningTimerCard() {
   return (
     <Card gap={12} style={styles.card}>
       <Touchable onPress={() => router.push(`/tickets/${running.ticketId}`)} style={styles.summary}>
-        <CardSummary
+        <SummaryContent
           icon="stopwatch"
           tone="green"
           label={<ElapsedTime startedAt={running.startedAt} variant="heading" />}

@@ -17,7 +17,7 @@ function ImportActions({ type, flow }) {
     );
   if (stage === 'reading') return <Button isLoading label={t('imports.reading')} />;
   if (stage === 'running')
-    return <Button variant="secondary" label={t('imports.stop')} onPress={flow.stop} />;
+    return <Button variant="secondary" label={t('imports.stop')} onPress={flow.stopImport} />;
 
   const count = stage === 'preview' ? plan.newRows.length : 0;
   return (
@@ -25,7 +25,7 @@ function ImportActions({ type, flow }) {
       {count > 0 && (
         <Button
           label={t(`imports.types.${type}.submit`, { count, number: formatNumber(count) })}
-          onPress={flow.start}
+          onPress={flow.startImport}
         />
       )}
       <Button variant="secondary" label={t('imports.chooseAnother')} onPress={flow.chooseFile} />

@@ -17,10 +17,10 @@ export function useImport(type) {
   const { tiers } = useWorkspace();
   const [state, setState] = useState(INITIAL_STATE);
   const abortControllerRef = useRef(null);
-  const stop = () => abortControllerRef.current?.abort();
+  const stopImport = () => abortControllerRef.current?.abort();
   const showFileError = (error) => setState({ ...INITIAL_STATE, error });
 
-  useEffect(() => stop, []);
+  useEffect(() => stopImport, []);
 
   async function previewFile(source, dateOrder) {
     setState({ stage: 'reading', source });
@@ -40,7 +40,7 @@ export function useImport(type) {
     if (source) await previewFile(source, null);
   }
 
-  async function start() {
+  async function startImport() {
     const showProgress = (progress) => setState({ ...state, stage: 'running', error: null, progress });
     abortControllerRef.current = new AbortController();
     showProgress({ sentCount: 0, totalCount: state.plan.newRows.length });
@@ -59,7 +59,7 @@ export function useImport(type) {
     ...state,
     chooseFile: () => chooseFile().catch(showFileError),
     chooseDateOrder: (dateOrder) => previewFile(state.source, dateOrder).catch(showFileError),
-    start,
-    stop,
+    startImport,
+    stopImport,
   };
 }

@@ -27,7 +27,7 @@ function discardRejectedTake(outbox, { id, input }) {
   if (AppState.currentState === 'active' && !blocksOtherItems) outbox.withdraw(id).catch(console.warn);
 }
 
-/** Handles the server's answer to a ticket action that someone else's change has overtaken. */
+/** Handles the server's response to a ticket action that someone else's change has overtaken. */
 export function useTicketConflicts() {
   const { outbox } = useSession();
   const dialogs = useDialogs();

@@ -4,7 +4,7 @@ import { Card, Column, IconTile, Row, Text } from '../../components';
 import { formatListTime, joinParts } from '../../utils/format';
 import { ChecklistProgress } from './ChecklistProgress';
 
-function SummaryCard({ icon, tone, title, hint, isSelected, onPress, children }) {
+function CardFrame({ icon, tone, title, hint, isSelected, onPress, children }) {
   return (
     <Card gap={10} onPress={onPress} isSelected={isSelected}>
       <Row gap={12}>
@@ -27,7 +27,7 @@ function SummaryCard({ icon, tone, title, hint, isSelected, onPress, children })
 export const ChecklistCard = memo(function ChecklistCard({ record: checklist, isSelected, onPress }) {
   const { id, title, status, ticketNumber, clientName, createdAt } = checklist;
   return (
-    <SummaryCard
+    <CardFrame
       icon={status === 'complete' ? 'checkmark-done' : 'checkbox'}
       tone={status === 'complete' ? 'green' : 'purple'}
       title={title}
@@ -36,7 +36,7 @@ export const ChecklistCard = memo(function ChecklistCard({ record: checklist, is
       onPress={() => onPress(id)}
     >
       <ChecklistProgress checklist={checklist} />
-    </SummaryCard>
+    </CardFrame>
   );
 });
 
@@ -45,7 +45,7 @@ export const ProcessCard = memo(function ProcessCard({ record: template, isSelec
   const { t } = useTranslation();
   const stepCount = t('operations.processes.stepCount', { count: template.steps.length });
   return (
-    <SummaryCard
+    <CardFrame
       icon="list"
       tone="blue"
       title={template.title}

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, OptionSheet, Sheet } from '../../components';
 import { useQuery } from '../../hooks/useQuery';
-import { ClientSheet } from '../clients/ClientField';
-import { TicketSheet } from '../ticket/TicketField';
+import { ClientSheet } from '../clients/ClientSheet';
+import { TicketSheet } from '../ticket/TicketSheet';
 import { useStartChecklist } from './useStartChecklist';
 
 /** Calls `onSelect(template)`. */
@@ -30,6 +30,11 @@ export function TemplateSheet({ onSelect, onClose }) {
       title={t('operations.checklists.start')}
       options={options}
       status={status}
+      empty={{
+        icon: 'checkbox-outline',
+        title: t('operations.processes.views.templates.emptyTitle'),
+        message: t('operations.processes.views.templates.emptyMessage'),
+      }}
       footer={
         <Button
           variant="secondary"

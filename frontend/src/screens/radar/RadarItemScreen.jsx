@@ -7,8 +7,9 @@ import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDateTime } from '../../utils/format';
 import { LinkedTicket } from '../ticket/LinkedTicket';
-import { RadarStatusButtons, RadarTicketButton } from './RadarItemActions';
+import { RadarStatusButtons } from './RadarStatusButtons';
 import { RadarItemCard } from './RadarItemCard';
+import { RadarTicketButton } from './RadarTicketButton';
 
 function AffectedRecords({ item }) {
   const { t } = useTranslation();

@@ -1,14 +1,12 @@
 import { queryClientContracts } from '@rovedesk/backend/domain/queries/contracts.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, ListRow, RowGroup } from '../../components';
+import { Button, ListRow, PlaceholderRow, RowGroup } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { describeRecord } from './describeRecord';
 import { RECORD_TYPES } from './recordTypes';
 import { StatusBadge } from './StatusBadge';
-
-const PLACEHOLDER_KEYS = { ready: 'sales.tabs.contracts.emptyTitle', loading: 'common.loading' };
 
 /** A client's contracts. Renders nothing for a role outside sales. */
 export function ClientContracts({ clientId }) {
@@ -47,7 +45,7 @@ export function ClientContracts({ clientId }) {
     <RowGroup title={t('sales.tabs.contracts.name')} action={addButton}>
       {records.map(renderContract)}
       {records.length === 0 && (
-        <ListRow icon={icon} tone="grey" label={t(PLACEHOLDER_KEYS[status] ?? `states.${status}.title`)} />
+        <PlaceholderRow status={status} emptyLabel={t('sales.tabs.contracts.emptyTitle')} />
       )}
       {hasMore && <Button variant="text" label={t('common.showMore')} onPress={loadMore} />}
     </RowGroup>

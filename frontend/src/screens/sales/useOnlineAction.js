@@ -5,7 +5,7 @@ import { useDialogs } from '../../context/DialogProvider';
 import { useCommands } from '../../hooks/useCommands';
 
 /**
- * `run(command, input, { promptKey, onSuccess })` calls an online command, after asking the question
+ * `runCommand(command, input, { promptKey, onSuccess })` calls an online command, after asking the question
  * `sales.prompts.<promptKey>` when one is named. `isRunning` drives a button's spinner. `onSuccess` is
  * skipped once the member has left the screen, so that a late response cannot navigate.
  */
@@ -23,7 +23,7 @@ export function useOnlineAction() {
     });
   }
 
-  async function run(command, input, { promptKey, onSuccess } = {}) {
+  async function runCommand(command, input, { promptKey, onSuccess } = {}) {
     if (isRunning || (promptKey && !(await askToConfirm(promptKey)))) return;
     setIsRunning(true);
     const { ok, value } = await call(command, input);
@@ -31,5 +31,5 @@ export function useOnlineAction() {
     if (ok && navigation.isFocused()) onSuccess?.(value);
   }
 
-  return { isRunning, run };
+  return { isRunning, runCommand };
 }

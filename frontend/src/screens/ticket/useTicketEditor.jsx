@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { t } from 'i18next';
 import { useCallback, useState } from 'react';
-import { ClientSheet } from '../clients/ClientField';
+import { ClientSheet } from '../clients/ClientSheet';
 import { BoardSheet, PrioritySheet, StatusSheet, SubjectSheet, TagsSheet } from './FieldSheets';
 import { AssigneeSheet, ContactsSheet, FollowersSheet } from './PeopleSheets';
 import { SnoozeSheet } from './SnoozeSheet';

@@ -34,7 +34,6 @@ export function Suggestions({ date, tickets }) {
     const removeEntry = () =>
       commands.submit(timeEntryCommands.remove, { id }, { summary: t('time.summaries.remove', { title }) });
     toaster.show({
-      tone: 'green',
       message: t('time.suggestions.logged', { duration }),
       actions: [
         buildUndoAction(removeEntry),

@@ -8,13 +8,14 @@ import { Button, IconButton, ResultState, Screen, Segments, SplitView } from '..
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useToday } from '../../hooks/useToday';
 import { formatDuration } from '../../utils/format';
+import { DayStrip } from './DayStrip';
 import { DayView } from './DayView';
 import { ExportSheet } from './ExportSheet';
 import { formatWeek } from './timeFormat';
 import { useOwnWeek } from './useOwnWeek';
 import { WeekDetails } from './WeekDetails';
 import { WeekLockNotice } from './WeekLockNotice';
-import { DayStrip, WeekNavigator } from './WeekNavigator';
+import { WeekNavigator } from './WeekNavigator';
 
 function WeekFrame({ week, children }) {
   if (week.result.status !== 'ready') return <ResultState {...week.result} />;

@@ -33,7 +33,7 @@ export function useOwnWeek(weekStart) {
     const summary = t('time.summaries.submit', { week });
     const { ok } = await commands.submit(timesheetCommands.submit, { weekStart }, { summary });
     const undoAction = buildUndoAction(recallWeek);
-    if (ok) toaster.show({ tone: 'green', message: t('time.week.submitted'), actions: [undoAction] });
+    if (ok) toaster.show({ message: t('time.week.submitted'), actions: [undoAction] });
   }
 
   return {

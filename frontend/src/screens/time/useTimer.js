@@ -22,7 +22,6 @@ export function useTimer() {
     const previous = await startTimer(session, { ticketId, workType });
     if (!previous) return;
     toaster.show({
-      tone: 'green',
       message: t('time.timer.previousSaved', { title: formatTicketTitle(previous) }),
       actions: [{ label: t('common.edit'), onPress: () => setStoppedEntryId(previous.entryId) }],
     });

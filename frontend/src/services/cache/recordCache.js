@@ -16,7 +16,7 @@ export function createRecordCache(diskCache) {
 
   const getServerRecords = (collection) => (serverRecords[collection] ??= {});
 
-  // The answer is remembered, or a record that is later deleted or evicted would return from its patch.
+  // The result is memoised, or a record that is later deleted or evicted would return from its patch.
   function hasCaughtUp(patch, item, serverRecord) {
     if (item.state === 'applied' && serverRecord && (serverRecord.writtenAt ?? 0) >= item.writtenAt)
       caughtUpPatches.add(patch);

@@ -12,7 +12,7 @@ export function createTransport({ sendRequest, source, connection, media, create
   }
 
   async function cancel(item) {
-    // The SDK retries an unanswered write by itself, so only a rejected one can be withdrawn.
+    // The SDK retries an unacknowledged write by itself, so only a rejected one can be withdrawn.
     if (isOwnWrite(item)) return { wasApplied: item.state !== 'failed' };
     const { endpoint, name } = outboxCommands.cancel;
     const { result } = await sendRequest({ endpoint, name, id: createId(), input: { commandId: item.id } });

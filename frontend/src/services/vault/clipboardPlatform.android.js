@@ -15,7 +15,7 @@ let pendingClear = null;
 let serviceEndsAt = null;
 let runningTask = null;
 
-const waitFor = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
+const sleepMs = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
 
 function stopService() {
   serviceEndsAt = null;
@@ -28,7 +28,7 @@ async function clearAtDeadline() {
     const { clearAt, onClear } = pendingClear;
     const delayMs = Math.min(clearAt - Date.now(), DEADLINE_CHECK_INTERVAL_MS);
     if (delayMs > 0) {
-      await waitFor(delayMs);
+      await sleepMs(delayMs);
     } else {
       pendingClear = null;
       await onClear();
@@ -46,7 +46,7 @@ function runService() {
 async function startService(clearAt) {
   if (serviceEndsAt !== null && serviceEndsAt < clearAt) {
     await stopService();
-    await waitFor(SERVICE_RESTART_DELAY_MS);
+    await sleepMs(SERVICE_RESTART_DELAY_MS);
   }
   serviceEndsAt ??= Date.now() + MAX_SERVICE_DURATION_MS;
   notifee.registerForegroundService(runService);

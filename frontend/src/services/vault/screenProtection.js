@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 
 const MAX_BLUR_INTENSITY = 1;
 
-let holderCount = 0;
+let referenceCount = 0;
 
 // On Android the flag that blocks screenshots also blanks the app switcher.
 async function setProtected(isProtected) {
@@ -21,10 +21,10 @@ async function setProtected(isProtected) {
 
 /** Keeps the screen out of screenshots, recordings and the app switcher. Returns a release function. */
 export function protectScreen() {
-  holderCount += 1;
-  if (holderCount === 1) setProtected(true).catch(console.warn);
+  referenceCount += 1;
+  if (referenceCount === 1) setProtected(true).catch(console.warn);
   return function release() {
-    holderCount -= 1;
-    if (holderCount === 0) setProtected(false).catch(console.warn);
+    referenceCount -= 1;
+    if (referenceCount === 0) setProtected(false).catch(console.warn);
   };
 }

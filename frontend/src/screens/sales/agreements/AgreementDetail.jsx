@@ -14,14 +14,14 @@ import { useOnlineAction } from '../useOnlineAction';
 export function AgreementDetail({ record: agreement, onDeleted }) {
   const { t } = useTranslation();
   const toaster = useToaster();
-  const { isRunning, run } = useOnlineAction();
+  const { isRunning, runCommand } = useOnlineAction();
   const [isSendSheetOpen, setIsSendSheetOpen] = useState(false);
   const isOut = agreement.status === 'out';
   const awaitedSigners = isOut ? agreement.signers.filter(isAwaitingSignature) : [];
 
   function resendTo(recipientIds) {
     const message = t('sales.agreement.resent', { count: recipientIds.length });
-    run(
+    runCommand(
       agreementCommands.resend,
       { id: agreement.id, recipientIds },
       { onSuccess: () => toaster.show({ message }) },
@@ -29,7 +29,7 @@ export function AgreementDetail({ record: agreement, onDeleted }) {
   }
 
   function voidAgreement() {
-    run(agreementCommands.void, { id: agreement.id }, { promptKey: 'voidAgreement' });
+    runCommand(agreementCommands.void, { id: agreement.id }, { promptKey: 'voidAgreement' });
   }
 
   return (

@@ -12,7 +12,7 @@ import { buildUndoAction } from '../../../utils/prompts';
 import { describeRecord, formatTerm } from '../describeRecord';
 import { FooterButtons } from '../FooterButtons';
 import { RelatedRecords } from '../RelatedRecords';
-import { SummaryCard } from '../SummaryCard';
+import { RecordSummary } from '../RecordSummary';
 import { TextSection } from '../TextSection';
 import { useRenewal } from './useRenewal';
 
@@ -80,7 +80,7 @@ export function ContractDetail({ record: contract }) {
       }
       footer={<FooterButtons buttons={[quoteButton, renewButton]} />}
     >
-      <SummaryCard record={contract} {...describeRecord('contract', contract, workspace)} />
+      <RecordSummary record={contract} {...describeRecord('contract', contract, workspace)} />
       {contract.status === 'active' && (
         <Notice
           icon="calendar"

@@ -15,7 +15,7 @@ function getUrgencyTone(dayCount) {
 /** Returns the `countdown` (`{ label, tone }`) to a contract's renewal, and the props of its `quoteButton`. */
 export function useRenewal({ id: contractId, renewalDate, renewalQuoteId }) {
   const { t } = useTranslation();
-  const { isRunning, run } = useOnlineAction();
+  const { isRunning, runCommand } = useOnlineAction();
   const hasUnsentChanges = useHasUnsentChanges(contractId);
   const dayCount = countDaysBetween(useToday(), renewalDate);
   const labelKey = dayCount < 0 ? 'sales.contract.renewalOverdue' : 'sales.contract.renewsIn';
@@ -23,7 +23,7 @@ export function useRenewal({ id: contractId, renewalDate, renewalQuoteId }) {
 
   function openOrCreateQuote() {
     if (renewalQuoteId) openQuote({ id: renewalQuoteId });
-    else run(quoteCommands.createRenewal, { id: createId(), contractId }, { onSuccess: openQuote });
+    else runCommand(quoteCommands.createRenewal, { id: createId(), contractId }, { onSuccess: openQuote });
   }
 
   return {

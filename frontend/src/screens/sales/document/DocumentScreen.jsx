@@ -9,7 +9,7 @@ import { describeRecord } from '../describeRecord';
 import { FooterButtons } from '../FooterButtons';
 import { RECORD_TYPES } from '../recordTypes';
 import { RelatedRecords } from '../RelatedRecords';
-import { SummaryCard } from '../SummaryCard';
+import { RecordSummary } from '../RecordSummary';
 import { useHasUnsentChanges } from '../useHasUnsentChanges';
 import { DeliveryNotices } from './DeliveryNotices';
 import { Timeline } from './Timeline';
@@ -85,7 +85,7 @@ export function DocumentScreen({
     >
       {isDraft && isOffline && <Notice message={t('sales.document.offline')} />}
       <DeliveryNotices record={record} onResend={onResend} />
-      <SummaryCard record={record} {...describeRecord(type, record)} />
+      <RecordSummary record={record} {...describeRecord(type, record)} />
       <RelatedRecords record={record} links={links} />
       {children}
       <Timeline events={record.timeline} />

@@ -19,7 +19,7 @@ export function InvoiceDetail({ record: invoice, onDeleted }) {
   const toaster = useToaster();
   const today = useToday();
   const { submit } = useCommands();
-  const { isRunning, run } = useOnlineAction();
+  const { isRunning, runCommand } = useOnlineAction();
   const [openSheet, setOpenSheet] = useState(null);
   const openSendSheet = () => setOpenSheet('send');
   const closeSheet = () => setOpenSheet(null);
@@ -39,7 +39,7 @@ export function InvoiceDetail({ record: invoice, onDeleted }) {
   }
 
   function voidInvoice() {
-    run(invoiceCommands.void, { id: invoice.id }, { promptKey: 'voidInvoice' });
+    runCommand(invoiceCommands.void, { id: invoice.id }, { promptKey: 'voidInvoice' });
   }
 
   return (

@@ -8,7 +8,7 @@ import { useQuery } from '../../../hooks/useQuery';
 import { useToday } from '../../../hooks/useToday';
 import { formatMoney } from '../../../utils/format';
 import { RECORD_TYPES } from '../recordTypes';
-import { RenewalRow } from './RenewalRow';
+import { ContractRenewalRow } from './ContractRenewalRow';
 import { SalesRow } from './SalesRow';
 
 /** A list that is fully loaded is summed here, which keeps its totals live. A longer one asks the server. */
@@ -41,7 +41,7 @@ export function SalesList({ tab, filter, selectedId, createAction, onOpen }) {
   const today = useToday();
   const result = useQuery(tab.buildQuery({ filter, today }));
   const summedQuery = tab.buildQuery({ filter, today, isSummed: true });
-  const RecordRow = tab.id === 'renewals' ? RenewalRow : SalesRow;
+  const RecordRow = tab.id === 'renewals' ? ContractRenewalRow : SalesRow;
   const emptyState =
     filter === tab.filters[0]
       ? {

@@ -14,7 +14,7 @@ import { DecisionSheet } from './DecisionSheet';
 
 export function QuoteDetail({ record: quote, onDeleted }) {
   const { t } = useTranslation();
-  const { isRunning, run } = useOnlineAction();
+  const { isRunning, runCommand } = useOnlineAction();
   const [openSheet, setOpenSheet] = useState(null);
   const openSendSheet = () => setOpenSheet('send');
   const closeSheet = () => setOpenSheet(null);
@@ -22,7 +22,7 @@ export function QuoteDetail({ record: quote, onDeleted }) {
 
   function reviseQuote() {
     const revisionId = createId();
-    run(
+    runCommand(
       quoteCommands.revise,
       { id: quote.id, revisionId },
       {
@@ -33,12 +33,12 @@ export function QuoteDetail({ record: quote, onDeleted }) {
   }
 
   function withdrawQuote() {
-    run(quoteCommands.withdraw, { id: quote.id }, { promptKey: 'withdrawQuote' });
+    runCommand(quoteCommands.withdraw, { id: quote.id }, { promptKey: 'withdrawQuote' });
   }
 
   function createInvoice() {
     const id = createId();
-    run(
+    runCommand(
       invoiceCommands.createFromQuote,
       { id, quoteId: quote.id },
       { onSuccess: () => router.push(`/invoices/${id}`) },

@@ -32,7 +32,7 @@ function RatesForm({ settings }) {
 
   async function saveRates(input) {
     await session.call(rateCommands.save, input);
-    toaster.show({ tone: 'green', message: t('time.rates.saved') });
+    toaster.show({ message: t('time.rates.saved') });
   }
 
   return (

@@ -2,7 +2,7 @@ import { Card, Row, Text } from '../../components';
 import { StatusBadge } from './StatusBadge';
 
 /** The top of a record's screen. `figure` is its amount or progress, and `caption` its key date. */
-export function SummaryCard({ record, figure, caption }) {
+export function RecordSummary({ record, figure, caption }) {
   return (
     <Card gap={6}>
       <Row wrap justify="space-between">

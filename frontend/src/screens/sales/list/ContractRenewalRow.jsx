@@ -5,7 +5,7 @@ import { useRenewal } from '../contracts/useRenewal';
 import { describeRecord } from '../describeRecord';
 import { RowHeading } from './SalesRow';
 
-export function RenewalRow({ record: contract, isSelected, onOpen }) {
+export function ContractRenewalRow({ record: contract, isSelected, onOpen }) {
   const { figure } = describeRecord('contract', contract, useWorkspace());
   const { countdown, quoteButton } = useRenewal(contract);
   return (

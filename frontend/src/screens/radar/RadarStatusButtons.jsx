@@ -1,7 +1,6 @@
 import { radarCommands } from '@rovedesk/backend/domain/commands/radar.js';
 import { DAY_MS, HOUR_MS } from '@rovedesk/backend/domain/dates.js';
 import { getRadarTitle, MAX_MUTE_MS } from '@rovedesk/backend/domain/radar.js';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,7 +8,6 @@ import { Button, OptionSheet, Row } from '../../components';
 import { useToaster } from '../../context/ToastProvider';
 import { useCommands } from '../../hooks/useCommands';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
-import { createId } from '../../services/ids';
 import { buildUndoAction } from '../../utils/prompts';
 
 const MUTE_DURATIONS_MS = { hour: HOUR_MS, fourHours: 4 * HOUR_MS, day: DAY_MS, week: MAX_MUTE_MS };
@@ -80,21 +78,6 @@ export function RadarStatusButtons({ item }) {
       )}
     </>
   );
-}
-
-export function RadarTicketButton({ item }) {
-  const { t } = useTranslation();
-  const { submit } = useCommands();
-
-  async function createTicket() {
-    const input = { itemId: item.id, ticketId: createId() };
-    const { ok } = await submit(radarCommands.createTicket, input, {
-      summary: t('operations.radar.ticketSummary', { title: getRadarTitle(item) }),
-    });
-    if (ok) router.push(`/tickets/${input.ticketId}`);
-  }
-
-  return <Button icon="add" label={t('operations.radar.makeTicket')} onPress={createTicket} />;
 }
 
 const styles = StyleSheet.create({ action: { flexGrow: 1 } });
