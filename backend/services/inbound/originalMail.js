@@ -10,10 +10,14 @@ function listChunkPaths(original, startIndex = 0, count = original.chunkCount) {
   return Array.from({ length }, (_, offset) => `mailChunks/${original.id}_${startIndex + offset}`);
 }
 
-/** Stores `rawBytes` in server-only chunks and returns the message's `original` field. */
-export async function saveOriginal({ transact }, rawBytes) {
+/** Returns the `original` field of the message for `rawBytes`, which names its chunks. */
+export function describeOriginal(rawBytes) {
   const sizeBytes = rawBytes.length;
-  const original = { id: randomUUID(), sizeBytes, chunkCount: Math.ceil(sizeBytes / CHUNK_BYTES) };
+  return { id: randomUUID(), sizeBytes, chunkCount: Math.ceil(sizeBytes / CHUNK_BYTES) };
+}
+
+/** Stores `rawBytes` in the server-only chunks that `original` names. */
+export async function saveOriginal({ transact }, original, rawBytes) {
   for (let startIndex = 0; startIndex < original.chunkCount; startIndex += CHUNKS_PER_REQUEST) {
     await transact(({ store }) => {
       listChunkPaths(original, startIndex, CHUNKS_PER_REQUEST).forEach((path, offset) => {
@@ -22,7 +26,6 @@ export async function saveOriginal({ transact }, rawBytes) {
       });
     });
   }
-  return original;
 }
 
 export function deleteOriginal({ transact }, original) {

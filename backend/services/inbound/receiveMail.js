@@ -1,19 +1,14 @@
+import * as logger from 'firebase-functions/logger';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../domain/dates.js';
-import { buildPreview } from '../../domain/messages.js';
-import { getMessagePath, MAX_PARTICIPANT_COUNT } from '../../domain/outboundMessages.js';
-import { alertTicketWatchers } from '../alerts.js';
 import { hashText } from '../secrets.js';
-import { changeTicket, openTicket } from '../tickets.js';
-import { applyBounce } from './applyBounce.js';
-import { buildInboundMessage } from './buildInboundMessage.js';
-import { findThreadTicketId, findTicketIdByDeskMessageId, registerMessageId } from './findThread.js';
-import { matchSender } from './matchSender.js';
-import { deleteOriginal, saveOriginal } from './originalMail.js';
+import { findTicketIdByDeskMessageId } from './findThread.js';
+import { deleteOriginal, describeOriginal, saveOriginal } from './originalMail.js';
+import { saveMail } from './saveMail.js';
 import { removeAttachments, storeAttachments } from './storeAttachments.js';
 
 // Without a Date header the day of arrival stands in, or a device's next identical alarm would be lost.
-function getReceiptPath({ messageId, from, sentAt, contentHash }, now) {
+function getMailReceiptPath({ messageId, from, sentAt, contentHash }, now) {
   const identity = [messageId, from?.address, sentAt ?? Math.floor(now / DAY_MS), contentHash];
   return `mailReceipts/${hashText(JSON.stringify(identity))}`;
 }
@@ -25,71 +20,48 @@ async function isOwnMail({ store, workspace }, mail) {
   return Boolean(await findTicketIdByDeskMessageId(store, mail.messageId ?? ''));
 }
 
-/** Returns the ticket changes that mail from a person causes. */
-function getClientMailChanges({ workspace }, message, knownParticipants) {
-  const addresses = [...knownParticipants, message.from, ...message.replyTo, ...message.to, ...message.cc];
-  const participants = [...new Set(addresses)].filter(
-    (address) => address && address !== workspace.deskAddress,
-  );
-  return {
-    status: 'open',
-    needsReply: true,
-    participants: participants.slice(0, MAX_PARTICIPANT_COUNT),
-    preview: buildPreview(message.bodyText || message.attachments.map(({ fileName }) => fileName).join(', ')),
-    lastMessageAt: message.sentAt,
-    lastInboundAt: message.sentAt,
-  };
-}
-
-// A stray auto-reply needs nobody's attention. A stray bounce, such as that of a quote, does.
-function getAutomaticMailFields(message) {
-  return {
-    status: message.automatic === 'bounce' ? 'open' : 'closed',
-    preview: buildPreview(message.bodyText),
-  };
-}
-
-function startThread(context, message, senderFields) {
-  return openTicket(context, message.ticketId, {
-    subject: message.subject,
-    ...senderFields,
-    ...(message.automatic ? getAutomaticMailFields(message) : getClientMailChanges(context, message, [])),
-  });
-}
-
-async function continueThread(context, ticket, message, bounce) {
-  if (bounce?.isPermanent) await applyBounce(context, ticket, bounce);
-  if (message.automatic) return ticket;
-  return changeTicket(context, ticket, getClientMailChanges(context, message, ticket.participants));
-}
-
-/** `reader` serves the lookups, so that the transaction locks only the documents that it changes. */
-async function saveMail(context, reader, mail, storedFiles) {
-  const { store, workspace, now } = context;
-  const threadTicketId = await findThreadTicketId(reader, mail);
-  const threadTicket = threadTicketId && (await store.get(`tickets/${threadTicketId}`));
-  const message = buildInboundMessage(mail, {
-    ...storedFiles,
-    ticketId: threadTicket?.id ?? randomUUID(),
-    sentAt: threadTicket ? Math.max(now, threadTicket.lastMessageAt + 1) : now,
-  });
-  const ticket = threadTicket
-    ? await continueThread(context, threadTicket, message, mail.bounce)
-    : await startThread(context, message, await matchSender(reader, message, workspace.deskAddress));
-
-  const messageId = randomUUID();
-  store.create(getMessagePath(ticket.id, messageId), message);
-  await registerMessageId(store, message);
-  if (!message.automatic) {
-    const body = [message.fromName || message.from, ticket.preview].filter(Boolean).join(': ');
-    await alertTicketWatchers(context, ticket, 'clientReplied', { body });
-  }
-  return { ticketId: ticket.id, ticketNumber: ticket.number, messageId };
-}
-
 async function findRepeat(store, receiptPath) {
   const receipt = await store.get(receiptPath);
   return receipt && { ...receipt.delivery, outcome: 'repeat' };
+}
+
+/** Logs its own failure, which must replace neither the delivery's result nor its error. */
+async function deleteUnreferencedFiles(scope, receiptPath, { messageId, attachments, original }) {
+  try {
+    // A commit whose response was lost looks like a failure or a repeat, so only the receipt can tell.
+    const receipt = await scope.transact(({ store }) => store.get(receiptPath));
+    if (receipt?.delivery.messageId === messageId) return;
+    await Promise.all([
+      removeAttachments(scope.services.media, attachments),
+      deleteOriginal(scope, original),
+    ]);
+  } catch (error) {
+    logger.error(`Cannot delete the files of unstored mail (original.id ${original.id}): ${error.message}`);
+  }
+}
+
+/** Stores the files of `mail`, then commits its message unless a concurrent delivery has. */
+async function storeMailOnce(scope, receiptPath, mail, rawBytes) {
+  const messageId = randomUUID();
+  const original = describeOriginal(rawBytes);
+  const attachmentsPromise = storeAttachments(scope.services.media, mail.attachments);
+  let result;
+  try {
+    const [attachments] = await Promise.all([attachmentsPromise, saveOriginal(scope, original, rawBytes)]);
+    result = await scope.transact(async (context) => {
+      const concurrentRepeat = await findRepeat(context.store, receiptPath);
+      if (concurrentRepeat) return concurrentRepeat;
+      const delivery = await saveMail(context, scope.store, mail, { messageId, attachments, original });
+      context.store.create(receiptPath, { delivery });
+      return { ...delivery, outcome: 'stored' };
+    });
+    return result;
+  } finally {
+    if (result?.outcome !== 'stored') {
+      const attachments = await attachmentsPromise;
+      await deleteUnreferencedFiles(scope, receiptPath, { messageId, attachments, original });
+    }
+  }
 }
 
 /**
@@ -103,24 +75,7 @@ export async function receiveMail(scope, rawBytes) {
   const mail = await readMail(rawBytes);
   if (await isOwnMail(scope, mail)) return { outcome: 'loop' };
 
-  const receiptPath = getReceiptPath(mail, scope.now);
+  const receiptPath = getMailReceiptPath(mail, scope.now);
   const repeat = await findRepeat(scope.store, receiptPath);
-  if (repeat) return repeat;
-
-  const { media } = scope.services;
-  const [attachments, original] = await Promise.all([
-    storeAttachments(media, mail.attachments),
-    saveOriginal(scope, Buffer.from(rawBytes)),
-  ]);
-  const result = await scope.transact(async (context) => {
-    const concurrentRepeat = await findRepeat(context.store, receiptPath);
-    if (concurrentRepeat) return concurrentRepeat;
-    const delivery = await saveMail(context, scope.store, mail, { attachments, original });
-    context.store.create(receiptPath, { delivery });
-    return { ...delivery, outcome: 'stored' };
-  });
-  if (result.outcome === 'repeat') {
-    await Promise.all([removeAttachments(media, attachments), deleteOriginal(scope, original)]);
-  }
-  return result;
+  return repeat ?? storeMailOnce(scope, receiptPath, mail, Buffer.from(rawBytes));
 }
