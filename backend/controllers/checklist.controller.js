@@ -1,6 +1,8 @@
 import { buildChecklist, getTickFields } from '../domain/checklists.js';
 import { processCommands } from '../domain/commands/checklists.js';
 import { CommandError } from '../domain/errors.js';
+import { getClient } from '../services/clients.js';
+import { getTicket } from '../services/tickets.js';
 
 export function saveProcess(context, input) {
   context.store.applyPatches(processCommands.save.getPatches(input, context));
@@ -12,10 +14,8 @@ export function deleteProcess({ store }, { processId }) {
 
 export async function startChecklist({ store, member, now }, input) {
   const { id, clientId, ticketId } = input;
-  const client =
-    clientId && (await store.getExisting(`clients/${clientId}`, 'That client no longer exists.'));
-  const ticket =
-    ticketId && (await store.getExisting(`tickets/${ticketId}`, 'That ticket no longer exists.'));
+  const client = clientId && (await getClient(store, clientId));
+  const ticket = ticketId && (await getTicket(store, ticketId));
   store.create(`checklists/${id}`, buildChecklist(input, { client, ticket, member, now }));
 }
 

@@ -6,10 +6,7 @@ import {
 } from '../domain/contracts.js';
 import { CommandError } from '../domain/errors.js';
 import { getParties } from '../services/sales/documents.js';
-
-function getContract(store, id) {
-  return store.getExisting(`contracts/${id}`, 'That contract no longer exists.');
-}
+import { getContract } from '../services/sales/getContract.js';
 
 function changeContract(store, contract, changes) {
   store.update(`contracts/${contract.id}`, changes);

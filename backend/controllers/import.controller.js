@@ -7,14 +7,13 @@ import { allocateLabels, findTakenLabels } from '../services/assetLabels.js';
 import { assertUserBelongsToClient } from '../services/assets.js';
 import { addClient, getClient } from '../services/clients.js';
 import { findOverlappingClients } from '../services/findOverlappingClients.js';
+import { findPageAfterId } from '../services/paging.js';
 import { addVaultEntry } from '../services/vault/entries.js';
 
 /** Returns one page of the stored fields from which the app tells new rows from those that exist. */
-export async function listImportKeys({ store }, { type, afterId }) {
+export function listImportKeys({ store }, { type, afterId }) {
   const { collection, keyFields } = IMPORT_TYPES[type];
-  const query = queryAllRecords({ collection });
-  const records = await store.find(query, { select: keyFields, after: afterId && { id: afterId } });
-  return { records, nextAfterId: records.length === query.limit ? records.at(-1).id : null };
+  return findPageAfterId(store, queryAllRecords({ collection }), { afterId, select: keyFields });
 }
 
 /** Drops the records that an interrupted run has saved, and reads what the others refer to in one request. */

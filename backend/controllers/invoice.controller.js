@@ -5,6 +5,7 @@ import { calculateTotals } from '../domain/lines.js';
 import { queryInvoices, queryIssuedInvoices } from '../domain/queries/salesDocuments.js';
 import { sumEntries } from '../domain/timeEntries.js';
 import { allocateNumber } from '../services/counters.js';
+import { countRecords } from '../services/countRecords.js';
 import { formatLongDate } from '../services/formatLongDate.js';
 import { sendToContact } from '../services/sales/deliveries.js';
 import {
@@ -120,7 +121,7 @@ export async function voidInvoice(context, { id }) {
 
 export async function exportInvoices({ store }, { fromDate, toDate }) {
   const query = queryIssuedInvoices({ fromDate, toDate });
-  const { count } = await store.aggregate(query);
+  const count = await countRecords(store, query);
   if (count === 0) throw new CommandError('empty', 'No invoices were issued in that period.', 'toDate');
   if (count > query.limit) {
     throw new CommandError(

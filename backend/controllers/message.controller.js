@@ -13,7 +13,7 @@ import { findDefaultSource, getReplyRecipients, isMailMessage } from '../domain/
 import { buildThreadHeaders } from '../services/mailThreading.js';
 import { enqueueDelivery } from '../services/outbound/enqueueDelivery.js';
 import { renderQuote } from '../services/outbound/renderQuote.js';
-import { changeTicket, recordTicketEvent } from '../services/tickets.js';
+import { changeTicket, getTicket, recordTicketEvent } from '../services/tickets.js';
 import { logTime } from '../services/timeEntries.js';
 
 async function findSource(store, { ticketId, inReplyToId, to }) {
@@ -58,7 +58,7 @@ function getForwardFields(message, source, workspace) {
 
 export async function sendMessage(context, input) {
   const { store, workspace } = context;
-  const ticket = await store.getExisting(`tickets/${input.ticketId}`);
+  const ticket = await getTicket(store, input.ticketId);
   const source = await findSource(store, input);
   const recipients = await resolveRecipients(context, input, { ticket, source });
   const message = buildOutboundMessage({ ...input, ...recipients }, { ticket, source }, context);
@@ -87,7 +87,7 @@ export async function sendMessage(context, input) {
 
 export async function retryMessage(context, { ticketId, messageId }) {
   const { store } = context;
-  const ticket = await store.getExisting(`tickets/${ticketId}`);
+  const ticket = await getTicket(store, ticketId);
   const message = await store.getExisting(getMessagePath(ticketId, messageId));
   if (message.sendState !== 'failed') return; // A teammate has already retried it.
 

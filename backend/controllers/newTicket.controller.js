@@ -1,6 +1,7 @@
 import { CommandError } from '../domain/errors.js';
 import { buildOpeningMessage, getNewTicketFields } from '../domain/newTickets.js';
 import { getMessagePath } from '../domain/outboundMessages.js';
+import { getAsset } from '../services/assets.js';
 import { getClient, getContact } from '../services/clients.js';
 import { buildThreadHeaders } from '../services/mailThreading.js';
 import { enqueueDelivery } from '../services/outbound/enqueueDelivery.js';
@@ -10,7 +11,7 @@ import { logTime } from '../services/timeEntries.js';
 async function getReferencedRecords(store, { clientId, contactId, assetId, shouldMail }) {
   const client = await getClient(store, clientId);
   const contact = contactId && (await getContact(store, contactId));
-  const asset = assetId && (await store.getExisting(`assets/${assetId}`, 'That asset no longer exists.'));
+  const asset = assetId && (await getAsset(store, assetId));
   if (contact && contact.clientId !== clientId)
     throw new CommandError('invalid', 'That contact belongs to another client.', 'contactId');
   if (asset && asset.clientId !== clientId)

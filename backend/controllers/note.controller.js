@@ -7,7 +7,8 @@ import {
   getNotePath,
   isNoteUnread,
 } from '../domain/notes.js';
-import { createAlerts } from '../services/alerts.js';
+import { createAlerts, getTicketAlertFields } from '../services/alerts.js';
+import { getTicket } from '../services/tickets.js';
 
 function getNote(store, { ticketId, noteId }) {
   return store.getExisting(getNotePath(ticketId, noteId), 'That note no longer exists.');
@@ -27,23 +28,21 @@ async function notifyMentionedMembers(context, ticket, memberIds, text) {
   await createAlerts(context, {
     type: 'mentioned',
     recipientIds,
-    title: `#${ticket.number} ${ticket.subject}`,
+    ...getTicketAlertFields(ticket),
     body: `${author.name}: ${text}`,
     path: `/tickets/${ticket.id}?segment=team`,
-    ticketId: ticket.id,
-    urgent: ticket.priority === 'urgent',
   });
 }
 
 export async function addNote(context, input) {
-  const ticket = await context.store.getExisting(`tickets/${input.ticketId}`);
+  const ticket = await getTicket(context.store, input.ticketId);
   context.store.applyPatches([buildNotePatch(input, context)]);
   await notifyMentionedMembers(context, ticket, input.mentions, input.text);
 }
 
 export async function editNote(context, input) {
   const { store, member } = context;
-  const ticket = await store.getExisting(`tickets/${input.ticketId}`);
+  const ticket = await getTicket(store, input.ticketId);
   const note = await getNote(store, input);
   if (note.authorId !== member.id) throw new CommandError('not-author', 'Only its author can edit a note.');
 

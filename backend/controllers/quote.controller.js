@@ -13,6 +13,7 @@ import {
   recordEvent,
   updateDraft,
 } from '../services/sales/documents.js';
+import { getContract } from '../services/sales/getContract.js';
 import { saveProducts } from '../services/sales/products.js';
 import { decideQuote } from '../services/sales/quoteDecisions.js';
 
@@ -62,7 +63,7 @@ export async function deleteQuote(context, { id }) {
 /** Drafts a quote for the contract's next term, unless it has one. Returns that quote's `id`. */
 export async function createRenewalQuote(context, { id, contractId }) {
   const { store } = context;
-  const contract = await store.getExisting(`contracts/${contractId}`, 'That contract no longer exists.');
+  const contract = await getContract(store, contractId);
   if (contract.renewalQuoteId) return { id: contract.renewalQuoteId };
 
   const [latestQuote] = await store.find({ ...queryQuotes(), limit: 1 });

@@ -2,7 +2,7 @@ import { CommandError } from '../domain/errors.js';
 import { buildMessage } from '../domain/messages.js';
 import { getMessagePath, renderTextAsHtml } from '../domain/outboundMessages.js';
 import { getRadarStatusFields, planRadarTicket } from '../domain/radar.js';
-import { openTicket } from '../services/tickets.js';
+import { getTicket, openTicket } from '../services/tickets.js';
 
 export async function setRadarStatus(context, input) {
   const path = `radarItems/${input.itemId}`;
@@ -14,7 +14,7 @@ export async function createRadarTicket(context, { itemId, ticketId }) {
   const path = `radarItems/${itemId}`;
   const item = await store.getExisting(path);
   if (item.ticketId) {
-    const { number } = await store.getExisting(`tickets/${item.ticketId}`);
+    const { number } = await getTicket(store, item.ticketId);
     throw new CommandError('has-ticket', `This alert already has ticket #${number}.`);
   }
 

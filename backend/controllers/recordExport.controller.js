@@ -2,14 +2,15 @@ import { getZonedDate } from '../domain/dates.js';
 import { CommandError } from '../domain/errors.js';
 import { IMPORT_TYPES } from '../domain/imports/importTypes.js';
 import { queryAllRecords } from '../domain/queries/imports.js';
+import { countRecords } from '../services/countRecords.js';
 import { formatCsv } from '../services/csv.js';
-import { findAllRecords } from '../services/findAllRecords.js';
+import { findAllRecords } from '../services/paging.js';
 
 const MAX_EXPORT_RECORD_COUNT = 100_000;
 
 const collator = new Intl.Collator('en', { numeric: true });
 
-function compareRecords(left, right) {
+function compareByClientAndName(left, right) {
   return (
     collator.compare(left.clientName ?? '', right.clientName ?? '') ||
     collator.compare(left.sortName, right.sortName)
@@ -31,7 +32,7 @@ async function loadContactReferences(store) {
 /** Exports every record of `type` in the columns that import reads. This function cannot decrypt a secret. */
 export async function exportRecords({ store, workspace, now }, { type }) {
   const query = queryAllRecords({ collection: IMPORT_TYPES[type].collection });
-  if ((await store.aggregate(query)).count > MAX_EXPORT_RECORD_COUNT) {
+  if ((await countRecords(store, query)) > MAX_EXPORT_RECORD_COUNT) {
     throw new CommandError(
       'too-many',
       'There are over 100,000 records, which is more than one export holds.',
@@ -41,7 +42,7 @@ export async function exportRecords({ store, workspace, now }, { type }) {
   const referencesByContactId = type === 'assets' ? await loadContactReferences(store) : new Map();
   const columns = IMPORT_TYPES[type].columns.filter(({ isImportOnly }) => !isImportOnly);
 
-  const rows = records.sort(compareRecords).map((record) => {
+  const rows = records.sort(compareByClientAndName).map((record) => {
     const values = {
       ...record,
       domains: record.domains?.join(', '),

@@ -1,7 +1,14 @@
 import { ticketCommands } from '../domain/commands/tickets.js';
 import { CommandError } from '../domain/errors.js';
 import { MAX_LINKED_ID_COUNT } from '../domain/tickets.js';
-import { applyTicketUpdates, changeTicket, isAssignable, recordTicketEvent } from '../services/tickets.js';
+import { getClient } from '../services/clients.js';
+import {
+  applyTicketUpdates,
+  changeTicket,
+  getTicket,
+  isAssignable,
+  recordTicketEvent,
+} from '../services/tickets.js';
 
 const NOUNS_BY_LIST_FIELD = {
   tagIds: 'tags',
@@ -16,10 +23,6 @@ function assertListLimits(ticket, changes) {
       throw new CommandError('limit', `A ticket can have at most ${MAX_LINKED_ID_COUNT} ${noun}.`);
     }
   }
-}
-
-function getTicket(store, ticketId) {
-  return store.getExisting(`tickets/${ticketId}`, 'That ticket no longer exists.');
 }
 
 async function getExistingRecords(store, collection, ids, missingMessage) {
@@ -125,8 +128,7 @@ export function setTicketSubject(context, input) {
 
 export async function setTicketClient(context, input) {
   const { store } = context;
-  const client =
-    input.clientId && (await store.getExisting(`clients/${input.clientId}`, 'That client no longer exists.'));
+  const client = input.clientId && (await getClient(store, input.clientId));
   await applyToTicket(context, ticketCommands.setClient, input, client);
   await addParticipants(store, input.ticketId, input.contactIds ?? []);
 }

@@ -1,4 +1,4 @@
-import { getZonedParts } from '../domain/dates.js';
+import { formatZonedDateTime } from '../domain/dates.js';
 import { CommandError } from '../domain/errors.js';
 import { queryMembers } from '../domain/queries/members.js';
 import { queryEntriesForExport } from '../domain/queries/time.js';
@@ -7,11 +7,6 @@ import { assertPermission } from '../middleware/permission.js';
 import { formatCsv } from '../services/csv.js';
 
 const MAX_EXPORT_ENTRY_COUNT = 20_000;
-
-function formatInstant(instant, timeZone) {
-  const { date, clockTime } = getZonedParts(instant, timeZone);
-  return `${date} ${clockTime}`;
-}
 
 /** Maps each column's header to a function that gives an entry's cell. */
 function buildColumns({ timeZone, currency }, namesByMemberId) {
@@ -22,8 +17,8 @@ function buildColumns({ timeZone, currency }, namesByMemberId) {
     Ticket: (entry) => entry.ticketNumber,
     Subject: (entry) => entry.ticketSubject,
     'Work type': (entry) => entry.workType,
-    Start: (entry) => entry.end && formatInstant(entry.start, timeZone),
-    End: (entry) => entry.end && formatInstant(entry.end, timeZone),
+    Start: (entry) => entry.end && formatZonedDateTime(entry.start, timeZone),
+    End: (entry) => entry.end && formatZonedDateTime(entry.end, timeZone),
     Minutes: (entry) => entry.minutes,
     Billable: (entry) => (entry.billable ? 'Yes' : 'No'),
     [`Rate (${currency})`]: (entry) => (isRateMissing(entry) ? 'No rate' : entry.rate),

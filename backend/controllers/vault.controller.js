@@ -3,7 +3,9 @@ import { queryVaultSecrets } from '../domain/queries/vault.js';
 import { buildVaultEntry } from '../domain/vault.js';
 import { updatePasswordLink } from '../services/assets.js';
 import { getClient } from '../services/clients.js';
+import { countRecords } from '../services/countRecords.js';
 import { enqueueJob } from '../services/jobQueue.js';
+import { findPageAfterId } from '../services/paging.js';
 import { createVaultCipher, DecryptionError } from '../services/vault/cipher.js';
 import { addVaultEntry, getVaultEntry, logVaultAccess } from '../services/vault/entries.js';
 import { generateTotpCodes, parseTotp } from '../services/vault/totp.js';
@@ -65,7 +67,7 @@ export async function decryptField(context, { id, field, action }) {
 /** Counts the entries under each key of the ring. `orphanCount` entries are under a key that has left it. */
 export async function getKeyUsage(context) {
   const { activeKeyId, keyIds } = createVaultCipher(context);
-  const countEntries = async (keyId) => (await context.store.aggregate(queryVaultSecrets({ keyId }))).count;
+  const countEntries = (keyId) => countRecords(context.store, queryVaultSecrets({ keyId }));
   const [totalCount, ...entryCounts] = await Promise.all([null, ...keyIds].map(countEntries));
   return {
     totalCount,
@@ -78,8 +80,7 @@ export async function getKeyUsage(context) {
 export async function reencryptEntries(context, { afterId }) {
   const { store } = context;
   const cipher = createVaultCipher(context);
-  const query = queryVaultSecrets();
-  const records = await store.find(query, { after: afterId && { id: afterId } });
+  const { records, nextAfterId } = await findPageAfterId(store, queryVaultSecrets(), { afterId });
   let failedCount = 0;
 
   for (const record of records.filter(({ keyId }) => keyId !== cipher.activeKeyId)) {
@@ -90,6 +91,5 @@ export async function reencryptEntries(context, { afterId }) {
       failedCount += 1;
     }
   }
-  const nextAfterId = records.length === query.limit ? records.at(-1).id : null;
   return { checkedCount: records.length, failedCount, nextAfterId };
 }

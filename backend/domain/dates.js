@@ -43,6 +43,12 @@ export function getZonedDate(instant, timeZone) {
   return getZonedParts(instant, timeZone).date;
 }
 
+/** Formats `instant` as `YYYY-MM-DD HH:mm` in `timeZone`. */
+export function formatZonedDateTime(instant, timeZone) {
+  const { date, clockTime } = getZonedParts(instant, timeZone);
+  return `${date} ${clockTime}`;
+}
+
 /** Returns the instant at which `timeZone` shows `clockTime` on `date`. */
 export function toInstant(date, clockTime, timeZone) {
   return fromZonedTime(`${date}T${clockTime}:00`, timeZone).getTime();

@@ -1,7 +1,7 @@
 import { Big } from 'big.js';
 import * as z from 'zod';
 
-export const MAX_AMOUNT = 1_000_000_000;
+const MAX_AMOUNT = 1_000_000_000;
 
 const MAX_TEXT_LENGTH = 40;
 const PLAIN_PATTERN = /^(\d*)(?:[.,](\d*))?$/;

@@ -33,3 +33,13 @@ export function createTextSchema(maxLength) {
 export function createRequiredTextSchema(maxLength, emptyMessage) {
   return createTextSchema(maxLength).min(1, emptyMessage);
 }
+
+/** An object with `otherFields` and the inclusive dates `fromDate` and `toDate`. */
+export function createDateRangeSchema(otherFields = {}) {
+  return z
+    .object({ fromDate: dateSchema, toDate: dateSchema, ...otherFields })
+    .refine(({ fromDate, toDate }) => fromDate <= toDate, {
+      path: ['toDate'],
+      message: 'Choose a date on or after the first one.',
+    });
+}

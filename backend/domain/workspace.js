@@ -1,5 +1,5 @@
 /** The version of the Firestore layout under a workspace. A change to stored shapes raises it. */
-export const WORKSPACE_FORMAT_VERSION = 1;
+const WORKSPACE_FORMAT_VERSION = 1;
 
 export const ENTITLEMENTS_PATH = 'settings/entitlements';
 export const TEST_MAIL_PATH = 'settings/testMail';

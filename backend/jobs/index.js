@@ -1,4 +1,6 @@
 import { alertJobs } from './alert.jobs.js';
+import { assetJobs } from './asset.jobs.js';
+import { clientJobs } from './client.jobs.js';
 import { hrJobs } from './hr.jobs.js';
 import { memberJobs } from './member.jobs.js';
 import { messageJobs } from './message.jobs.js';
@@ -6,13 +8,14 @@ import { radarJobs } from './radar.jobs.js';
 import { reportJobs } from './report.jobs.js';
 import { salesJobs } from './sales.jobs.js';
 import { searchJobs } from './search.jobs.js';
-import { siteJobs } from './site.jobs.js';
 import { ticketJobs } from './ticket.jobs.js';
 import { timeJobs } from './time.jobs.js';
 import { workspaceJobs } from './workspace.jobs.js';
 
 const jobModules = [
   alertJobs,
+  assetJobs,
+  clientJobs,
   hrJobs,
   memberJobs,
   messageJobs,
@@ -20,7 +23,6 @@ const jobModules = [
   reportJobs,
   salesJobs,
   searchJobs,
-  siteJobs,
   ticketJobs,
   timeJobs,
   workspaceJobs,

@@ -2,6 +2,7 @@ import { queryUnresolvedTicketsOfMember } from '../domain/queries/members.js';
 import { syncAccount } from '../services/accounts.js';
 import { enqueueJob } from '../services/jobQueue.js';
 import { renderBrandedMail } from '../services/mailLayout.js';
+import { processPages } from '../services/paging.js';
 import { sendJobMail } from '../services/sendJobMail.js';
 import { changeTickets } from '../services/tickets.js';
 
@@ -36,14 +37,13 @@ async function sendInvitationMail(scope, { memberId }) {
 
 async function reassignTickets({ transact }, { memberId, successorId }) {
   const query = queryUnresolvedTicketsOfMember({ memberId });
-  let ticketCount;
-  do {
-    ticketCount = await transact(async (context) => {
+  await processPages(query, () =>
+    transact(async (context) => {
       const tickets = await context.store.find(query);
       await changeTickets(context, tickets, { assigneeId: successorId });
-      return tickets.length;
-    });
-  } while (ticketCount === query.limit);
+      return tickets;
+    }),
+  );
 }
 
 export const memberJobs = {

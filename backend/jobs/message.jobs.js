@@ -1,11 +1,10 @@
 import { getMessagePath } from '../domain/outboundMessages.js';
-import { PermanentJobError } from '../services/jobQueue.js';
+import { describeJobError, PermanentJobError } from '../services/jobQueue.js';
 import { buildMail } from '../services/outbound/buildMail.js';
 import { alertMessageAuthor, failMessage } from '../services/outbound/failMessage.js';
 import { sendJobMail } from '../services/sendJobMail.js';
 
 const DEFERRED_ERROR = { code: 'deferred', message: 'It could not leave yet. We will keep trying.' };
-const EXHAUSTED_ERROR = { code: 'unreachable', message: 'It could not leave after several tries.' };
 
 function getTicketAndMessage(store, { ticketId, messageId }) {
   return store.getMany([`tickets/${ticketId}`, getMessagePath(ticketId, messageId)]);
@@ -50,8 +49,7 @@ async function deliverMessage(scope, payload) {
 
 async function handleDeliveryFailure(context, payload, error) {
   const [ticket, message] = await getTicketAndMessage(context.store, payload);
-  const sendError =
-    error instanceof PermanentJobError ? { code: error.code, message: error.message } : EXHAUSTED_ERROR;
+  const sendError = describeJobError(error, 'It could not leave after several tries.');
   await failMessage(context, ticket, message, sendError);
 }
 

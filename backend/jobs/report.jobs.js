@@ -3,8 +3,8 @@ import { getMonthsRange } from '../domain/periods.js';
 import { queryClosedTickets, queryLoggedTime, queryOpenedTickets } from '../domain/queries/figures.js';
 import { queryClientBatch, queryPartialReports } from '../domain/queries/reports.js';
 import { getLastCompleteMonth, getReportId, REPORT_KINDS, REPORT_MONTH_COUNTS } from '../domain/reports.js';
+import { countRecords } from '../services/countRecords.js';
 import { buildReport } from '../services/reports/buildReport.js';
-import { countRecords } from '../services/reports/serviceFigures.js';
 
 async function hasActivity({ store, workspace }, { kind, month, client }) {
   const filter = {

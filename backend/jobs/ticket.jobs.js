@@ -1,6 +1,7 @@
 import { queryDueTickets } from '../domain/queries/tickets.js';
 import { getSlaEventFields } from '../domain/sla.js';
 import { alertTicketWatchers } from '../services/alerts.js';
+import { processPages } from '../services/paging.js';
 import { changeTicket, recordTicketEvent } from '../services/tickets.js';
 
 const SLA_ALERTS_BY_EVENT_TYPE = {
@@ -11,18 +12,18 @@ const SLA_ALERTS_BY_EVENT_TYPE = {
 /** Runs `handleTicket(context, ticket)`, which must move `field` past now, on every ticket where it is due. */
 async function processDueTickets({ store, transact, now }, field, handleTicket) {
   const query = queryDueTickets({ field, now });
-  let dueTickets;
-  do {
+  await processPages(query, async () => {
     // Queried outside the transaction, so that an idle sweep locks nothing.
-    dueTickets = await store.find(query, { select: [field] });
-    if (dueTickets.length === 0) return;
+    const dueTickets = await store.find(query, { select: [field] });
+    if (dueTickets.length === 0) return [];
     const paths = dueTickets.map(({ id }) => `tickets/${id}`);
     await transact(async (context) => {
       for (const ticket of await context.store.getMany(paths)) {
         if (ticket[field] !== null && ticket[field] <= now) await handleTicket(context, ticket);
       }
     });
-  } while (dueTickets.length === query.limit);
+    return dueTickets;
+  });
 }
 
 async function endSnooze(context, ticket) {

@@ -6,12 +6,14 @@ import {
 import { getTicketFields } from '../domain/timeEntries.js';
 import { getTimerPath } from '../domain/timers.js';
 import { createAlerts } from '../services/alerts.js';
+import { processPages } from '../services/paging.js';
 import { getRateFields } from '../services/rates.js';
+import { getTicket } from '../services/tickets.js';
 
 async function refreshEntries({ store }, ids) {
   for (const entry of await store.getMany(ids.map((id) => `timeEntries/${id}`))) {
     if (!entry?.ticketId || entry.invoiceId) continue;
-    const ticketFields = getTicketFields(await store.getExisting(`tickets/${entry.ticketId}`));
+    const ticketFields = getTicketFields(await getTicket(store, entry.ticketId));
     const rateFields = await getRateFields(store, { ...entry, ...ticketFields }, entry);
     if (ticketFields.clientId !== entry.clientId || rateFields.rate !== entry.rate) {
       store.update(`timeEntries/${entry.id}`, { ...ticketFields, ...rateFields });
@@ -20,11 +22,13 @@ async function refreshEntries({ store }, ids) {
 }
 
 /** Gives each uninvoiced entry of `query` its ticket's current client, and the rate that follows from it. */
-async function refreshMatchingEntries(scope, query, after) {
-  const entries = await scope.store.find(query, { after });
-  const ids = entries.map(({ id }) => id);
-  await scope.transact((context) => refreshEntries(context, ids));
-  if (entries.length === query.limit) await refreshMatchingEntries(scope, query, entries.at(-1));
+function refreshMatchingEntries(scope, query) {
+  return processPages(query, async (after) => {
+    const entries = await scope.store.find(query, { after });
+    const ids = entries.map(({ id }) => id);
+    await scope.transact((context) => refreshEntries(context, ids));
+    return entries;
+  });
 }
 
 async function remindMember(context, memberId) {

@@ -18,7 +18,7 @@ const requestSchema = z.object({ id: idSchema, name: z.string(), input: z.unknow
 export function createDispatcher(routes, services) {
   const routesByName = new Map(routes.map((route) => [route.command.name, route]));
 
-  async function authorise(store, caller, route, prefetchPaths = []) {
+  async function authoriseCaller(store, caller, route, prefetchPaths = []) {
     const [member, workspace] = await store.getMany([
       `members/${caller.uid}`,
       WORKSPACE_PATH,
@@ -37,12 +37,12 @@ export function createDispatcher(routes, services) {
     const runController = (context) => route.controller(context, parseInput(route.command.schema, input));
 
     if (route.command.mode === 'read') {
-      const context = await authorise(createReader(services.db, caller.workspaceId), caller, route);
+      const context = await authoriseCaller(createReader(services.db, caller.workspaceId), caller, route);
       return { result: await runController(context) };
     }
 
     const { value, writtenAt } = await runTransaction(services.db, caller.workspaceId, async (store) => {
-      const context = await authorise(store, caller, route, [getReceiptPath(caller.uid, id)]);
+      const context = await authoriseCaller(store, caller, route, [getReceiptPath(caller.uid, id)]);
       if (route.hasSecretResult) return { result: await runController(context), paths: [] };
       return applyOnce(context, id, () => runController(context));
     });

@@ -1,4 +1,4 @@
-import { readFullBodyPage, readOriginalPage } from '../controllers/inboundMail.controller.js';
+import { readFullBodyPage, readOriginalPage } from '../controllers/originalMail.controller.js';
 import { inboundMailCommands } from '../domain/commands/inboundMail.js';
 import { defineRoute } from './defineRoute.js';
 

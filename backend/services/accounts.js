@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../domain/arrays.js';
 import { enqueueJob } from './jobQueue.js';
 
 // The limit of Firebase Auth's getUsers.
@@ -12,9 +13,8 @@ export async function findAccount(auth, identifier) {
 /** Returns those of `uids` that have no account with a verified address. */
 export async function findUnverifiedIds(auth, uids) {
   const unverifiedIds = new Set(uids);
-  for (let offset = 0; offset < uids.length; offset += MAX_IDENTIFIERS_PER_LOOKUP) {
-    const identifiers = uids.slice(offset, offset + MAX_IDENTIFIERS_PER_LOOKUP).map((uid) => ({ uid }));
-    const { users } = await auth.getUsers(identifiers);
+  for (const chunk of splitIntoChunks(uids, MAX_IDENTIFIERS_PER_LOOKUP)) {
+    const { users } = await auth.getUsers(chunk.map((uid) => ({ uid })));
     for (const { uid, emailVerified } of users) if (emailVerified) unverifiedIds.delete(uid);
   }
   return [...unverifiedIds];

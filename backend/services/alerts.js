@@ -76,18 +76,21 @@ export async function createAlerts(context, { recipientIds, ...alert }) {
   saveAlerts(context, await getActiveMembers(context, otherMemberIds), alert);
 }
 
+export function getTicketAlertFields({ id, number, subject, priority }) {
+  return { title: `#${number} ${subject}`, ticketId: id, urgent: priority === 'urgent' };
+}
+
 /** Alerts the assignee and followers, and the leads too when nobody is assigned or they are out of office. */
 export async function alertTicketWatchers(context, ticket, type, { body } = {}) {
   const watchers = await getActiveMembers(context, [ticket.assigneeId, ...ticket.followerIds]);
   const isCovered = watchers.some((member) => member.id === ticket.assigneeId && member.status !== 'ooo');
   const dispatchers = isCovered ? [] : await findDispatchers(context);
   saveAlerts(context, [...watchers, ...dispatchers], {
+    ...getTicketAlertFields(ticket),
+    ...(type === 'slaBreached' && { urgent: true }),
     type,
-    title: `#${ticket.number} ${ticket.subject}`,
     body,
-    ticketId: ticket.id,
     assigneeId: ticket.assigneeId,
-    urgent: ticket.priority === 'urgent' || type === 'slaBreached',
   });
 }
 

@@ -1,16 +1,14 @@
+import { splitIntoChunks } from '../domain/arrays.js';
 import { getClientKey } from '../domain/clients.js';
 import { queryClientsWithAnyValue } from '../domain/queries/clients.js';
-import { findAllRecords } from './findAllRecords.js';
+import { findAllRecords } from './paging.js';
 
 const MAX_DISJUNCTION_COUNT = 30;
 
 async function findClientsWithAnyValue(store, field, values) {
-  const queries = [];
-  for (let index = 0; index < values.length; index += MAX_DISJUNCTION_COUNT) {
-    queries.push(
-      queryClientsWithAnyValue({ field, values: values.slice(index, index + MAX_DISJUNCTION_COUNT) }),
-    );
-  }
+  const queries = splitIntoChunks(values, MAX_DISJUNCTION_COUNT).map((chunk) =>
+    queryClientsWithAnyValue({ field, values: chunk }),
+  );
   return (await Promise.all(queries.map((query) => findAllRecords(store, query)))).flat();
 }
 

@@ -4,12 +4,12 @@ import { buildMember, MAX_MEMBER_COUNT } from '../domain/members.js';
 import { queryActiveMembers } from '../domain/queries/members.js';
 import { ENTITLEMENTS_PATH } from '../domain/workspace.js';
 import { enqueueAccountSync, findAccount } from './accounts.js';
+import { countRecords } from './countRecords.js';
 
 async function assertSeatAvailable(store) {
   const entitlements = await store.get(ENTITLEMENTS_PATH);
   const seatCount = Math.min(entitlements?.seats ?? MAX_MEMBER_COUNT, MAX_MEMBER_COUNT);
-  const { count } = await store.aggregate(queryActiveMembers());
-  if (count >= seatCount) {
+  if ((await countRecords(store, queryActiveMembers())) >= seatCount) {
     throw new CommandError('no-seats', `All ${seatCount} seats are in use. Remove a member or add seats.`);
   }
 }

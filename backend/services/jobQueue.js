@@ -9,6 +9,12 @@ export class PermanentJobError extends Error {
   }
 }
 
+/** Returns the `{ code, message }` that users see for the `error` that ended a mail job. */
+export function describeJobError(error, unreachableMessage) {
+  if (error instanceof PermanentJobError) return { code: error.code, message: error.message };
+  return { code: 'unreachable', message: unreachableMessage };
+}
+
 /**
  * Schedules work to run after the store's transaction commits. Jobs that share a `queueKey` run one at a
  * time, oldest first. Keep `payload` small: it travels in the trigger's event.

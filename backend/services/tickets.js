@@ -3,12 +3,16 @@ import { hasPermission } from '../domain/roles.js';
 import { deriveSlaChanges } from '../domain/sla.js';
 import { deriveTicketChanges } from '../domain/ticketChanges.js';
 import { buildTicket } from '../domain/tickets.js';
-import { createAlerts } from './alerts.js';
+import { createAlerts, getTicketAlertFields } from './alerts.js';
 import { allocateNumber } from './counters.js';
 import { enqueueJob } from './jobQueue.js';
 import { createToken } from './secrets.js';
 
 const MAX_SUBJECTS_IN_SUMMARY = 3;
+
+export function getTicket(store, ticketId) {
+  return store.getExisting(`tickets/${ticketId}`, 'That ticket no longer exists.');
+}
 
 export function recordTicketEvent({ store, member, now }, ticket, { type, from = null, to = null }) {
   store.create(`ticketEvents/${randomUUID()}`, {
@@ -25,8 +29,7 @@ export function recordTicketEvent({ store, member, now }, ticket, { type, from =
 function describeAssignment(tickets, actor) {
   const action = actor ? `${actor.name} assigned you` : 'You were assigned';
   if (tickets.length === 1) {
-    const [{ id, number, subject }] = tickets;
-    return { title: `#${number} ${subject}`, body: `${action} this ticket.`, ticketId: id };
+    return { ...getTicketAlertFields(tickets[0]), body: `${action} this ticket.` };
   }
   const subjects = tickets.slice(0, MAX_SUBJECTS_IN_SUMMARY).map(({ subject }) => subject);
   return {

@@ -2,9 +2,10 @@ import { buildTimeEntry, getPeriodEndingAt, getTicketFields } from '../domain/ti
 import { buildIdleTimer, buildTimerEntry, getTimerPath } from '../domain/timers.js';
 import { getLateEntryChanges, getTimesheetPath, isWeekLocked } from '../domain/timesheets.js';
 import { getRateFields } from './rates.js';
+import { getTicket } from './tickets.js';
 
 export function getEntryTicket(store, ticketId) {
-  return ticketId ? store.getExisting(`tickets/${ticketId}`, 'That ticket no longer exists.') : null;
+  return ticketId ? getTicket(store, ticketId) : null;
 }
 
 /** Saves `entry` with its rate. One that reaches a locked week is kept, and the week goes back for review. */

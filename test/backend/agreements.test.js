@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { test } from 'node:test';
 import { agreementCommands } from '../../backend/domain/commands/agreements.js';
 import { DAY_MS } from '../../backend/domain/dates.js';
+import { listAlertTitles } from '../support/alerts.js';
 import {
   buildAgreementInput,
   createSentAgreement,
@@ -10,7 +11,7 @@ import {
   postForm,
   readPdf,
 } from '../support/sales.js';
-import { listAlertTitles, startSalesBackend } from '../support/salesBackend.js';
+import { startSalesBackend } from '../support/salesBackend.js';
 
 const { smtp, pageClock, createWorkspace } = await startSalesBackend();
 

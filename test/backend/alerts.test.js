@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS } from '../../backend/domain/dates.js';
 import { buildTicket } from '../../backend/domain/tickets.js';
 import { alertRole, alertTicketWatchers, createAlerts } from '../../backend/services/alerts.js';
 import { receiveMail } from '../../backend/services/inbound/receiveMail.js';
+import { listMemberAlerts } from '../support/alerts.js';
 import { startTestBackend } from '../support/backend.js';
 import { buildRawMail } from '../support/buildMail.js';
 
@@ -16,7 +17,7 @@ beforeEach(async () => {
 });
 
 const getMemberId = (memberKey) => workspace.members[memberKey].id;
-const listAlerts = (memberKey) => workspace.list(`members/${getMemberId(memberKey)}/alerts`);
+const listAlerts = (memberKey) => listMemberAlerts(workspace, memberKey);
 const updateRecord = (path, fields) => workspace.transact(({ store }) => store.update(path, fields));
 const updateMember = (memberKey, fields) => updateRecord(`members/${getMemberId(memberKey)}`, fields);
 

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { memberCommands } from '../../backend/domain/commands/members.js';
 import { outboxCommands } from '../../backend/domain/commands/outbox.js';
 import { workspaceCommands } from '../../backend/domain/commands/workspace.js';
+import { DAY_MS } from '../../backend/domain/dates.js';
 import { hasPermission, ROLES } from '../../backend/domain/roles.js';
 import { apiRoutes } from '../../backend/routes/index.js';
 import { vaultRoutes } from '../../backend/routes/vault.routes.js';
@@ -47,6 +48,16 @@ test("a command id never returns another member's result", async () => {
     workspace.run('admin', memberCommands.invite, buildInvite(workspace), { id: 'same' }),
     { code: 'already-member' },
   );
+});
+
+test('a receipt expires after 180 days', async () => {
+  const workspace = await backend.createWorkspace();
+  const now = Date.UTC(2030, 0);
+
+  await workspace.run('owner', workspaceCommands.sendTestMail, {}, { now });
+
+  const [receipt] = await workspace.list('receipts');
+  assert.equal(receipt.expiresAt.toMillis(), now + 180 * DAY_MS);
 });
 
 test('a cancelled command id never applies', async () => {

@@ -5,8 +5,9 @@ import { quoteCommands } from '../../backend/domain/commands/quotes.js';
 import { getNextTerm } from '../../backend/domain/contracts.js';
 import { addDays, toInstant } from '../../backend/domain/dates.js';
 import { alertDueRenewals } from '../../backend/services/sales/deadlines.js';
+import { listAlertTitles } from '../support/alerts.js';
 import { buildContractInput, buildQuoteInput } from '../support/sales.js';
-import { listAlertTitles, startSalesBackend } from '../support/salesBackend.js';
+import { startSalesBackend } from '../support/salesBackend.js';
 
 const { createWorkspace } = await startSalesBackend();
 

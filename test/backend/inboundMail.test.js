@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { buildClient, buildContact } from '../../backend/domain/clients.js';
 import { DAY_MS } from '../../backend/domain/dates.js';
 import { changeTicket } from '../../backend/services/tickets.js';
+import { listMemberAlerts } from '../support/alerts.js';
 import { startTestBackend } from '../support/backend.js';
 import { buildRawMail } from '../support/buildMail.js';
 import { deliverMail, getDeliveredMessage } from '../support/deliverMail.js';
@@ -31,7 +32,7 @@ async function createChangedTicket(workspace, changes) {
   return workspace.get(`tickets/${ticket.id}`);
 }
 
-const listLeadAlerts = (workspace) => workspace.list(`members/${workspace.members.lead.id}/alerts`);
+const listLeadAlerts = (workspace) => listMemberAlerts(workspace, 'lead');
 
 test('a first mail opens a numbered ticket that needs a reply', async () => {
   const ticket = await deliverAndGetTicket(await backend.createWorkspace(), { cc: 'Lee@Alder.example' });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { messageCommands } from '../../backend/domain/commands/messages.js';
+import { listMemberAlerts } from '../support/alerts.js';
 import { startTestBackend } from '../support/backend.js';
 import { deliverMail } from '../support/deliverMail.js';
 
@@ -60,7 +61,7 @@ test('a permanent bounce fails the reply, restores needsReply and alerts the aut
   await deliverMail(workspace, buildDeliveryReport(reply, 'failed'));
 
   const { sendState, sendError } = await getReply();
-  const alerts = await workspace.list(`members/${workspace.members.tech.id}/alerts`);
+  const alerts = await listMemberAlerts(workspace, 'tech');
   assert.equal(sendState, 'failed');
   assert.equal(sendError.message, 'Not delivered to dana@alder.example: 550 No such user');
   assert.equal((await workspace.get(`tickets/${ticketId}`)).needsReply, true);

@@ -5,6 +5,7 @@ import { invoiceCommands } from '../../backend/domain/commands/invoices.js';
 import { quoteCommands } from '../../backend/domain/commands/quotes.js';
 import { DAY_MS } from '../../backend/domain/dates.js';
 import { queryUnbilledTimeEntries } from '../../backend/domain/queries/salesDocuments.js';
+import { listAlertTitles } from '../support/alerts.js';
 import {
   buildInvoiceInput,
   buildUnbilledEntry,
@@ -12,7 +13,7 @@ import {
   getDateFromToday,
   readPdf,
 } from '../support/sales.js';
-import { listAlertTitles, startSalesBackend } from '../support/salesBackend.js';
+import { startSalesBackend } from '../support/salesBackend.js';
 
 const { smtp, createWorkspace } = await startSalesBackend();
 

@@ -4,8 +4,9 @@ import { buildContact } from '../../backend/domain/clients.js';
 import { memberCommands } from '../../backend/domain/commands/members.js';
 import { quoteCommands } from '../../backend/domain/commands/quotes.js';
 import { toInstant } from '../../backend/domain/dates.js';
+import { listAlertTitles } from '../support/alerts.js';
 import { buildLine, createSentQuote, getMailedLink, postForm, readPdf } from '../support/sales.js';
-import { listAlertTitles, startSalesBackend } from '../support/salesBackend.js';
+import { startSalesBackend } from '../support/salesBackend.js';
 
 const { smtp, pagesUrl, pageClock, createWorkspace } = await startSalesBackend();
 

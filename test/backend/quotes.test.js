@@ -7,6 +7,7 @@ import { agreementRoutes } from '../../backend/routes/agreement.routes.js';
 import { contractRoutes } from '../../backend/routes/contract.routes.js';
 import { invoiceRoutes } from '../../backend/routes/invoice.routes.js';
 import { quoteRoutes } from '../../backend/routes/quote.routes.js';
+import { listAlertTitles } from '../support/alerts.js';
 import {
   buildLine,
   buildQuoteInput,
@@ -14,7 +15,7 @@ import {
   LARGEST_DOCUMENT_FIELDS,
   readPdf,
 } from '../support/sales.js';
-import { listAlertTitles, startSalesBackend } from '../support/salesBackend.js';
+import { startSalesBackend } from '../support/salesBackend.js';
 
 const { smtp, createWorkspace } = await startSalesBackend();
 

@@ -4,6 +4,7 @@ import { beforeEach, test } from 'node:test';
 import { messageCommands } from '../../backend/domain/commands/messages.js';
 import { describeSeenTickets, ticketCommands } from '../../backend/domain/commands/tickets.js';
 import { changeTicket } from '../../backend/services/tickets.js';
+import { listMemberAlerts } from '../support/alerts.js';
 import { startTestBackend } from '../support/backend.js';
 import { openTicketByMail, seedTickets } from '../support/tickets.js';
 
@@ -32,7 +33,7 @@ function sendReply(now) {
 }
 
 async function listAlertTypes() {
-  const alerts = await workspace.list(`members/${workspace.members.tech.id}/alerts`);
+  const alerts = await listMemberAlerts(workspace, 'tech');
   return alerts.map(({ type }) => type).sort();
 }
 

@@ -6,6 +6,7 @@ import {
   MAX_LINKED_ID_COUNT,
   MAX_SUBJECT_LENGTH,
 } from '../../backend/domain/tickets.js';
+import { listMemberAlerts } from '../support/alerts.js';
 import { startTestBackend } from '../support/backend.js';
 import { openTicketByMail, seedTickets } from '../support/tickets.js';
 
@@ -21,7 +22,7 @@ beforeEach(async () => {
 
 const getMemberId = (memberKey) => workspace.members[memberKey].id;
 const getFirstTicket = () => workspace.get('tickets/ticket-0');
-const listAlerts = (memberKey) => workspace.list(`members/${getMemberId(memberKey)}/alerts`);
+const listAlerts = (memberKey) => listMemberAlerts(workspace, memberKey);
 const listEventTypes = async () => (await workspace.list('ticketEvents')).map(({ type }) => type).sort();
 
 test('of two technicians who take a ticket together, one wins and the other is told who', async () => {

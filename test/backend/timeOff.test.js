@@ -3,6 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { timeOffCommands } from '../../backend/domain/commands/timeOff.js';
 import { toInstant } from '../../backend/domain/dates.js';
 import { queryAbsences } from '../../backend/domain/queries/hr.js';
+import { listMemberAlerts } from '../support/alerts.js';
 import { startTestBackend } from '../support/backend.js';
 
 const backend = await startTestBackend();
@@ -45,9 +46,7 @@ async function getAvailabilityAfterSweep(day, clockTime) {
 }
 
 async function listAlertTitles(memberKey) {
-  return (await workspace.list(`members/${workspace.members[memberKey].id}/alerts`)).map(
-    ({ title }) => title,
-  );
+  return (await listMemberAlerts(workspace, memberKey)).map(({ title }) => title);
 }
 
 beforeEach(async () => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { loggedTimeSchema, timeEntryCommands, timerCommands } from '../../backend/domain/commands/time.js';
 import { logTime } from '../../backend/services/timeEntries.js';
+import { listMemberAlerts } from '../support/alerts.js';
 import { startTestBackend } from '../support/backend.js';
 import { seedTimeFixtures, WORK_TYPE } from '../support/timeFixtures.js';
 
@@ -122,7 +123,7 @@ test('a running timer sends one reminder, after four hours', async () => {
   const reminderCounts = [];
   for (const clockTime of ['12:59', '13:00', '13:01']) {
     await workspace.sweep(getFridayInstant(clockTime));
-    const alerts = await workspace.list(`members/${workspace.members.tech.id}/alerts`);
+    const alerts = await listMemberAlerts(workspace, 'tech');
     reminderCounts.push(alerts.filter(({ type }) => type === 'timerReminder').length);
   }
 

@@ -3,6 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { timeEntryCommands, timerCommands } from '../../backend/domain/commands/time.js';
 import { timesheetCommands } from '../../backend/domain/commands/timesheets.js';
 import { DAY_MS } from '../../backend/domain/dates.js';
+import { listMemberAlerts } from '../support/alerts.js';
 import { startTestBackend } from '../support/backend.js';
 import { addEntry, seedTimeFixtures, WORK_TYPE } from '../support/timeFixtures.js';
 
@@ -23,7 +24,7 @@ const recallWeek = () => workspace.run('tech', timesheetCommands.recall, { weekS
 const editNote = () =>
   workspace.run('tech', timeEntryCommands.update, { id: 'entry', changes: { note: 'Edited' } });
 const listAlertBodies = async (memberKey) =>
-  (await workspace.list(`members/${getMemberId(memberKey)}/alerts`)).map(({ body }) => body);
+  (await listMemberAlerts(workspace, memberKey)).map(({ body }) => body);
 
 function approveWeek(approverKey, { memberKey = 'tech', seenMinutes = 60 } = {}) {
   return workspace.run(approverKey, timesheetCommands.approve, {

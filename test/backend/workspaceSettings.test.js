@@ -68,15 +68,17 @@ test('a second tag with the same name is refused', async () => {
   );
 });
 
-test('a 101st board is refused', async () => {
-  const boards = Array.from({ length: 100 }, (_, index) => ({ id: `b${index}`, name: `Board ${index}` }));
-  const workspace = await backend.createWorkspace({ boards });
+for (const list of ['boards', 'tags']) {
+  test(`a workspace has at most 100 ${list}`, async () => {
+    const labels = Array.from({ length: 100 }, (_, index) => ({ id: `l${index}`, name: `Label ${index}` }));
+    const workspace = await backend.createWorkspace({ [list]: labels });
 
-  await assert.rejects(
-    workspace.run('admin', workspaceCommands.saveLabel, { list: 'boards', id: 'extra', name: 'Extra' }),
-    { code: 'limit' },
-  );
-});
+    await assert.rejects(
+      workspace.run('admin', workspaceCommands.saveLabel, { list, id: 'extra', name: 'Extra' }),
+      { code: 'limit' },
+    );
+  });
+}
 
 test('a test mail comes from the desk name and address', async () => {
   const workspace = await backend.createWorkspace();

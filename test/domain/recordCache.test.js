@@ -129,6 +129,22 @@ test('over its budget, the disk cache keeps the records of live queries', async 
   assert.deepEqual([...cache.deviceStorage.values.keys()], ['cache/tickets/live']);
 });
 
+for (const [description, previewLengths, expectedCount] of [
+  ['no record over 300 KB', [299_000, 300_001], 1],
+  ['at most 2.5 MB', Array(11).fill(249_000), 10],
+]) {
+  test(`the disk cache holds ${description}`, async () => {
+    const cache = await openTestCache();
+    previewLengths.forEach((length, index) => {
+      cache.saveRecord(`tickets/t${index}`, buildTicket(`t${index}`, { preview: 'x'.repeat(length) }));
+    });
+
+    await cache.diskCache.flush();
+
+    assert.equal(cache.deviceStorage.values.size, expectedCount);
+  });
+}
+
 test('a dropped listener is reported and then resubscribes', async (context) => {
   context.mock.method(console, 'warn', () => {});
   const { listeners, liveQueries } = await openTestCache();

@@ -15,7 +15,7 @@ import { createTestWorkspace } from './testWorkspace.js';
 const SMTP_TIMEOUT_MS = 6000;
 
 /** Parses request bodies as Cloud Functions does, including `request.rawBody`. */
-export function createFunctionApp() {
+function createFunctionApp() {
   const options = { limit: '32mb', verify: (request, response, body) => (request.rawBody = body) };
   const parsers = [express.json, express.text, express.urlencoded].map((createParser) =>
     createParser(options),

@@ -2,18 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { messageCommands } from '../../backend/domain/commands/messages.js';
 import { noteCommands } from '../../backend/domain/commands/notes.js';
 import { queryTicketMessages } from '../../backend/domain/queries/messages.js';
-import { receiveMail } from '../../backend/services/inbound/receiveMail.js';
-import { buildRawMail } from './buildMail.js';
-import { DESK_ADDRESS } from './testWorkspace.js';
+import { listMemberAlerts } from './alerts.js';
+import { deliverMail } from './deliverMail.js';
 
 /** Opens a ticket from a client's mail, and returns functions that continue its thread and its team chat. */
 export async function startConversation(workspace, mailFields = {}) {
-  async function deliverMail(fields) {
-    const rawMail = await buildRawMail({ to: DESK_ADDRESS, ...fields });
-    return receiveMail(await workspace.openScope(), rawMail);
-  }
-
-  const { ticketId } = await deliverMail(mailFields);
+  const { ticketId } = await deliverMail(workspace, mailFields);
   const [firstMessage] = await workspace.find(queryTicketMessages({ ticketId }));
 
   /** Returns the new message's id. */
@@ -42,12 +36,12 @@ export async function startConversation(workspace, mailFields = {}) {
     firstMessage,
     sendMessage,
     addNote,
-    deliverMail,
+    deliverMail: (fields) => deliverMail(workspace, fields),
     deliverFollowUp: (text) =>
-      deliverMail({ from: mailFields.from, inReplyTo: firstMessage.messageId, text }),
+      deliverMail(workspace, { from: mailFields.from, inReplyTo: firstMessage.messageId, text }),
     getTicket: () => workspace.get(`tickets/${ticketId}`),
     getMessage: (messageId) => workspace.get(`tickets/${ticketId}/messages/${messageId}`),
     getNote: (noteId) => workspace.get(`tickets/${ticketId}/notes/${noteId}`),
-    listAlerts: (memberKey) => workspace.list(`members/${workspace.members[memberKey].id}/alerts`),
+    listAlerts: (memberKey) => listMemberAlerts(workspace, memberKey),
   };
 }

@@ -24,8 +24,3 @@ export async function startSalesBackend() {
 
   return { smtp: backend.smtp, pagesUrl, pageClock, createWorkspace };
 }
-
-export async function listAlertTitles(workspace, memberKey = 'sales') {
-  const alerts = await workspace.list(`members/${workspace.members[memberKey].id}/alerts`);
-  return alerts.toSorted((left, right) => left.createdAt - right.createdAt).map(({ title }) => title);
-}

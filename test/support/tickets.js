@@ -1,22 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { buildTicket } from '../../backend/domain/tickets.js';
-import { receiveMail } from '../../backend/services/inbound/receiveMail.js';
-import { buildRawMail } from './buildMail.js';
+import { deliverMail } from './deliverMail.js';
 
 /** Delivers a client's first mail at `now`. `sendFollowUp(now)` delivers another to the same ticket. */
 export async function openTicketByMail(workspace, { now = Date.now(), ...mailFields } = {}) {
   const messageId = `${randomUUID()}@mail.example`;
 
-  async function deliverMail(instant, fields) {
-    return receiveMail(await workspace.openScope(instant), await buildRawMail({ ...mailFields, ...fields }));
-  }
-
-  const { ticketId } = await deliverMail(now, { messageId });
+  const { ticketId } = await deliverMail(workspace, { ...mailFields, messageId }, now);
   return {
     ticketId,
     getTicket: () => workspace.get(`tickets/${ticketId}`),
     sendFollowUp: (instant = Date.now()) =>
-      deliverMail(instant, { references: [messageId], text: 'Any news?' }),
+      deliverMail(workspace, { ...mailFields, references: [messageId], text: 'Any news?' }, instant),
   };
 }
 

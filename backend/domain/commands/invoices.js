@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { getPaymentChanges } from '../invoices.js';
 import { taxPercentSchema } from '../lines.js';
 import { updateRecord } from '../patches.js';
-import { dateSchema, idSchema } from '../schemas.js';
+import { createDateRangeSchema, dateSchema, idSchema } from '../schemas.js';
 import { defineCommand } from './defineCommand.js';
 import {
   defineDraftCommands,
@@ -47,11 +47,6 @@ export const invoiceCommands = {
   exportCsv: defineCommand({
     name: 'invoice.exportCsv',
     mode: 'read',
-    schema: z
-      .object({ fromDate: dateSchema, toDate: dateSchema })
-      .refine(({ fromDate, toDate }) => fromDate <= toDate, {
-        path: ['toDate'],
-        message: 'Choose a date on or after the first one.',
-      }),
+    schema: createDateRangeSchema(),
   }),
 };

@@ -4,6 +4,7 @@ import { createRequiredTextSchema } from '../schemas.js';
 import { foldText } from '../text.js';
 import { TIME_INCREMENTS } from '../time.js';
 import { defineCommand } from './defineCommand.js';
+import { convertBlankToNull } from './optionalFields.js';
 
 export const MAX_TIER_COUNT = 10;
 export const MAX_WORK_TYPE_COUNT = 30;
@@ -12,7 +13,7 @@ export const rateNameSchema = createRequiredTextSchema(60, 'Enter a name.');
 
 // An empty field means that there is no rate, which differs from a rate of zero.
 const rateSchema = z.preprocess(
-  (value) => (typeof value === 'string' && value.trim() === '' ? null : value),
+  convertBlankToNull,
   createDecimalSchema({ decimalPlaces: 2, max: 100_000 }).nullable(),
 );
 

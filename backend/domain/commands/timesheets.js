@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { countDaysBetween, getWeekday } from '../dates.js';
 import { setRecord, updateRecord } from '../patches.js';
-import { createTextSchema, dateSchema, idSchema } from '../schemas.js';
+import { createDateRangeSchema, createTextSchema, dateSchema, idSchema } from '../schemas.js';
 import { getTimesheetPath } from '../timesheets.js';
 import { defineCommand } from './defineCommand.js';
 
@@ -47,15 +47,12 @@ export const timesheetCommands = {
   export: defineCommand({
     name: 'timesheet.export',
     mode: 'read',
-    schema: z
-      .object({ fromDate: dateSchema, toDate: dateSchema, includesTeam: z.boolean().default(false) })
-      .refine(({ fromDate, toDate }) => fromDate <= toDate, {
-        path: ['toDate'],
-        message: 'Choose a date on or after the first one.',
-      })
-      .refine(({ fromDate, toDate }) => countDaysBetween(fromDate, toDate) < MAX_EXPORT_DAY_COUNT, {
+    schema: createDateRangeSchema({ includesTeam: z.boolean().default(false) }).refine(
+      ({ fromDate, toDate }) => countDaysBetween(fromDate, toDate) < MAX_EXPORT_DAY_COUNT,
+      {
         path: ['toDate'],
         message: 'Export at most one year at a time.',
-      }),
+      },
+    ),
   }),
 };

@@ -1,3 +1,4 @@
+import { groupByKeys } from '../arrays.js';
 import { foldText } from '../text.js';
 import { IMPORT_TYPES } from './importTypes.js';
 
@@ -18,17 +19,6 @@ export function listRequiredTypes(type) {
   return [...new Set(['clients', type, ...(type === 'assets' ? ['contacts'] : [])])];
 }
 
-function indexRecords(records, getKeys) {
-  const recordsByKey = new Map();
-  for (const record of records) {
-    for (const key of getKeys(record)) {
-      if (!recordsByKey.has(key)) recordsByKey.set(key, []);
-      recordsByKey.get(key).push(record);
-    }
-  }
-  return recordsByKey;
-}
-
 const foldName = (name) => foldText(name).replace(/\s+/g, ' ');
 const getUserKey = (clientId, nameOrEmail) => `${clientId}/${foldName(nameOrEmail)}`;
 
@@ -40,8 +30,8 @@ function buildFullName(name, lastName) {
 
 /** Returns a function that turns a row's values into the `fields` of a record, with names resolved to ids. */
 function createResolver({ clients, contacts = [] }, tiers) {
-  const clientsByKey = indexRecords(clients, ({ name }) => [foldName(name)]);
-  const contactsByKey = indexRecords(
+  const clientsByKey = groupByKeys(clients, ({ name }) => [foldName(name)]);
+  const contactsByKey = groupByKeys(
     contacts,
     ({ clientId, name, email }) =>
       new Set([name, email].filter(Boolean).map((text) => getUserKey(clientId, text))),
@@ -91,8 +81,8 @@ function validateRow(row, schema, resolveValues) {
 
 /** Returns a function that says whether valid `fields` are stored already, or conflict with another record. */
 function createConflictChecker({ getKeys }, storedRecords) {
-  const storedByKey = indexRecords(storedRecords, getKeys);
-  const ownersByDomain = indexRecords(storedRecords, ({ archived, domains = [] }) =>
+  const storedByKey = groupByKeys(storedRecords, getKeys);
+  const ownersByDomain = groupByKeys(storedRecords, ({ archived, domains = [] }) =>
     archived ? [] : domains,
   );
   const rowNumbersByKey = new Map();

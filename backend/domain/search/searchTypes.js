@@ -39,7 +39,6 @@ export const SEARCH_TYPES = {
       serial: SUBSTRINGS,
       model: PREFIXES,
       clientName: PREFIXES,
-      notes: WORDS,
     },
   },
   vaultEntry: {

@@ -1,3 +1,4 @@
+import { truncateText } from '../../domain/messages.js';
 import { getHeader, parseMessageIds } from './headers.js';
 
 const MAX_SCANNED_LENGTH = 100_000;
@@ -88,7 +89,7 @@ export function readBounce(message, headers, bodyText) {
     originalMessageIds: originalMessageIds.length > 0 ? originalMessageIds : parentIds,
     originalReferences: parseMessageIds(getField(originalText, 'References')),
     recipients: recipientSources.find((addresses) => addresses.length > 0) ?? [],
-    reason: reason.trim().slice(0, MAX_REASON_LENGTH),
+    reason: truncateText(reason.trim(), MAX_REASON_LENGTH),
     isPermanent:
       statuses.length > 0 ? failures.length > 0 : !DELAY_NOTICE.test(`${headers.subject}\n${notice}`),
   };

@@ -1,7 +1,7 @@
 import { getMessagePath } from '../../domain/outboundMessages.js';
 import { queryTicketMessages } from '../../domain/queries/messages.js';
 import { hasUnseenMail } from '../../domain/tickets.js';
-import { createAlerts } from '../alerts.js';
+import { createAlerts, getTicketAlertFields } from '../alerts.js';
 import { changeTicket } from '../tickets.js';
 
 async function hasOtherAnswer(store, ticket, failedMessage) {
@@ -30,10 +30,8 @@ export function alertMessageAuthor(context, ticket, message, sendError) {
   return createAlerts(context, {
     type: 'sendFailed',
     recipientIds: [message.authorId],
-    title: `#${ticket.number} ${ticket.subject}`,
+    ...getTicketAlertFields(ticket),
     body: sendError.message,
-    ticketId: ticket.id,
-    urgent: ticket.priority === 'urgent',
   });
 }
 

@@ -1,17 +1,12 @@
-import { getZonedParts } from '../../domain/dates.js';
+import { formatZonedDateTime } from '../../domain/dates.js';
 import { renderTextAsHtml } from '../../domain/outboundMessages.js';
 
 function formatSender({ from, fromName }) {
   return fromName ? `${fromName} <${from}>` : from;
 }
 
-function formatSentAt({ sentAt }, timeZone) {
-  const { date, clockTime } = getZonedParts(sentAt, timeZone);
-  return `${date} ${clockTime}`;
-}
-
 function renderReplyQuote(source, timeZone) {
-  const attribution = `On ${formatSentAt(source, timeZone)}, ${formatSender(source)} wrote:`;
+  const attribution = `On ${formatZonedDateTime(source.sentAt, timeZone)}, ${formatSender(source)} wrote:`;
   // Embedded images do not travel with a reply, and remote ones may be trackers.
   const bodyHtml = source.bodyHtml.replace(/<img\b[^>]*>/g, '');
   return `${renderTextAsHtml(attribution)}<blockquote type="cite">${bodyHtml}</blockquote>`;
@@ -24,7 +19,7 @@ function renderForwardQuote(source, timeZone) {
   const headerLines = [
     '---------- Forwarded message ----------',
     `From: ${formatSender(source)}`,
-    `Date: ${formatSentAt(source, timeZone)}`,
+    `Date: ${formatZonedDateTime(source.sentAt, timeZone)}`,
     `Subject: ${source.subject}`,
     `To: ${source.to.join(', ')}`,
     ...(missingFileNames.length > 0 ? [`Files not included: ${missingFileNames.join(', ')}`] : []),

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../domain/arrays.js';
 import { BRAND_COLORS as colors } from '../../domain/brand.js';
 import { ensureSpace, getContentBox, setTextStyle } from './document.js';
 
@@ -87,8 +88,7 @@ export function drawFacts(pdf, facts) {
   const layout = layOutColumns({ left: left - PADDING, width: width + 2 * PADDING }, columns);
   const shownFacts = facts.filter(([, value]) => toPrintableText(value) !== '');
 
-  for (let index = 0; index < shownFacts.length; index += FACTS_PER_ROW) {
-    const row = shownFacts.slice(index, index + FACTS_PER_ROW);
+  for (const row of splitIntoChunks(shownFacts, FACTS_PER_ROW)) {
     const labels = row.map(([label]) => label.toUpperCase());
     const values = row.map(([, value]) => value);
     const labelHeight = measureCells(pdf, layout, labels, LABEL_STYLE) + 3;

@@ -14,12 +14,8 @@ import {
   LOOKAHEAD_DAYS,
   REPORT_MONTH_COUNTS,
 } from '../../domain/reports.js';
-import {
-  calculateSummary,
-  calculateTrend,
-  calculateWorkTypeMinutes,
-  countRecords,
-} from './serviceFigures.js';
+import { countRecords } from '../countRecords.js';
+import { calculateSummary, calculateTrend, calculateWorkTypeMinutes } from './serviceFigures.js';
 
 const DAYS_PER_WEEK = 7;
 const DAYS_PER_YEAR = 365.25;

@@ -9,12 +9,8 @@ import {
 } from '../../domain/queries/figures.js';
 import { queryActiveMembers } from '../../domain/queries/members.js';
 import { hasPermission } from '../../domain/roles.js';
-import {
-  calculateSummary,
-  calculateTrend,
-  calculateWorkTypeMinutes,
-  countRecords,
-} from './serviceFigures.js';
+import { countRecords } from '../countRecords.js';
+import { calculateSummary, calculateTrend, calculateWorkTypeMinutes } from './serviceFigures.js';
 
 const MAX_TREND_INTERVAL_COUNT = 7;
 

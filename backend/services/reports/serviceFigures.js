@@ -6,12 +6,9 @@ import {
   queryLoggedTime,
   queryOpenedTickets,
 } from '../../domain/queries/figures.js';
+import { countRecords } from '../countRecords.js';
 
 // The figures that dashboards and reports share. `filter` is `{ from, to, timeZone, clientId }`.
-
-export async function countRecords(store, query) {
-  return (await store.aggregate(query)).count;
-}
 
 async function countTicketFlow(store, filter) {
   const [openedCount, closedCount] = await Promise.all([

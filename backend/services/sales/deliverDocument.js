@@ -1,5 +1,5 @@
 import { getDocumentPath } from '../../domain/salesDocuments.js';
-import { PermanentJobError } from '../jobQueue.js';
+import { describeJobError } from '../jobQueue.js';
 import { renderBrandedMail } from '../mailLayout.js';
 import { sendJobMail } from '../sendJobMail.js';
 import { alertAuthor, findSalesMember } from './alertAuthor.js';
@@ -7,8 +7,6 @@ import { createClientLink } from './clientLinks.js';
 import { DOCUMENT_MAILS } from './documentMails.js';
 import { renderDocumentPdf } from './documentPdf.js';
 import { formatDocumentName } from './format.js';
-
-const UNREACHABLE_ERROR = { code: 'unreachable', message: 'The mail server could not be reached.' };
 
 /** Returns the job's `record` and `delivery`, or `null` when the delivery is finished or was replaced. */
 async function findQueuedDelivery(store, { documentType, recordId, recipientId, deliveryId }) {
@@ -72,8 +70,7 @@ export async function deliverDocument(scope, payload) {
 }
 
 export async function recordDeliveryFailure(context, payload, cause) {
-  const error =
-    cause instanceof PermanentJobError ? { code: cause.code, message: cause.message } : UNREACHABLE_ERROR;
+  const error = describeJobError(cause, 'The mail server could not be reached.');
   const failed = await finishDelivery(context, payload, { state: 'failed', error });
   if (!failed) return;
   await alertAuthor(context, payload.documentType, failed.record, {

@@ -1,4 +1,5 @@
 import { MAX_DESCRIPTION_LENGTH, MAX_LINE_COUNT } from '../../domain/lines.js';
+import { truncateText } from '../../domain/messages.js';
 import { queryUnbilledTimeEntries } from '../../domain/queries/salesDocuments.js';
 import { sumEntries } from '../../domain/timeEntries.js';
 import { getTimesheetPath, isWeekLocked } from '../../domain/timesheets.js';
@@ -22,9 +23,10 @@ export async function findUnbilledTime(store, { clientId, throughDate }) {
 export function buildTimeLine(entry, taxPct) {
   const { date, workType, minutes, rate, ticketNumber, ticketSubject } = entry;
   const ticketText = ticketNumber ? `: #${ticketNumber} ${ticketSubject}` : '';
-  const desc = `${formatLongDate(date)}, ${workType}, ${minutes} min${ticketText}`
-    .slice(0, MAX_DESCRIPTION_LENGTH)
-    .toWellFormed();
+  const desc = truncateText(
+    `${formatLongDate(date)}, ${workType}, ${minutes} min${ticketText}`,
+    MAX_DESCRIPTION_LENGTH,
+  );
   if (minutes % EXACT_HOURS_STEP_MINUTES === 0) return { desc, qty: minutes / 60, unitPrice: rate, taxPct };
   return { desc, qty: 1, unitPrice: sumEntries([entry]).amount, taxPct };
 }

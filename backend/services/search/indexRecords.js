@@ -1,6 +1,7 @@
 import { getSearchCollection, querySearchEntriesOfRecord } from '../../domain/queries/search.js';
 import { listRecordPassages } from '../../domain/search/passages.js';
 import { SEARCH_TYPES } from '../../domain/search/searchTypes.js';
+import { processPages } from '../paging.js';
 import { buildEntries, MAX_ENTRY_TERM_COUNT } from './buildEntries.js';
 import { loadThreadPassages } from './threadPassages.js';
 
@@ -68,11 +69,13 @@ export async function indexRecords(scope, { type, records, indexedAt }) {
 }
 
 /** Deletes every search entry that `query` matches. */
-export async function deleteEntries(scope, query) {
-  const entries = await scope.store.find(query, { select: [] });
-  for (const { id } of entries)
-    await scope.transact(({ store }) => store.delete(`${query.collection}/${id}`));
-  if (entries.length === query.limit) await deleteEntries(scope, query);
+export function deleteEntries(scope, query) {
+  return processPages(query, async () => {
+    const entries = await scope.store.find(query, { select: [] });
+    for (const { id } of entries)
+      await scope.transact(({ store }) => store.delete(`${query.collection}/${id}`));
+    return entries;
+  });
 }
 
 /** Makes the index agree with the current state of `recordIds`, which may have been deleted. */

@@ -1,18 +1,19 @@
 import { querySearchableRecords, queryStaleSearchEntries } from '../../domain/queries/search.js';
 import { SEARCH_TYPE_NAMES } from '../../domain/search/searchTypes.js';
+import { processPages } from '../paging.js';
 import { deleteEntries, indexRecords } from './indexRecords.js';
 
 async function reindexType(scope, type) {
   const startedAt = Date.now();
   const query = querySearchableRecords({ type });
   let recordCount = 0;
-  let records = [];
-  do {
+  await processPages(query, async (after) => {
     const indexedAt = Date.now();
-    records = await scope.store.find(query, { after: records.at(-1) });
+    const records = await scope.store.find(query, { after });
     await indexRecords(scope, { type, records, indexedAt });
     recordCount += records.length;
-  } while (records.length === query.limit);
+    return records;
+  });
 
   await deleteEntries(scope, queryStaleSearchEntries({ type, indexedBefore: startedAt }));
   return recordCount;

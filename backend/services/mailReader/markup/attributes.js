@@ -1,4 +1,5 @@
 import { unescape as decodePercentEscapes } from 'node:querystring';
+import { truncateText } from '../../../domain/messages.js';
 import { getReadableForeground } from './colors.js';
 import { BLOCK_TAGS } from './tags.js';
 
@@ -67,7 +68,7 @@ export function buildAttributes(tag, source, style, background) {
     const src = normalizeUrl(source.src);
     if (/^https?:\/\/./.test(src)) attributes.src = src;
     if (/^cid:./.test(src)) attributes.src = decodePercentEscapes(src).replace(/[<>]/g, '');
-    if (source.alt) attributes.alt = source.alt.slice(0, MAX_ALT_LENGTH).toWellFormed();
+    if (source.alt) attributes.alt = truncateText(source.alt, MAX_ALT_LENGTH);
   }
   for (const name of NUMERIC_ATTRIBUTES[tag] ?? []) {
     const match = /^(\d{1,4})(?:px)?$/.exec(source[name] ?? style.get(name) ?? '');

@@ -5,7 +5,7 @@ const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEF
 // Patterns see only the two ends of a long line, which bounds their cost.
 const MAX_LINE_END_LENGTH = 300;
 
-function normalizeText(rawText) {
+function normalizeLineText(rawText) {
   const text = rawText.trim();
   const boundedText =
     text.length > 2 * MAX_LINE_END_LENGTH
@@ -20,7 +20,7 @@ function normalizeText(rawText) {
 function buildLine(tokens, { startIndex, isInBlockquote, followsBlank, followsRule }, endIndex) {
   const lineTokens = tokens.slice(startIndex, endIndex);
   const textTokens = lineTokens.filter((token) => token.type === 'text');
-  const prefixedText = normalizeText(textTokens.map((token) => token.text).join(''));
+  const prefixedText = normalizeLineText(textTokens.map((token) => token.text).join(''));
   if (!prefixedText && !lineTokens.some((token) => token.tag === 'img')) return null;
 
   const text = prefixedText.replace(/^>[> ]*/, '');
