@@ -10,7 +10,7 @@ import {
   recordEvent,
   updateDraft,
 } from '../services/sales/documents.js';
-import { hashText } from '../services/secrets.js';
+import { hashText } from '../services/tokens.js';
 
 async function assertContractOfClient(store, { contractId, clientId }) {
   if (!contractId) return;

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../domain/dates.js';
 import { markAlertsRead } from '../services/markAlertsRead.js';
-import { hashText } from '../services/secrets.js';
+import { hashText } from '../services/tokens.js';
 
 // The app registers at every start, so only an abandoned device expires.
 const DEVICE_TTL_MS = 60 * DAY_MS;

@@ -13,6 +13,10 @@ import { createAbsence, deleteAbsence, shortenAbsence } from '../services/absenc
 import { alertRole, createAlerts } from '../services/alerts.js';
 import { formatLongDate } from '../services/formatLongDate.js';
 
+function getTimeOff(store, requestId) {
+  return store.getExisting(`timeOff/${requestId}`, 'That request no longer exists.');
+}
+
 function buildAlert(type, title, { id, from, to }) {
   const body = from === to ? formatLongDate(from) : `${formatLongDate(from)} to ${formatLongDate(to)}`;
   return { type, title, body, path: `/time-off/${id}` };
@@ -34,7 +38,7 @@ export async function requestTimeOff(context, input) {
 
 export async function cancelTimeOff(context, { requestId }) {
   const { store, member, workspace, now } = context;
-  const request = await store.getExisting(`timeOff/${requestId}`, 'That request no longer exists.');
+  const request = await getTimeOff(store, requestId);
   const today = getZonedDate(now, workspace.timeZone);
   if (request.memberId !== member.id)
     throw new CommandError('not-owner', 'You can cancel only your own time off.');
@@ -51,7 +55,7 @@ export async function cancelTimeOff(context, { requestId }) {
 
 export async function decideTimeOff(context, { requestId, status, note }) {
   const { store, member, now } = context;
-  const request = await store.getExisting(`timeOff/${requestId}`, 'That request no longer exists.');
+  const request = await getTimeOff(store, requestId);
   if (!canDecideFor(member, request.memberId)) {
     throw new CommandError('own-request', 'Another admin or an owner must decide your own request.');
   }

@@ -58,6 +58,10 @@ export function addDays(date, dayCount) {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
+export function listDates(firstDate, dayCount) {
+  return Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
+}
+
 export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }

@@ -1,6 +1,7 @@
 import { setRecord } from './patches.js';
 
-export const TICKET_STATUSES = ['open', 'pending', 'snoozed', 'closed'];
+export const UNRESOLVED_STATUSES = ['open', 'pending', 'snoozed'];
+export const TICKET_STATUSES = [...UNRESOLVED_STATUSES, 'closed'];
 export const TICKET_PRIORITIES = ['low', 'normal', 'high', 'urgent'];
 
 export const MAX_SUBJECT_LENGTH = 300;

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getWeekday } from './dates.js';
+import { addDays, countDaysBetween, getWeekday, listDates } from './dates.js';
 import { CommandError } from './errors.js';
 
 export const TIME_OFF_TYPES = ['holiday', 'sick', 'personal', 'training'];
@@ -21,7 +21,7 @@ export function buildTimeOff({ from, to, type, note }, { member, now }) {
 
 /** Counts the dates from `from` through `to` on which the workspace is open. */
 export function countWorkingDays({ from, to }, { businessHours }) {
-  const dates = Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+  const dates = listDates(from, countDaysBetween(from, to) + 1);
   return dates.filter((date) => businessHours.days.includes(getWeekday(date))).length;
 }
 

@@ -1,11 +1,11 @@
-import { addDays } from './dates.js';
+import { listDates } from './dates.js';
 import { CommandError } from './errors.js';
 import { isOverlong } from './timeEntries.js';
 
 export const MAX_WEEK_ENTRY_COUNT = 500;
 
 export function listWeekDates(weekStart) {
-  return Array.from({ length: 7 }, (_, index) => addDays(weekStart, index));
+  return listDates(weekStart, 7);
 }
 
 export function getTimesheetPath(memberId, weekStart) {

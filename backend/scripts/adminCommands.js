@@ -7,7 +7,8 @@ import { emailSchema } from '../domain/schemas.js';
 import { buildWorkspace } from '../domain/workspace.js';
 import { createInvitation } from '../services/invitations.js';
 import { reindexWorkspace } from '../services/search/reindexWorkspace.js';
-import { createToken, ENDPOINT_SECRET_NAMES, saveEndpointSecret } from '../services/secrets.js';
+import { ENDPOINT_SECRET_NAMES, saveEndpointSecret } from '../services/secrets.js';
+import { createToken } from '../services/tokens.js';
 import { openWorkspaceScope, runTransaction } from '../services/workspaceScope.js';
 
 const workspaceIdSchema = z

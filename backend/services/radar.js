@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
+import { groupByKeys } from '../domain/arrays.js';
 import { toFirestorePath } from '../domain/paths.js';
 import { queryAssetsByLabel } from '../domain/queries/assets.js';
 import { queryClientsByDomain, queryClientsBySortName } from '../domain/queries/clients.js';
@@ -12,7 +13,7 @@ import {
 } from '../domain/radar.js';
 import { foldText } from '../domain/text.js';
 import { alertRole } from './alerts.js';
-import { hashText } from './secrets.js';
+import { hashText } from './tokens.js';
 
 /** Returns the record path of the item that `keyParts` identify. */
 export function getRadarItemPath(keyParts) {
@@ -123,15 +124,9 @@ async function saveChanges(scope, eventsByPath) {
 
 /** Applies monitoring `events` in order. Those with the same client, asset and condition share an item. */
 export async function reportRadarEvents(scope, events) {
-  const eventsByPath = new Map();
-  for (const event of events) {
-    const path = getRadarItemPath([
-      'monitoring',
-      ...[event.client, event.asset, event.condition].map(foldText),
-    ]);
-    if (!eventsByPath.has(path)) eventsByPath.set(path, []);
-    eventsByPath.get(path).push(event);
-  }
+  const eventsByPath = groupByKeys(events, ({ client, asset, condition }) => [
+    getRadarItemPath(['monitoring', ...[client, asset, condition].map(foldText)]),
+  ]);
 
   const changes = await planChanges(scope, eventsByPath);
   if (changes.every((change) => isRepeat(change, scope.now))) {

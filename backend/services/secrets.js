@@ -1,16 +1,9 @@
-import { createHash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { idSchema } from '../domain/schemas.js';
+import { hashText } from './tokens.js';
 import { openWorkspaceScope } from './workspaceScope.js';
 
 export const ENDPOINT_SECRET_NAMES = ['inboundMail', 'radarWebhook'];
-
-export function createToken() {
-  return randomBytes(24).toString('base64url');
-}
-
-export function hashText(text) {
-  return createHash('sha256').update(text).digest('hex');
-}
 
 export function saveEndpointSecret(store, secretName, secret) {
   store.set(`secrets/${secretName}`, { hash: hashText(secret) });

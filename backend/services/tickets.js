@@ -6,7 +6,7 @@ import { buildTicket } from '../domain/tickets.js';
 import { createAlerts, getTicketAlertFields } from './alerts.js';
 import { allocateNumber } from './counters.js';
 import { enqueueJob } from './jobQueue.js';
-import { createToken } from './secrets.js';
+import { createToken } from './tokens.js';
 
 const MAX_SUBJECTS_IN_SUMMARY = 3;
 

@@ -18,7 +18,7 @@ import { deriveTicketChanges } from '@rovedesk/backend/domain/ticketChanges.js';
 import { buildTicket } from '@rovedesk/backend/domain/tickets.js';
 import { buildTimeEntry, getTicketFields } from '@rovedesk/backend/domain/timeEntries.js';
 import { indexRecordsById } from '@rovedesk/backend/services/search/indexRecords.js';
-import { createToken } from '@rovedesk/backend/services/secrets.js';
+import { createToken } from '@rovedesk/backend/services/tokens.js';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 

@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { queryMembers } from '../../backend/domain/queries/members.js';
-import { hashText } from '../../backend/services/secrets.js';
+import { hashText } from '../../backend/services/tokens.js';
 import { openWorkspaceScope } from '../../backend/services/workspaceScope.js';
 import { startTestBackend } from '../support/backend.js';
 

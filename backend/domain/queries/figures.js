@@ -1,12 +1,13 @@
 import { addDays, toInstant } from '../dates.js';
 import { BACKLOG_AGES, PIPELINE_STAGES } from '../figures.js';
+import { UNRESOLVED_STATUSES } from '../tickets.js';
 import { defineQuery } from './defineQuery.js';
 
 // The server aggregates each query for a figure, and the app lists the same query behind that figure.
 // `from` and `to` are inclusive dates in `timeZone`. A `clientId` narrows the query to one client.
 
 const SAMPLE = { from: '2030-01-01', to: '2030-01-31', timeZone: 'UTC' };
-const IS_UNRESOLVED = ['status', 'in', ['open', 'pending', 'snoozed']];
+const IS_UNRESOLVED = ['status', 'in', UNRESOLVED_STATUSES];
 
 const getDayStart = (date, { timeZone }) => toInstant(date, '00:00', timeZone);
 const getRangeEnd = (parameters) => getDayStart(addDays(parameters.to, 1), parameters);

@@ -1,4 +1,5 @@
 import { MAX_MEMBER_COUNT } from '../members.js';
+import { UNRESOLVED_STATUSES } from '../tickets.js';
 import { defineQuery } from './defineQuery.js';
 
 /** Includes removed members, whose names still appear on past work. */
@@ -31,7 +32,7 @@ export const queryUnresolvedTicketsOfMember = defineQuery({
     collection: 'tickets',
     where: [
       ['assigneeId', '==', memberId],
-      ['status', 'in', ['open', 'pending', 'snoozed']],
+      ['status', 'in', UNRESOLVED_STATUSES],
     ],
     limit: 100,
   }),

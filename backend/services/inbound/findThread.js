@@ -1,6 +1,6 @@
 import { queryTicketByNumber, queryTicketByThreadToken } from '../../domain/queries/messages.js';
 import { parseDeskMessageId } from '../mailThreading.js';
-import { hashText } from '../secrets.js';
+import { hashText } from '../tokens.js';
 
 const MAX_CHECKED_ID_COUNT = 100;
 const TICKET_NUMBER_TAG = /\[#(\d{1,9})\]/;

@@ -1,7 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../domain/dates.js';
-import { hashText } from '../secrets.js';
+import { hashText } from '../tokens.js';
 import { findTicketIdByDeskMessageId } from './findThread.js';
 import { deleteOriginal, describeOriginal, saveOriginal } from './originalMail.js';
 import { saveMail } from './saveMail.js';

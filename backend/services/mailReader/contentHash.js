@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { hashText } from '../tokens.js';
 
 function normalizeLineEndings(text = '') {
   return text.replaceAll('\r', '').trimEnd();
@@ -20,5 +21,5 @@ export function computeContentHash(message, subject) {
     normalizeLineEndings(message.html),
     message.attachments.map(hashAttachment),
   ];
-  return createHash('sha256').update(JSON.stringify(parts)).digest('hex');
+  return hashText(JSON.stringify(parts));
 }

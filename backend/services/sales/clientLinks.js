@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../domain/dates.js';
 import { getDocumentPath } from '../../domain/salesDocuments.js';
 import { idSchema } from '../../domain/schemas.js';
-import { createToken, hashText } from '../secrets.js';
+import { createToken, hashText } from '../tokens.js';
 import { openWorkspaceScope } from '../workspaceScope.js';
 
 // An expired link is kept this long, so that its page can say why it no longer works.

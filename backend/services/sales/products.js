@@ -1,5 +1,5 @@
 import { foldText } from '../../domain/text.js';
-import { hashText } from '../secrets.js';
+import { hashText } from '../tokens.js';
 
 /** Stores the latest price and tax of each line's product, which the line editor then suggests. */
 export function saveProducts({ store, now }, lines) {
