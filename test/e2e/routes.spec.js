@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { hasPermission, ROLES } from '../../backend/domain/roles.js';
 import { DEMO_LOGINS } from '../../dev/demo/index.js';
 import { SECTIONS } from '../../frontend/src/config/sections.js';
-import { VIEWPORTS } from '../support/device.js';
+import { openPath, VIEWPORTS } from '../support/device.js';
 import { expect, getVisibleText, test } from './fixtures.js';
 import { listRoutes, resolveDemoPath } from './routePaths.js';
 
@@ -11,16 +11,6 @@ const ROUTES_PER_TEST = 13;
 async function waitForScreen(page) {
   await expect(page.getByRole('heading').or(page.getByRole('tab')).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
-}
-
-// Navigates as the browser's history does, which is several times quicker than a launch.
-async function openPath(page, path) {
-  await page.evaluate(async (url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-    await new Promise(requestAnimationFrame);
-  }, path);
-  await waitForScreen(page);
 }
 
 async function listSeriousViolations(page, runOnly) {
@@ -61,6 +51,7 @@ for (const role of ROLES) {
 
     for (const { path, permission } of SECTIONS) {
       await openPath(page, path);
+      await waitForScreen(page);
       const refusal = getVisibleText(page, 'Not available for your role');
       await expect(refusal, path).toHaveCount(hasPermission(role, permission) ? 0 : 1);
       await expect.soft(page.getByText('Could not load this'), path).toBeHidden();

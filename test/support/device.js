@@ -28,6 +28,15 @@ export function getLaunchOptions() {
   };
 }
 
+/** Navigates inside the running app, as the browser's history does, which is much quicker than a launch. */
+export function openPath(page, path) {
+  return page.evaluate(async (url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise(requestAnimationFrame);
+  }, path);
+}
+
 /** A browser context that stands for one phone, with its own storage and its own network. */
 export async function createDevice(browser, contextOptions = {}) {
   const network = await startNetworkProxy();
