@@ -5,11 +5,10 @@ import { buildTicket } from '@rovedesk/backend/domain/tickets.js';
 import { buildWorkspace } from '@rovedesk/backend/domain/workspace.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { createStore } from 'zustand/vanilla';
 import { InboxEffects } from '../../frontend/src/screens/inbox/InboxEffects';
 import { InboxList } from '../../frontend/src/screens/inbox/InboxList';
 import { TicketSummary } from '../../frontend/src/screens/inbox/TicketSummary';
-import { createRecordCache } from '../../frontend/src/services/cache/recordCache';
+import { createCachedSession } from './cachedSession';
 import { renderWithProviders } from './renderWithProviders';
 
 jest.mock('expo-router', () => ({
@@ -61,27 +60,15 @@ function createSession(tickets, workspaceFields) {
   const workspace = buildWorkspace({ name: 'Test MSP', deskAddress: 'desk@msp.example', timeZone: 'UTC' });
   const records = [
     [WORKSPACE_PATH, { ...workspace, ...workspaceFields, id: 'current' }],
-    ['members/me', { id: 'me', name: 'Tess Turner', role: 'tech', active: true }],
     ...tickets.map((ticket) => [`tickets/${ticket.id}`, ticket]),
   ];
-  const emptyStore = createStore(() => ({}));
   return {
-    memberId: 'me',
-    recordCache: createRecordCache({
-      listRecords: () => records,
-      has: () => false,
-      put: jest.fn(),
-      remove: jest.fn(),
-    }),
-    connection: { store: emptyStore, isOffline: () => false, reconnect: jest.fn().mockResolvedValue() },
+    ...createCachedSession({ records }),
     aggregate: jest.fn().mockResolvedValue({ count: tickets.length }),
-    liveQueries: { store: emptyStore, subscribe: jest.fn() },
-    deviceValues: { store: emptyStore, setValue: jest.fn().mockResolvedValue() },
     outbox: {
       addListener: jest.fn(),
       getItem: () => ({ wasSent: true, patches: [{ path: 'tickets/ticket-2' }] }),
     },
-    submit: jest.fn(),
   };
 }
 
