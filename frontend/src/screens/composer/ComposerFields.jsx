@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { FieldFrame, RowGroup } from '../../components';
 import { LogTimeField } from '../time/LogTimeField';
 import { AttachmentList } from './AttachmentList';
-import { InsertableTextField } from './InsertableTextField';
+import { InsertableTextField } from '../../components/form/InsertableTextField';
 import { MessagePreview } from './MessagePreview';
-import { PillField } from './PillField';
+import { PillField } from '../../components/form/PillField';
 import { RecipientField } from './RecipientField';
 
 const STATUS_CHOICES = [null, 'pending', 'closed'];

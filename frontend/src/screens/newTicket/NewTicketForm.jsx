@@ -10,7 +10,7 @@ import { useCachedRecord } from '../../hooks/useRecord';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { ClientField } from '../clients/ClientField';
 import { ContactField } from '../clients/ContactField';
-import { PillField } from '../composer/PillField';
+import { PillField } from '../../components/form/PillField';
 import { LogTimeField } from '../time/LogTimeField';
 
 export function NewTicketForm({ initialValues }) {

@@ -22,7 +22,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createId } from '../../services/ids';
 import { navigateBack } from '../../utils/navigation';
 import { buildUndoAction } from '../../utils/prompts';
-import { InsertableTextField } from '../composer/InsertableTextField';
+import { InsertableTextField } from '../../components/form/InsertableTextField';
 import { useSavedReplyWrites } from './useSavedReplyWrites';
 
 const formSchema = savedReplyCommands.save.schema.omit({ id: true }).extend({ isShared: z.boolean() });

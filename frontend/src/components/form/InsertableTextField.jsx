@@ -1,6 +1,6 @@
 import { useImperativeHandle } from 'react';
 import { useController } from 'react-hook-form';
-import { TextField } from '../../components';
+import { TextField } from './TextField';
 import { useTextInsertion } from '../../hooks/useTextInsertion';
 
 /** A multiline TextField whose `ref` has `insertText(text)`, which inserts at the cursor. */

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { FieldFrame, Pill, Row } from '../../components';
+import { FieldFrame, Pill, Row } from '../index';
 
 /** A single choice that takes one tap. `options` are `{ value, label }`. */
 export function PillField({ form, name, label, options }) {
