@@ -3,6 +3,7 @@ import { parseInput } from '../domain/commands/defineCommand.js';
 import { CommandError } from '../domain/errors.js';
 import { WORKSPACE_PATH } from '../domain/paths.js';
 import { idSchema } from '../domain/schemas.js';
+import { MAX_BULK_TICKET_COUNT } from '../domain/tickets.js';
 import { createReader } from '../services/reader.js';
 import { runTransaction } from '../services/workspaceScope.js';
 import { assertActiveMember } from './activeMember.js';
@@ -10,6 +11,17 @@ import { applyOnce, getReceiptPath } from './applyOnce.js';
 import { assertPermission } from './permission.js';
 
 const requestSchema = z.object({ id: idSchema, name: z.string(), input: z.unknown() });
+
+const ticketReferenceSchema = z.object({
+  ticketId: idSchema.nullish(),
+  ticketIds: z.array(idSchema).max(MAX_BULK_TICKET_COUNT).default([]),
+});
+
+// Most commands begin by reading their tickets. Reading them with the member saves a round trip.
+function listTicketPaths(input) {
+  const { ticketId, ticketIds = [] } = ticketReferenceSchema.safeParse(input).data ?? {};
+  return (ticketId ? [ticketId] : ticketIds).map((id) => `tickets/${id}`);
+}
 
 /**
  * Returns `dispatch(caller, request)`, which authorises, validates and runs one command of `routes`.
@@ -41,8 +53,9 @@ export function createDispatcher(routes, services) {
       return { result: await runController(context) };
     }
 
+    const prefetchPaths = [getReceiptPath(caller.uid, id), ...listTicketPaths(input)];
     const { value, writtenAt } = await runTransaction(services.db, caller.workspaceId, async (store) => {
-      const context = await authoriseCaller(store, caller, route, [getReceiptPath(caller.uid, id)]);
+      const context = await authoriseCaller(store, caller, route, prefetchPaths);
       if (route.hasSecretResult) return { result: await runController(context), paths: [] };
       return applyOnce(context, id, () => runController(context));
     });

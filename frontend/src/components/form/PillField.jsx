@@ -1,5 +1,7 @@
 import { useController } from 'react-hook-form';
-import { FieldFrame, Pill, Row } from '../index';
+import { Pill } from '../Pills';
+import { Row } from '../Stack';
+import { FieldFrame } from './FieldFrame';
 
 /** A single choice that takes one tap. `options` are `{ value, label }`. */
 export function PillField({ form, name, label, options }) {
