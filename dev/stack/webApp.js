@@ -12,7 +12,7 @@ const BUILD_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 export async function startExpo() {
   await startProcess({
     command: 'expo',
-    args: ['start', '--port', String(PORTS.app)],
+    args: ['start', '--localhost', '--port', String(PORTS.app)],
     cwd: DEV_DIRECTORY,
     readyPattern: /Waiting on/,
     onLine: (line) => /error|warn|failed|unable/i.test(line) && console.log(`[expo] ${line}`),
