@@ -115,7 +115,7 @@ const WAITING_SCENARIOS = [
   {
     subject: 'Replacement battery for the server room UPS',
     contactId: 'cedar-1',
-    assignee: 'tech2',
+    assignee: 'owner',
     priority: 'low',
     boardId: 'procurement',
     tagIds: ['hardware'],
@@ -228,7 +228,7 @@ const ASSIGNED_SCENARIOS = [
   {
     subject: 'Scanners lose Wi-Fi in loading bay 3',
     contactId: 'dunmore-2',
-    assignee: 'tech2',
+    assignee: 'owner',
     priority: 'high',
     tagIds: ['network'],
     steps: [

@@ -1,5 +1,6 @@
 import { queryTicketMessages } from '@rovedesk/backend/domain/queries/messages.js';
 import { findDefaultSource, getReplyRecipients } from '@rovedesk/backend/domain/replyRecipients.js';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useWorkspace } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useRecords } from '../../hooks/useRecords';
@@ -10,6 +11,8 @@ export function useReplyContext(ticket) {
   const { deskAddress } = useWorkspace();
   const { records: messages, status } = useQuery(queryTicketMessages({ ticketId: ticket.id }));
   const { records: contacts, isSynced } = useRecords('contacts', ticket.contactIds);
+  const isOffline = useIsOffline();
+  const hasUnloadedContacts = !isSynced && contacts.length < ticket.contactIds.length;
   const defaultSource = findDefaultSource(messages);
   const otherRecipients = getReplyRecipients({
     mode: 'replyAll',
@@ -30,8 +33,8 @@ export function useReplyContext(ticket) {
     contacts,
     defaultSource,
     defaultMode: otherRecipients.length > 0 ? 'replyAll' : 'reply',
-    isLoading: status === 'loading',
-    hasUnloadedContacts: !isSynced && contacts.length < ticket.contactIds.length,
+    isLoading: status === 'loading' || (hasUnloadedContacts && !isOffline),
+    hasUnloadedContacts,
     getAddressFields,
   };
 }

@@ -10,12 +10,13 @@ import { useTicketConflicts } from './useTicketConflicts';
 
 const PREFETCHED_TICKET_COUNT = 100;
 
-// Each thread takes two listeners, and Firestore advises at most 100 a client.
+// Each thread takes three listeners, and Firestore advises at most 100 a client.
 const PREFETCHED_THREAD_COUNT = 20;
 
-const ThreadPrefetch = memo(function ThreadPrefetch({ ticketId }) {
+const ThreadPrefetch = memo(function ThreadPrefetch({ ticketId, contactId }) {
   useListener(queryTicketMessages({ ticketId }));
   useListener(queryTicketNotes({ ticketId }));
+  useListener(contactId ? { collection: 'contacts', id: contactId } : null);
   return null;
 });
 
@@ -31,5 +32,7 @@ export function InboxEffects() {
 
   // Threads wait for the list, so that they never delay the first rows.
   if (!isSynced) return null;
-  return records.slice(0, PREFETCHED_THREAD_COUNT).map(({ id }) => <ThreadPrefetch key={id} ticketId={id} />);
+  return records
+    .slice(0, PREFETCHED_THREAD_COUNT)
+    .map(({ id, contactIds }) => <ThreadPrefetch key={id} ticketId={id} contactId={contactIds[0]} />);
 }

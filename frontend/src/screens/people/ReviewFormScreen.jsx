@@ -50,6 +50,7 @@ function ReviewForm({ title, command, review, editPath }) {
 export function NewReviewScreen() {
   const { t } = useTranslation();
   const { memberId } = useLocalSearchParams();
+  if (!memberId) return <StateScreen title={t('hr.reviews.write')} result={{ status: 'missing' }} />;
   return (
     <ReviewForm
       title={t('hr.reviews.write')}

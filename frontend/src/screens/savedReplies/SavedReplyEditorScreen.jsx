@@ -120,7 +120,11 @@ export function SavedReplyEditorScreen() {
   const [storedReply, setStoredReply] = useState(editedItem?.input ?? null);
   if (!storedReply && result.record) setStoredReply(result.record);
 
-  if (id && !storedReply) return <StateScreen title={t('composer.savedReplies.edit')} result={result} />;
+  if (id && !storedReply) {
+    // The rules deny a colleague's personal reply to every role, so that is not a role refusal.
+    const status = result.status === 'forbidden' ? 'missing' : result.status;
+    return <StateScreen title={t('composer.savedReplies.edit')} result={{ ...result, status }} />;
+  }
   const reply = storedReply && {
     id,
     title: storedReply.title,
