@@ -17,12 +17,16 @@ export async function connectMember(workspace, memberKey, ports) {
   const firebase = connectEmulators({ auth: getAuth(app), db, functions: getFunctions(app) }, ports);
   await signInWithEmailAndPassword(firebase.auth, email, password);
 
+  async function call({ endpoint, name }, input) {
+    const { result } = await callServer(firebase, memberId, { endpoint, name, input, id: randomUUID() });
+    return result;
+  }
+
   return {
     firebase,
     memberId,
     source: createFirestoreSource(db, workspace.id),
-    call: ({ endpoint, name }, input) =>
-      callServer(firebase, memberId, { endpoint, name, input, id: randomUUID() }),
+    call,
     close: () => deleteApp(app),
   };
 }
