@@ -70,7 +70,8 @@ async function runDeferredJobs(workspace) {
     });
   }
   const scope = await workspace.openScope();
-  const jobsByQueue = new Map(jobs.filter(isDeferred).map((job) => [job.queueKey ?? job.id, job]));
+  // The emulator fires triggers one at a time, so each hung mail would otherwise delay every other ticket.
+  const jobsByQueue = new Map(jobs.map((job) => [job.queueKey, job]));
   await Promise.all([...jobsByQueue.values()].map((job) => runJob(scope, job)));
   return jobs.length;
 }
