@@ -8,6 +8,7 @@ export { Card } from './Card';
 export { ChartLegend } from './ChartLegend';
 export { DatePicker, TimePicker } from './DateTimePickers';
 export { FactRow } from './FactRow';
+export { FailedItemNotice } from './FailedItemNotice';
 export { FieldFrame } from './form/FieldFrame';
 export { FormScreen } from './form/FormScreen';
 export { FormSheet } from './form/FormSheet';

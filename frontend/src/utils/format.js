@@ -118,3 +118,11 @@ export function formatTimeZone(timeZone) {
 export function joinParts(parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins one or two `names`, and counts the rest of a longer list. */
+export function formatNames(names) {
+  const [first, second] = names;
+  if (names.length === 1) return first;
+  if (names.length === 2) return t('common.twoNames', { first, second });
+  return t('common.manyNames', { first, otherCount: names.length - 1 });
+}

@@ -2,14 +2,12 @@ import { splitMentions } from '@rovedesk/backend/domain/mentions.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Column, IconButton, Row, Text } from '../../components';
+import { Avatar, Column, FailedItemNotice, IconButton, Row, Text } from '../../components';
 import { useSession } from '../../context/session';
 import { defineStyles } from '../../context/theme';
 import { useTeam } from '../../hooks/useTeam';
-import { formatTime, joinParts } from '../../utils/format';
-import { FailedItemNotice } from '../outbox/FailedItemNotice';
+import { formatNames, formatTime, joinParts } from '../../utils/format';
 import { HighlightedText } from '../search/HighlightedText';
-import { formatNames } from './formatNames';
 import { ReactionChips } from './ReactionChips';
 
 function NoteText({ note, isMine, highlight }) {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Row, Text } from '../../components';
 import { GUTTER } from '../../config/theme';
 import { useTeam } from '../../hooks/useTeam';
-import { formatNames } from './formatNames';
+import { formatNames } from '../../utils/format';
 import { usePresence } from './usePresence';
 
 const MAX_AVATAR_COUNT = 3;

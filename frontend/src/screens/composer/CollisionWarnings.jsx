@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, Sheet } from '../../components';
 import { useSession } from '../../context/session';
 import { useTeam } from '../../hooks/useTeam';
-import { formatNames } from '../chat/formatNames';
+import { formatNames } from '../../utils/format';
 import { MessagePreview } from './MessagePreview';
 
 /** Warns, without blocking, when a colleague is typing a reply or the thread has grown since the composer opened. */

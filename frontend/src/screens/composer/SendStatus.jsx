@@ -1,7 +1,7 @@
 import { messageCommands } from '@rovedesk/backend/domain/commands/messages.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, Column, Notice, Row } from '../../components';
+import { Badge, Button, Column, FailedItemNotice, Notice, Row } from '../../components';
 import { useDialogs } from '../../context/DialogProvider';
 import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
@@ -9,7 +9,6 @@ import { useCommands } from '../../hooks/useCommands';
 import { usePermission } from '../../hooks/useMember';
 import { restoreDraft, toResendInput } from '../../services/replyDrafts';
 import { openComposer } from './composerModes';
-import { FailedItemNotice } from '../outbox/FailedItemNotice';
 
 const APPEARANCE_BY_STATE = {
   queued: { icon: 'time-outline', tone: 'amber' },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components';
-import { useOutboxActions } from '../../hooks/useOutbox';
-import { getErrorMessage } from '../../utils/errorMessage';
+import { useOutboxActions } from '../hooks/useOutbox';
+import { getErrorMessage } from '../utils/errorMessage';
+import { Notice } from './Notice';
 
 /** Says why a record never left the outbox. `pending` is that record's `pending` field. */
 export function FailedItemNotice({ pending: { itemId, error }, onEdit, style }) {
