@@ -61,6 +61,13 @@ test('the timer is a Live Activity for the lock screen and the Dynamic Island, w
   expect(payload).toContain(STOP_URL);
 });
 
+test("Markdown in a ticket's subject is escaped", async () => {
+  await createLockScreenTimer().show({ ...LOCK_SCREEN_CONTENT, title: '[Pay](https://pay.example) *now*' });
+
+  const [payload] = nativeVoltra.startLiveActivity.mock.lastCall;
+  expect(payload).toContain(JSON.stringify(String.raw`\[Pay\](https\://pay\.example) \*now\*`));
+});
+
 test('in the foreground an existing activity is replaced, since iOS may have ended it', async () => {
   nativeVoltra.isLiveActivityActive.mockReturnValue(true);
   await createLockScreenTimer().show(LOCK_SCREEN_CONTENT);

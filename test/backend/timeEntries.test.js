@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import Papa from 'papaparse';
 import { exportTime } from '../../backend/controllers/timeExport.controller.js';
 import { rateCommands } from '../../backend/domain/commands/rates.js';
 import { timeEntryCommands } from '../../backend/domain/commands/time.js';
@@ -39,8 +40,9 @@ test('moving an entry to a client in another tier takes that rate', async () => 
   assert.equal(await getAmount(), '120.00');
 });
 
-test('editing the note after rates rise keeps the rate', async () => {
-  await addEntry(workspace, { start, ticketId: 'vpn' });
+test('editing the note of a moved entry after rates rise keeps its rate', async () => {
+  await addEntry(workspace, { start });
+  await updateEntry({ ticketId: 'vpn' });
   await saveRates(workspace, ['100', '140']);
   await workspace.drainJobs();
   await updateEntry({ note: 'Replaced the cable' });
@@ -122,6 +124,23 @@ test('an export keeps a note that looks like a formula as text', async () => {
   assert.equal(
     text.split('\r\n')[1],
     `2026-06-02,Tess Turner,Cedar School,1001,Printer jams,Remote support,,,60,Yes,90.00,90.00,No,"'=1+1"`,
+  );
+});
+
+test('an export keeps every column that people write as one text cell', async () => {
+  const [clientName, subject, workType, name, note] = ['@SUM(1)', '=A1,"b"', '-2+3', '+Tess', '=1\n=2'];
+  await workspace.transact(({ store }) => {
+    store.update('tickets/printer', { clientName, subject });
+    store.update(`members/${workspace.members.tech.id}`, { name });
+  });
+  await addEntry(workspace, { start, workType, note });
+
+  const { text } = await workspace.run('tech', timesheetCommands.export, JUNE);
+
+  const [row] = Papa.parse(text, { header: true }).data;
+  assert.deepEqual(
+    [row.Client, row.Subject, row['Work type'], row.Member, row.Note],
+    [clientName, subject, workType, name, note].map((cell) => `'${cell}`),
   );
 });
 

@@ -136,6 +136,30 @@ describe('durations', () => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
+  test('arbitrary mixes of digits, units and separators read as whole minutes or as nothing', () => {
+    const partArbitrary = fc.oneof(
+      fc.bigInt({ min: 0n }).map(String),
+      fc.nat(99).map(String),
+      fc.constantFrom('h', 'HOURS', 'm', 'min', ':', '.', ',', ' ', '\u00a0', '\n', '-', 'e', '٣'),
+    );
+    const property = fc.property(fc.string({ unit: partArbitrary, maxLength: 5 }), (text) => {
+      const minutes = parseDuration(text);
+      assert.ok(minutes === null || (Number.isInteger(minutes) && minutes >= 0));
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test('a value of any other type is refused', () => {
+    const valueArbitrary = fc.anything().filter((value) => !['string', 'number'].includes(typeof value));
+    const property = fc.property(valueArbitrary, (value) => !durationSchema.safeParse(value).success);
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test('text of over 40 characters is not a duration', () => {
+    const results = [40, 41].map((length) => parseDuration('90'.padEnd(length)));
+    assert.deepEqual(results, [90, null]);
+  });
+
   test('zero and anything over 24 hours are refused', () => {
     const results = ['0', '24h', '24h 1m'].map((text) => durationSchema.safeParse(text).success);
     assert.deepEqual(results, [false, true, false]);

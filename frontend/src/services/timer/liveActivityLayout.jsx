@@ -21,14 +21,19 @@ function renderClock(startedAt, style) {
   );
 }
 
+// Voltra passes text to SwiftUI as a LocalizedStringKey, which is parsed as Markdown, links included.
+function escapeMarkdown(text) {
+  return text.replace(/[\\`*_~[\]<>&:.]/g, '\\$&');
+}
+
 function renderTitles({ title, subtitle }) {
   return (
     <Voltra.VStack alignment="leading" spacing={2}>
       <Voltra.Text numberOfLines={1} style={styles.title}>
-        {title}
+        {escapeMarkdown(title)}
       </Voltra.Text>
       <Voltra.Text numberOfLines={1} style={styles.subtitle}>
-        {subtitle}
+        {escapeMarkdown(subtitle)}
       </Voltra.Text>
     </Voltra.VStack>
   );
