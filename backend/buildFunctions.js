@@ -3,12 +3,13 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { settings, smtpCredentials, vaultKeyRing } from './config/settings.js';
+import { unregisterDevice } from './controllers/alert.controller.js';
 import { handleClientPage } from './controllers/clientPage.controller.js';
 import { handleInboundMail } from './controllers/inboundMail.controller.js';
 import { handleRadarWebhook } from './controllers/radarWebhook.controller.js';
 import { runJob } from './jobs/runJob.js';
 import { sweep } from './jobs/sweep.js';
-import { createCallableHandler } from './middleware/callableHandler.js';
+import { createAnonymousHandler, createCallableHandler } from './middleware/callableHandler.js';
 import { apiRoutes } from './routes/index.js';
 import { vaultRoutes } from './routes/vault.routes.js';
 import { createServices } from './services/createServices.js';
@@ -34,6 +35,7 @@ export function buildFunctions(vendors) {
       { memory: '512MiB', secrets: [vaultKeyRing] },
       createCallableHandler(vaultRoutes, services),
     ),
+    unregisterDevice: onCall({ memory: '512MiB' }, createAnonymousHandler(unregisterDevice, services)),
     inboundMail: onRequest(MAIL_OPTIONS, bindServices(handleInboundMail)),
     radarWebhook: onRequest({ memory: '512MiB' }, bindServices(handleRadarWebhook)),
     clientPages: onRequest({ memory: '512MiB' }, bindServices(handleClientPage)),

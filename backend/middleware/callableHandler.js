@@ -29,3 +29,14 @@ export function createCallableHandler(routes, services) {
     }
   };
 }
+
+/** Serves `controller(services, input)` to callers who need not be signed in. It must authorise the call itself. */
+export function createAnonymousHandler(controller, services) {
+  return async function handleCall({ data }) {
+    try {
+      return await controller(services, data);
+    } catch (error) {
+      throw toHttpsError(error, controller.name);
+    }
+  };
+}

@@ -9,7 +9,7 @@ import { startProcess } from './lifecycle.js';
 
 export const EMULATOR_LOG_PATH = path.join(DATA_DIRECTORY, 'emulators.log');
 
-const HTTP_FUNCTIONS = ['api', 'vault', 'inboundMail', 'radarWebhook', 'clientPages'];
+const HTTP_FUNCTIONS = ['api', 'vault', 'unregisterDevice', 'inboundMail', 'radarWebhook', 'clientPages'];
 
 function writeEnvironmentFile(fileName, values) {
   const lines = Object.entries(values).map(([name, value]) => `${name}='${value}'\n`);

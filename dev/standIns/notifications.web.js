@@ -33,6 +33,7 @@ export function createDevNotifications() {
       store.setState(({ notifications }) => ({ notifications: [notification, ...notifications] })),
     dismiss,
     dismissAll: async () => store.setState({ notifications: [] }),
+    disableRemotePushes: async () => {},
     setBadgeCount: async () => {},
   };
 }

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
+import { unregisterDevice } from '../../backend/controllers/alert.controller.js';
 import { alertCommands } from '../../backend/domain/commands/alerts.js';
 import { DAY_MS, HOUR_MS } from '../../backend/domain/dates.js';
 import { buildTicket } from '../../backend/domain/tickets.js';
@@ -99,6 +101,7 @@ test('quiet hours in Auckland push 1 urgent alert, list all 31 and replay none',
   await raiseAlerts(['tech'], [...Array(30).fill({}), { title: 'Outage', urgent: true }], { now });
   await workspace.drainJobs(now);
   await workspace.sweep(now + 8 * HOUR_MS);
+  await workspace.drainJobs(now + 8 * HOUR_MS);
 
   assert.deepEqual(
     backend.pushes.map(({ alert }) => alert.title),
@@ -169,33 +172,48 @@ test('mark all read covers several pages and spares newer alerts', async () => {
   );
 });
 
+async function registerDevice(memberKey, token = 'phone/1') {
+  const registration = { workspaceId: workspace.id, token, secret: randomUUID() };
+  await workspace.run(memberKey, alertCommands.registerDevice, registration);
+  return registration;
+}
+
+const listDeviceMemberIds = async () => (await workspace.list('devices')).map(({ memberId }) => memberId);
+
 test('a device belongs to the member who registered it last', async () => {
-  await workspace.run('tech', alertCommands.registerDevice, { token: 'phone/1' });
-  await workspace.run('viewer', alertCommands.registerDevice, { token: 'phone/1' });
-  assert.deepEqual(
-    (await workspace.list('devices')).map(({ memberId }) => memberId),
-    [getMemberId('viewer')],
-  );
+  await registerDevice('tech');
+  await registerDevice('viewer');
+  assert.deepEqual(await listDeviceMemberIds(), [getMemberId('viewer')]);
 });
 
-test("a member cannot unregister a colleague's device", async () => {
-  await workspace.run('tech', alertCommands.registerDevice, { token: 'phone/1' });
-  await workspace.run('tech2', alertCommands.unregisterDevice, { token: 'phone/1' });
-  assert.equal((await workspace.list('devices')).length, 1);
+test('a device is unregistered by its secret, with nobody signed in', async () => {
+  await unregisterDevice(workspace.services, await registerDevice('tech'));
+  assert.deepEqual(await listDeviceMemberIds(), []);
 });
 
-test('a member unregisters their own device', async () => {
-  await workspace.run('tech', alertCommands.registerDevice, { token: 'phone/1' });
-  await workspace.run('tech', alertCommands.unregisterDevice, { token: 'phone/1' });
-  assert.deepEqual(await workspace.list('devices'), []);
+test('a push token with the wrong secret unregisters nothing', async () => {
+  await unregisterDevice(workspace.services, { ...(await registerDevice('tech')), secret: randomUUID() });
+  assert.deepEqual(await listDeviceMemberIds(), [getMemberId('tech')]);
 });
 
-test('a push token of over 4,096 characters is refused', () => {
-  assert.equal(alertCommands.registerDevice.schema.safeParse({ token: 'x'.repeat(4097) }).success, false);
+test("a late removal leaves the next member's registration of the same device", async () => {
+  const firstRegistration = await registerDevice('tech');
+  await registerDevice('tech2');
+  await unregisterDevice(workspace.services, firstRegistration);
+  assert.deepEqual(await listDeviceMemberIds(), [getMemberId('tech2')]);
+});
+
+test('a removal whose workspaceId is a path is refused', async () => {
+  const input = { ...(await registerDevice('tech')), workspaceId: `${workspace.id}/members/m` };
+  await assert.rejects(unregisterDevice(workspace.services, input), { field: 'workspaceId' });
+});
+
+test('a push token of over 4,096 characters is refused', async () => {
+  await assert.rejects(registerDevice('tech', 'x'.repeat(4097)), { field: 'token' });
 });
 
 test('a registration expires after 60 days', async () => {
-  await workspace.run('tech', alertCommands.registerDevice, { token: 'phone/1' });
+  await registerDevice('tech');
   const [{ registeredAt, expiresAt }] = await workspace.list('devices');
   assert.equal(expiresAt.toMillis() - registeredAt, 60 * DAY_MS);
 });
@@ -204,7 +222,7 @@ test("a push goes to the member's 10 newest devices", async (context) => {
   const send = context.mock.fn(async () => {});
   workspace = await backend.createWorkspace({}, { push: { send } });
   const tokens = Array.from({ length: 11 }, (_, index) => `phone-${index}`);
-  for (const token of tokens) await workspace.run('tech', alertCommands.registerDevice, { token });
+  for (const token of tokens) await registerDevice('tech', token);
 
   await raiseAlerts(['tech'], [{}]);
   await workspace.drainJobs();
@@ -223,4 +241,10 @@ test("an alert's title and body are truncated to 160 characters", async () => {
   await raiseAlerts(['tech'], [{ title: 'x'.repeat(500), body: 'y'.repeat(500) }]);
   const [{ title, body }] = await listAlerts('tech');
   assert.deepEqual([title.length, body.length], [160, 160]);
+});
+
+test("markup in a client's subject is pushed unchanged, on one line", async () => {
+  await alertWatchers({ subject: '<b>Pay</b> {{now}}\r\nUrgent: yes' });
+  await workspace.drainJobs();
+  assert.equal(backend.pushes[0].alert.title, '#1001 <b>Pay</b> {{now}} Urgent: yes');
 });

@@ -18,6 +18,7 @@ test('each function declares only the secrets that it uses', () => {
     jobRunner: ['SMTP_CREDENTIALS'],
     radarWebhook: [],
     sweep: ['SMTP_CREDENTIALS'],
+    unregisterDevice: [],
     vault: ['VAULT_KEY_RING'],
   });
 });

@@ -158,6 +158,7 @@ test("after an offline sign-out, the next member sees none of the first one's al
   await expect.poll(() => fetchPushes(workspace, 'tech'), PUSH_TIMEOUT).toHaveLength(1);
 
   await goOnline();
+  await expect.poll(() => workspace.list('devices'), PUSH_TIMEOUT).toEqual([]);
   await signIn(workspace.members.tech2);
   await expect
     .poll(() => workspace.list('devices'))

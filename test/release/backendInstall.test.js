@@ -23,5 +23,8 @@ test('a copy of backend/ installs on its own and loads every module', async (con
     encoding: 'utf8',
   });
 
-  assert.equal(output.trim(), 'api,clientPages,inboundMail,jobRunner,radarWebhook,sweep,vault');
+  assert.equal(
+    output.trim(),
+    'api,clientPages,inboundMail,jobRunner,radarWebhook,sweep,unregisterDevice,vault',
+  );
 });

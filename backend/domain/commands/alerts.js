@@ -5,7 +5,8 @@ import { defineCommand } from './defineCommand.js';
 
 export const MAX_PATCHED_ALERT_COUNT = 100;
 
-const deviceSchema = z.object({ token: z.string().min(1).max(4096) });
+/** The device generates `secret`, which later proves that the registration is its own. */
+export const deviceSchema = z.object({ token: z.string().min(1).max(4096), secret: z.uuid() });
 
 export const alertCommands = {
   // The server marks every alert up to `createdUntil`. `alertIds` are those that the device has loaded.
@@ -19,5 +20,4 @@ export const alertCommands = {
     getPatches: ({ alertIds }, { member, now }) => getAlertReadPatches(member.id, alertIds, now),
   }),
   registerDevice: defineCommand({ name: 'alert.registerDevice', mode: 'online', schema: deviceSchema }),
-  unregisterDevice: defineCommand({ name: 'alert.unregisterDevice', mode: 'online', schema: deviceSchema }),
 };

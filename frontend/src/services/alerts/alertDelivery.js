@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import { addSignOutHandler, waitForSession } from '../authState';
 import { markAlertsRead, submitAlertAction } from './alertActions';
-import { unregisterDevice } from './deviceRegistration';
+import { startRemovalDelivery, unregisterDevice } from './deviceRegistration';
 
 /** `outcome` is the last `{ alert, action, error }` that the app has yet to show. */
 export const alertResponseStore = createStore(() => ({ outcome: null }));
@@ -25,7 +25,7 @@ function waitForProfile({ recordCache, memberId }) {
   });
 }
 
-// After a sign-out with no connection, the server still sends the former member's alerts to this device.
+// A former member's pushes can arrive until the server learns of their sign-out.
 async function getRecipientSession(alert) {
   const session = await waitForSession();
   if (!session || session.memberId !== alert.memberId) return null;
@@ -63,13 +63,15 @@ async function handleResponse(notifications, response) {
 }
 
 /** Connects pushes and notification responses to the session. Android runs it with no screen mounted. */
-export function startAlertDelivery({ push, notifications }) {
+export function startAlertDelivery({ firebase, push, notifications }) {
   notifications.start((response) => handleResponse(notifications, response));
   push?.onReceive((alert) => presentAlert(notifications, alert));
+  startRemovalDelivery(firebase);
   addSignOutHandler(async (session) => {
     alertResponseStore.setState({ outcome: null });
     await Promise.all([
       unregisterDevice(session),
+      notifications.disableRemotePushes(),
       notifications.dismissAll(),
       notifications.setBadgeCount(0),
     ]);

@@ -47,6 +47,11 @@ function getNotificationAlert({ request: { content } }) {
   return (content.data ?? JSON.parse(content.dataString ?? '{}')).alert ?? null;
 }
 
+// iOS shows a visible push without asking the app. On Android every push passes through `present`.
+async function disableRemotePushes() {
+  if (Platform.OS === 'ios') await Notifications.unregisterForNotificationsAsync();
+}
+
 /** The phone's notification centre. A permission is `granted`, `undetermined` or `denied`. */
 export function createDeviceNotifications() {
   let configuration = null;
@@ -115,6 +120,7 @@ export function createDeviceNotifications() {
     present,
     dismiss: Notifications.dismissNotificationAsync,
     dismissAll,
+    disableRemotePushes,
     setBadgeCount: Notifications.setBadgeCountAsync,
   };
 }

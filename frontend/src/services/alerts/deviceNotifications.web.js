@@ -33,6 +33,7 @@ export function createDeviceNotifications() {
     present,
     dismiss: async (alertId) => notificationsByAlertId.get(alertId)?.close(),
     dismissAll: async () => notificationsByAlertId.forEach((notification) => notification.close()),
+    disableRemotePushes: async () => {}, // A browser shows only what passes through `present`.
     setBadgeCount: async (count) => navigator.setAppBadge?.(count),
   };
 }
