@@ -100,6 +100,20 @@ test.each(['Reveal', 'Copy'])('%s with a cancelled check makes no decrypt call',
   expect(copySecret).not.toHaveBeenCalled();
 });
 
+test.each(['Reveal', 'Copy'])('%s after a switch of app cannot reuse the earlier check', async (verb) => {
+  await pressButton('Reveal');
+  await changeAppState('background');
+  await changeAppState('active');
+  session.call.mockClear();
+  authenticateAsync.mockResolvedValue({ success: false, error: 'user_cancel' });
+
+  await pressButton(verb);
+
+  expect(screen.queryByText(SECRET)).toBeNull();
+  expect(session.call).not.toHaveBeenCalled();
+  expect(copySecret).not.toHaveBeenCalled();
+});
+
 test('copying a revealed secret needs a check of its own', async () => {
   await pressButton('Reveal');
 

@@ -39,6 +39,20 @@ test('a mail domain belongs to one client', async () => {
   await assert.rejects(createClient({ domains: 'alder.example' }), { code: 'exists', field: 'domains' });
 });
 
+test('the name and domain that a client gave up are free for another', async () => {
+  await updateAlder({ name: 'Alder Smiles', domains: 'smiles.example' });
+
+  await assert.doesNotReject(createClient({ name: 'Alder Dental', domains: 'alder.example' }));
+});
+
+for (const [field, value] of Object.entries({ name: 'Alder Smiles', domains: 'smiles.example' })) {
+  test(`an edit of a client's ${field} reserves the new value`, async () => {
+    await updateAlder({ [field]: value });
+
+    await assert.rejects(createClient({ [field]: value }), { code: 'exists', field });
+  });
+}
+
 test('a tier that the workspace lacks is refused', async () => {
   await assert.rejects(createClient({ tier: 'Gold' }), { code: 'invalid', field: 'tier' });
 });
@@ -78,6 +92,17 @@ test('a client cannot be restored while another has taken its domain', async () 
   await createClient({ domains: 'alder.example' });
 
   await assert.rejects(setAlderArchived(false), { message: 'alder.example already belongs to Birch.' });
+});
+
+test('a restored client takes its domain back from one that is now archived', async () => {
+  await setAlderArchived(true);
+  await createClient({ domains: 'alder.example' });
+  await workspace.run('tech', clientCommands.setArchived, { id: 'birch', archived: true });
+  await setAlderArchived(false);
+
+  await assert.rejects(createClient({ id: 'cedar', name: 'Cedar', domains: 'alder.example' }), {
+    message: 'alder.example already belongs to Alder Dental.',
+  });
 });
 
 test('an address is refused for a second contact of the same client', async () => {

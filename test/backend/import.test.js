@@ -3,7 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { exportRecords } from '../../backend/controllers/recordExport.controller.js';
 import { importBatchCommands, importCommands } from '../../backend/domain/commands/imports.js';
 import { vaultCommands } from '../../backend/domain/commands/vault.js';
-import { IMPORT_BATCH_SIZE } from '../../backend/domain/imports/importTypes.js';
+import { IMPORT_BATCH_SIZE, IMPORT_TYPES } from '../../backend/domain/imports/importTypes.js';
 import { apiRoutes } from '../../backend/routes/index.js';
 import { startTestBackend } from '../support/backend.js';
 import { createTestImporter } from '../support/importFile.js';
@@ -71,6 +71,56 @@ test('a second run of each file adds nothing', async () => {
   }
 });
 
+const NEW_ROW_TEXTS_BY_TYPE = {
+  clients: 'Name\nNew',
+  contacts: 'Client,Name\nAlder Dental,New',
+  assets: 'Client,Name\nAlder Dental,New',
+  passwords: 'Title,Password\nNew,secret',
+};
+
+async function countNewRecords(type) {
+  const records = await workspace.list(IMPORT_TYPES[type].collection);
+  return records.filter(({ sortName }) => sortName === 'new').length;
+}
+
+for (const [type, text] of Object.entries(NEW_ROW_TEXTS_BY_TYPE)) {
+  test(`${type} that another admin imports between the plan and its batch are not doubled`, async () => {
+    const importer = createTestImporter(workspace, {
+      type,
+      text,
+      memberKey: 'owner',
+      beforeCall: (command) => command === importBatchCommands[type] && importText(type, text),
+    });
+
+    await assert.rejects(importer.run(), { code: 'conflict' });
+
+    assert.equal(await countNewRecords(type), 1);
+  });
+}
+
+test('of two concurrent batches from the same revision, one is applied', async () => {
+  const { id: clientId } = await findRecord('clients', 'alder dental');
+  const sendBatch = (memberKey) =>
+    workspace.run(memberKey, importBatchCommands.contacts, {
+      records: [{ id: memberKey, clientId, name: 'New' }],
+      expectedRevision: 0,
+    });
+
+  await Promise.allSettled(['owner', 'admin'].map(sendBatch));
+
+  assert.equal(await countNewRecords('contacts'), 1);
+});
+
+test('an import whose preview is older than another import adds only what is still missing', async () => {
+  const importer = createTestImporter(workspace, { type: 'clients', text: 'Name\nNew\nNewer' });
+  await importer.loadPlan();
+  await importText('clients', NEW_ROW_TEXTS_BY_TYPE.clients);
+
+  const { addedCount, storedCount } = await importer.run();
+
+  assert.deepEqual({ addedCount, storedCount }, { addedCount: 1, storedCount: 1 });
+});
+
 test('errors name their row and column, and the other rows are added', async () => {
   const text =
     'Company,Name,E-mail\nNobody Ltd,Al,\nAlder Dental,Bo,not-an-address\nAlder Dental,Cy,\nAlder Dental,cy,';
@@ -107,6 +157,7 @@ test('the server refuses a taken name or domain, stored or earlier in the batch'
   ];
   const { failures } = await workspace.run('admin', importBatchCommands.clients, {
     records: [...newClients, ...conflictingClients],
+    expectedRevision: 1,
   });
   assert.deepEqual(
     failures.map(({ id }) => id),
@@ -143,7 +194,10 @@ test('the server refuses a taken label or a missing client that the app did not 
     { id: 'taken', clientId, name: 'PC', label: 'AD-1' },
     { id: 'orphan', clientId: 'missing', name: 'PC' },
   ];
-  const { failures } = await workspace.run('admin', importBatchCommands.assets, { records });
+  const { failures } = await workspace.run('admin', importBatchCommands.assets, {
+    records,
+    expectedRevision: 1,
+  });
   assert.deepEqual(
     failures.map(({ id }) => id),
     ['taken', 'orphan'],
@@ -202,7 +256,10 @@ test('an export imports into another workspace with the same content', async () 
 
 test('a batch of more than 250 rows is refused', async () => {
   const records = Array.from({ length: 251 }, (_, index) => ({ id: `new-${index}`, name: `New ${index}` }));
-  await assert.rejects(workspace.run('admin', importBatchCommands.clients, { records }), { code: 'invalid' });
+  await assert.rejects(
+    workspace.run('admin', importBatchCommands.clients, { records, expectedRevision: 1 }),
+    { code: 'invalid' },
+  );
 });
 
 test('an export of more than 100,000 records is refused', async () => {

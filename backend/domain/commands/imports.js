@@ -7,11 +7,14 @@ const typeSchema = z.enum(IMPORT_TYPE_NAMES);
 
 function defineBatchCommand(type, endpoint) {
   const recordSchema = IMPORT_TYPES[type].schema.extend({ id: idSchema });
-  const schema = z.object({ records: z.array(recordSchema).min(1).max(IMPORT_BATCH_SIZE) });
+  const schema = z.object({
+    records: z.array(recordSchema).min(1).max(IMPORT_BATCH_SIZE),
+    expectedRevision: z.number().int().min(0),
+  });
   return defineCommand({ name: `import.${type}`, mode: 'online', schema, endpoint });
 }
 
-/** One command for each import type. Each returns `failures`, as `{ id, field, message }`. */
+/** One command for each import type. Each returns the new `revision`, and `failures` as `{ id, field, message }`. */
 export const importBatchCommands = {
   clients: defineBatchCommand('clients', 'api'),
   contacts: defineBatchCommand('contacts', 'api'),

@@ -32,17 +32,6 @@ export const queryClientsBySortName = defineQuery({
   build: ({ sortName }) => ({ collection: 'clients', where: [['sortName', '==', sortName]], limit: 2 }),
 });
 
-/** Takes at most 30 `values`. Includes archived clients. */
-export const queryClientsWithAnyValue = defineQuery({
-  permission: null,
-  samples: ['sortName', 'domains'].map((field) => ({ field, values: ['a'] })),
-  build: ({ field, values }) => ({
-    collection: 'clients',
-    where: [[field, field === 'domains' ? 'array-contains-any' : 'in', values]],
-    limit: 100,
-  }),
-});
-
 export const queryClientContacts = defineQuery({
   permission: 'workspace.read',
   samples: [{ clientId: 'c' }, { clientId: 'c', prefix: 'a' }],

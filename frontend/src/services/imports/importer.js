@@ -14,40 +14,45 @@ function compareLabels({ fields: left }, { fields: right }) {
  * goes through the outbox or the cache. Record ids derive from `importId`, so a repeated run doubles nothing.
  */
 export function createImporter({ file, importId, tiers, call }) {
-  async function loadStoredRecords(type, afterId = null) {
-    const { records, nextAfterId } = await call(importCommands.listKeys, { type, afterId });
-    return nextAfterId ? records.concat(await loadStoredRecords(type, nextAfterId)) : records;
+  /** Returns every stored record of `type`, and the import `revision` at which the first page was read. */
+  async function loadSnapshot(type, afterId = null) {
+    const { records, revision, nextAfterId } = await call(importCommands.listKeys, { type, afterId });
+    const laterRecords = nextAfterId ? (await loadSnapshot(type, nextAfterId)).records : [];
+    return { type, revision, records: records.concat(laterRecords) };
   }
 
   async function loadPlan() {
-    const entries = await Promise.all(
-      listRequiredTypes(file.type).map(async (type) => [type, await loadStoredRecords(type)]),
-    );
-    return planImport(file, { storedRecords: Object.fromEntries(entries), tiers });
+    const snapshots = await Promise.all(listRequiredTypes(file.type).map((type) => loadSnapshot(type)));
+    const storedRecords = Object.fromEntries(snapshots.map(({ type, records }) => [type, records]));
+    const { revision } = snapshots.find(({ type }) => type === file.type);
+    return { ...planImport(file, { storedRecords, tiers }), revision };
   }
 
-  async function sendBatch(rows) {
+  async function sendBatch(rows, expectedRevision) {
     const records = rows.map(({ rowNumber, fields }) => ({ ...fields, id: `${importId}-${rowNumber}` }));
-    const { failures } = await call(importBatchCommands[file.type], { records });
-    return failures.map((failure) => {
+    const { failures, revision } = await call(importBatchCommands[file.type], { records, expectedRevision });
+    const errors = failures.map((failure) => {
       const { rowNumber } = rows[records.findIndex(({ id }) => id === failure.id)];
       return buildRowError(file, rowNumber, failure);
     });
+    return { errors, revision };
   }
 
   /** Plans again, since a preview can be old, and adds the new rows until they end or `signal` aborts. */
   async function run({ onProgress, signal } = {}) {
-    const { newRows, storedCount, errors } = await loadPlan();
+    const { newRows, storedCount, errors, revision } = await loadPlan();
     newRows.sort(compareLabels);
+    let expectedRevision = revision;
     let sentCount = 0;
     let addedCount = 0;
     while (sentCount < newRows.length && !signal?.aborted) {
       onProgress?.({ sentCount, totalCount: newRows.length });
       const batch = newRows.slice(sentCount, sentCount + IMPORT_BATCH_SIZE);
-      const batchErrors = await sendBatch(batch);
-      errors.push(...batchErrors);
+      const batchResult = await sendBatch(batch, expectedRevision);
+      expectedRevision = batchResult.revision;
+      errors.push(...batchResult.errors);
       sentCount += batch.length;
-      addedCount += batch.length - batchErrors.length;
+      addedCount += batch.length - batchResult.errors.length;
     }
     errors.sort((left, right) => left.rowNumber - right.rowNumber);
     return { addedCount, storedCount, errors, remainingCount: newRows.length - sentCount };
