@@ -1,7 +1,7 @@
-import { ActivityIndicator } from 'react-native';
 import { TOUCH_TARGET } from '../config/theme';
-import { defineStyles, useColor } from '../context/theme';
+import { defineStyles } from '../context/theme';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,7 +11,6 @@ const CONTENT_COLORS = { primary: 'onAccent', secondary: 'primary', text: 'prima
 export function Button({ label, icon, variant = 'primary', isLoading = false, onPress, style, ...props }) {
   const styles = useStyles();
   const color = CONTENT_COLORS[variant];
-  const spinnerColor = useColor(color);
   return (
     <Touchable
       {...props}
@@ -19,7 +18,7 @@ export function Button({ label, icon, variant = 'primary', isLoading = false, on
       onPress={isLoading ? undefined : onPress}
       style={[styles.button, styles[variant], style]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={spinnerColor} />}
+      {isLoading && <Spinner aria-hidden color={color} />}
       {!isLoading && icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="bodyStrong" color={color} style={styles.label}>
         {label}

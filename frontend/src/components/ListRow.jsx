@@ -1,5 +1,5 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Divider, Switch } from 'react-native-paper';
 import { Card } from './Card';
 import { Icon, IconTile } from './Icon';
@@ -75,9 +75,19 @@ export function ListRow({
   );
 }
 
+/** The whole row is the touch target, while screen readers and keyboards reach only the switch. */
 export function SwitchRow({ value, onChange, disabled, ...props }) {
   const control = (
-    <Switch aria-label={props.label} value={value} onValueChange={onChange} disabled={disabled} />
+    <>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={StyleSheet.absoluteFill}
+      />
+      <Switch aria-label={props.label} value={value} onValueChange={onChange} disabled={disabled} />
+    </>
   );
   return <ListRow {...props} trailing={control} />;
 }

@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { GUTTER, LIST_GAP, READABLE_WIDTH } from '../config/theme';
 import { KEYBOARD_SCROLLING } from './Screen';
+import { Spinner } from './Spinner';
 import { EmptyState, ResultState } from './States';
 
 const getRowKey = (row) => row.id;
@@ -37,7 +37,7 @@ export function RecordList({ result, rows = result.records, renderRow, empty, he
       renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
       ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
       ListEmptyComponent={<View style={styles.cell}>{placeholder}</View>}
-      ListFooterComponent={result.hasMore ? <ActivityIndicator aria-label={t('common.loadingMore')} /> : null}
+      ListFooterComponent={result.hasMore ? <Spinner aria-label={t('common.loadingMore')} /> : null}
       onEndReached={result.loadMore}
       onEndReachedThreshold={1}
       refreshing={isRefreshing}

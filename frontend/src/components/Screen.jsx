@@ -53,7 +53,7 @@ function TitleBar({ title, subtitle, actions }) {
           title
         )}
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         )}

@@ -32,6 +32,7 @@ export { RoleGate } from './RoleGate';
 export { Screen, StateScreen, ToolbarItem } from './Screen';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
+export { Spinner } from './Spinner';
 export { SplitView, useSplitSelection } from './SplitView';
 export { Column, Row } from './Stack';
 export { EmptyState, ResultState, Skeleton } from './States';
