@@ -13,6 +13,7 @@ import { buildInboundRequest } from '../../dev/inboundRequest.js';
 import { startTestBackend } from '../support/backend.js';
 import { buildRawMail } from '../support/buildMail.js';
 import { deliverMail, getDeliveredMessage } from '../support/deliverMail.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const backend = await startTestBackend();
 const functionUrl = await backend.serveFunction(handleInboundMail);
@@ -99,17 +100,32 @@ for (const [description, media] of [
   });
 }
 
-test('an upload that hangs times out, and its file is listed with no storageKey', async ({ mock }) => {
-  mock.timers.enable({ apis: ['setTimeout'] });
-  const media = { upload: () => new Promise(() => {}) };
+function storeAttachmentWithTimeout(media, timers) {
+  timers.enable({ apis: ['setTimeout'] });
   const file = { fileName: 'scanner.log', mime: 'text/plain', content: Buffer.from('Jam') };
-
   const attachmentsPromise = storeAttachments(media, [file]);
-  mock.timers.tick(UPLOAD_TIMEOUT_MS);
-  mock.timers.reset();
+  timers.tick(UPLOAD_TIMEOUT_MS);
+  timers.reset();
+  return attachmentsPromise;
+}
 
-  const [{ storageKey }] = await attachmentsPromise;
+test('an upload that hangs times out, and its file is listed with no storageKey', async ({ mock }) => {
+  const media = { upload: () => new Promise(() => {}) };
+
+  const [{ storageKey }] = await storeAttachmentWithTimeout(media, mock.timers);
+
   assert.equal(storageKey, null);
+});
+
+test('an upload that finishes after its timeout is removed', async ({ mock }) => {
+  let resolveUpload;
+  const media = { upload: () => new Promise((resolve) => (resolveUpload = resolve)), remove: mock.fn() };
+  await storeAttachmentWithTimeout(media, mock.timers);
+
+  resolveUpload({ storageKey: 'late' });
+
+  await waitUntil(() => media.remove.mock.callCount() > 0);
+  assert.deepEqual(media.remove.mock.calls[0].arguments, ['late']);
 });
 
 test('a message lists a bounded number of files', async () => {
