@@ -86,6 +86,7 @@ test("a stranger who quotes a ticket's number gets a new ticket, and that ticket
 
   assert.equal(ticketNumber, 1002);
   assert.deepEqual(await workspace.get(`tickets/${alderTicket.id}`), alderTicket);
+  assert.equal((await workspace.list(`tickets/${alderTicket.id}/messages`)).length, 1);
 });
 
 test("another sender's use of a Message-ID does not redirect the replies to it", async () => {

@@ -3,8 +3,13 @@ import { test } from 'node:test';
 import { messageCommands } from '../../backend/domain/commands/messages.js';
 import { DAY_MS, HOUR_MS } from '../../backend/domain/dates.js';
 import { MAX_JOB_ATTEMPTS } from '../../backend/jobs/runJob.js';
+import { RequestError } from '../../frontend/src/services/errors.js';
+import { loadOutbox } from '../../frontend/src/services/outbox/outbox.js';
+import { createVersionedStorage } from '../../frontend/src/services/versionedStorage.js';
 import { startTestBackend } from '../support/backend.js';
 import { startConversation } from '../support/conversation.js';
+import { createMemoryStorage } from '../support/memoryStorage.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const backend = await startTestBackend();
 const { smtp } = backend;
@@ -63,14 +68,28 @@ test('a viewer cannot reply', async () => {
   });
 });
 
-test('a reply repeated after a lost answer gives one mail and one time entry', async () => {
+test('a reply that the outbox retries after a lost response gives one mail and one time entry', async (context) => {
   const { workspace, sendMessage } = await openConversation();
   const input = { id: 'reply-1', time: { id: 'entry-1', minutes: 15, workType: 'Remote support' } };
+  let requestCount = 0;
+  async function sendItem(item) {
+    await sendMessage(item.input, { id: item.id });
+    requestCount += 1;
+    if (requestCount === 1) throw new RequestError('fault');
+    return { result: null, paths: [], writtenAt: 1 };
+  }
+  const outbox = await loadOutbox({
+    storage: createVersionedStorage(createMemoryStorage(), 'outbox/'),
+    transport: { isOffline: () => false, send: sendItem },
+    retryDelayMs: 1,
+  });
+  context.after(() => outbox.close());
 
-  await sendMessage(input, { id: 'command-1' });
-  await sendMessage(input, { id: 'command-1' });
+  await outbox.enqueue({ id: 'command-1', summary: 'Reply', input, patches: [] });
+  await waitUntil(() => outbox.getItem('command-1').state === 'applied');
   await workspace.drainJobs();
 
+  assert.equal(requestCount, 2);
   assert.equal(smtp.mails.length, 1);
   assert.equal((await workspace.list('timeEntries')).length, 1);
 });

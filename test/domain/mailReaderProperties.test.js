@@ -94,6 +94,13 @@ for (const [mime, fragments] of Object.entries({
       const { bodyHtml, quotedHtml } = await readReply(mime, body);
       assert.deepEqual(listWords(bodyHtml + quotedHtml), listWords(body));
     }));
+
+  test(`the opening sentence of a ${mime} body is never folded`, () =>
+    checkProperty(generateBody(fragments), async (body) => {
+      const lineBreak = mime === 'text/html' ? '<br>' : '\n';
+      const { bodyText } = await readReply(mime, `It is still offline.${lineBreak}${body}`);
+      assert.match(bodyText, /^It is still offline\./);
+    }));
 }
 
 test('no output tag can run code or request a background', () =>

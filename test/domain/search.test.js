@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { encodeText } from '../../backend/domain/mailHtml.js';
 import { buildMessage } from '../../backend/domain/messages.js';
 import { evaluateQuery } from '../../backend/domain/queries/evaluateQuery.js';
 import { buildSnippet, findMatchRanges } from '../../backend/domain/search/matches.js';
@@ -123,6 +124,33 @@ test('a match across inline tags is marked in each part, and text stays text', (
     markHtmlMatches('<p><b>Pri</b>nter &lt;b&gt; printer</p>', 'printer', 1),
     '<p><b><span class="match">Pri</span></b><span class="match">nter</span> &lt;b&gt; <span class="activeMatch">printer</span></p>',
   );
+});
+
+test('marking any query in any text adds only match spans', () => {
+  const fragment = fc.constantFrom(
+    '<',
+    '>',
+    '&',
+    '"',
+    ' ',
+    ';',
+    'amp',
+    'lt',
+    'span',
+    '$&',
+    '.*',
+    '(',
+    'é',
+    '服务',
+  );
+  const anyText = fc.array(fragment, { maxLength: 20 }).map((parts) => parts.join(''));
+  const property = fc.property(anyText, anyText, (prefix, queryText) => {
+    const html = encodeText(`${prefix} ${queryText}`);
+    const markedHtml = markHtmlMatches(html, queryText, null);
+    assert.equal(markedHtml.replace(/<span class="match">([^<>]*)<\/span>/g, '$1'), html);
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 500 });
 });
 
 test("a ticket's matches are in reading order: subject, mail, history, notes", () => {
