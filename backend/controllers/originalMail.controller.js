@@ -32,9 +32,8 @@ export async function readOriginalPage(context, input) {
 /** Pages through the whole body, then the whole quoted history. */
 export async function readFullBodyPage(context, input) {
   const message = await loadFullMessage(context, await getReceivedMessage(context.store, input));
-  const pages = splitHtml(`<div>${message.bodyHtml}</div>${message.quotedHtml}`, {
-    maxLength: BODY_PAGE_LENGTH,
-  });
+  const html = [message.bodyHtml, message.quotedHtml].filter(Boolean).join('<hr />');
+  const pages = splitHtml(html, { maxLength: BODY_PAGE_LENGTH });
   assertPageExists(input.pageIndex, pages.length);
   return { html: pages[input.pageIndex], pageCount: pages.length };
 }

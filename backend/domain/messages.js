@@ -3,15 +3,13 @@ export const MAX_BODY_HTML_LENGTH = 100_000;
 const MAX_BODY_TEXT_LENGTH = 20_000;
 const MAX_PREVIEW_LENGTH = 160;
 
-/** Returns the start of `text` on one line, for a list row. */
+/** Returns the start of `text` on one line, for a list row. A truncated preview ends in an ellipsis. */
 export function buildPreview(text) {
-  return truncateText(
-    text
-      .slice(0, 10 * MAX_PREVIEW_LENGTH)
-      .replace(/\s+/g, ' ')
-      .trim(),
-    MAX_PREVIEW_LENGTH,
-  );
+  const line = text
+    .slice(0, 10 * MAX_PREVIEW_LENGTH)
+    .replace(/\s+/g, ' ')
+    .trim();
+  return line.length > MAX_PREVIEW_LENGTH ? `${truncateText(line, MAX_PREVIEW_LENGTH - 1)}…` : line;
 }
 
 /** Cuts `text` to `maxLength` UTF-16 units without splitting a surrogate pair. */

@@ -26,9 +26,12 @@ export function getDefaultTab(view) {
 
 /**
  * Narrows the result of queryViewTickets to the view's tickets at `now`. The query of `slaRisk` returns
- * every running deadline, earliest risk first, so that its listener does not restart as time passes.
+ * every running deadline in `slaRiskAt` order, so that its listener does not restart as time passes.
+ * The view is in `slaDueAt` order.
  */
 export function filterViewTickets(tickets, { view, tab }, now) {
   if (view !== 'slaRisk' || tab === 'closed') return tickets;
-  return tickets.filter((ticket) => ['atRisk', 'breached'].includes(getSlaState(ticket, now)));
+  return tickets
+    .filter((ticket) => ['atRisk', 'breached'].includes(getSlaState(ticket, now)))
+    .sort((left, right) => left.slaDueAt - right.slaDueAt);
 }

@@ -13,7 +13,7 @@ import {
   messageCommands,
 } from '../../backend/domain/commands/messages.js';
 import { extractText } from '../../backend/domain/mailHtml.js';
-import { buildMessage } from '../../backend/domain/messages.js';
+import { buildMessage, buildPreview } from '../../backend/domain/messages.js';
 import { renderTextAsHtml } from '../../backend/domain/outboundMessages.js';
 import { findDefaultSource, getReplyRecipients } from '../../backend/domain/replyRecipients.js';
 import { getDraftKey, restoreDraft, splitAddresses } from '../../frontend/src/services/replyDrafts.js';
@@ -97,6 +97,10 @@ test('restoring a message twice repeats neither its text nor its files', () => {
   const draft = restoreOver(undefined);
 
   assert.deepEqual(restoreOver(draft), draft);
+});
+
+test('a truncated preview ends in an ellipsis, within 160 characters', () => {
+  assert.equal(buildPreview('x'.repeat(161)), `${'x'.repeat(159)}…`);
 });
 
 test('a URL becomes a link without its trailing punctuation', () => {

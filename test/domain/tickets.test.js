@@ -69,6 +69,15 @@ describe('views', () => {
       assert.deepEqual(ids, expectedIds);
     });
   }
+
+  test('slaRisk lists an earlier deadline first, even when its risk began later', () => {
+    const records = [
+      { id: 'low', slaRiskAt: NOW - 2000, slaDueAt: NOW + 2000 },
+      { id: 'urgent', slaRiskAt: NOW - 1000, slaDueAt: NOW + 1000 },
+    ].map((fields) => buildTicket({ needsReply: true, ...fields }, NOW));
+    const ids = filterViewTickets(records, { view: 'slaRisk', tab: 'open' }, NOW).map(({ id }) => id);
+    assert.deepEqual(ids, ['urgent', 'low']);
+  });
 });
 
 describe('bounded reads', () => {

@@ -23,7 +23,7 @@ export function useViewTickets(view, tab) {
   const pins = useQuery(queryPinnedTickets({ memberId }));
 
   const pinnedTickets = evaluateQuery(pins.records, { ...query, limit: Infinity });
-  const candidates = [...new Set([...pinnedTickets, ...result.records])];
-  const records = filterViewTickets(candidates, { view, tab }, now);
+  const filterTickets = (tickets) => filterViewTickets(tickets, { view, tab }, now);
+  const records = [...new Set([...filterTickets(pinnedTickets), ...filterTickets(result.records)])];
   return { ...result, records, hasMore: result.hasMore && records.includes(result.records.at(-1)) };
 }
