@@ -12,7 +12,7 @@ export function RowGroup({ title, action, footer, children }) {
   return (
     <Column gap={action ? 2 : 8}>
       {Boolean(title) && (
-        <Row wrap justify="space-between" style={styles.caption}>
+        <Row wrap justify="space-between">
           <GroupHeading>{title}</GroupHeading>
           {action}
         </Row>
@@ -86,7 +86,13 @@ export function SwitchRow({ value, onChange, disabled, ...props }) {
         onPress={() => onChange(!value)}
         style={StyleSheet.absoluteFill}
       />
-      <Switch aria-label={props.label} value={value} onValueChange={onChange} disabled={disabled} />
+      <Switch
+        aria-label={props.label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        style={disabled && styles.disabled}
+      />
     </>
   );
   return <ListRow {...props} trailing={control} />;
@@ -108,4 +114,5 @@ const styles = StyleSheet.create({
   text: { minWidth: '55%' },
   label: { fontWeight: '500' },
   value: { flexShrink: 1 },
+  disabled: { opacity: 0.45 },
 });

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, LIST_GAP, READABLE_WIDTH } from '../config/theme';
+import { GUTTER, LIST_GAP, READABLE_LAYOUT } from '../config/theme';
 import { KEYBOARD_SCROLLING } from './Screen';
 import { Spinner } from './Spinner';
 import { EmptyState, ResultState } from './States';
@@ -53,9 +53,7 @@ export function RecordList({ result, rows = result.records, renderRow, empty, he
 const styles = StyleSheet.create({
   content: { paddingTop: 12, paddingBottom: 24 },
   cell: {
-    width: '100%',
-    maxWidth: READABLE_WIDTH,
-    alignSelf: 'center',
+    ...READABLE_LAYOUT,
     paddingHorizontal: GUTTER,
     paddingBottom: LIST_GAP,
   },

@@ -6,7 +6,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, READABLE_WIDTH } from '../config/theme';
+import { GUTTER, READABLE_LAYOUT } from '../config/theme';
 import { useScreenFrame } from '../context/screenFrame';
 import { defineStyles } from '../context/theme';
 import { navigateBack } from '../utils/navigation';
@@ -96,8 +96,10 @@ export function Screen({
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       {header ?? (
         <View style={[styles.header, { paddingTop: insets.top }]}>
-          <TitleBar {...titleProps} />
-          {toolbar}
+          <View style={!isWide && styles.readable}>
+            <TitleBar {...titleProps} />
+            {toolbar}
+          </View>
         </View>
       )}
       {banners}
@@ -133,19 +135,16 @@ export function StateScreen({ title, result }) {
   );
 }
 
-const useStyles = defineStyles(({ colors }) => {
-  const readable = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' };
-  return {
-    screen: { flex: 1, backgroundColor: colors.page },
-    fill: { flex: 1 },
-    readable,
-    header: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
-    titleBar: { minHeight: 60, paddingHorizontal: GUTTER, paddingVertical: 8 },
-    titleBarWithBack: { paddingLeft: 4 },
-    back: { marginRight: -6 },
-    toolbarItem: { paddingHorizontal: GUTTER, paddingBottom: 8 },
-    body: { gap: 16, padding: GUTTER, paddingBottom: 32 },
-    footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-    footerContent: { ...readable, gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10 },
-  };
-});
+const useStyles = defineStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  readable: READABLE_LAYOUT,
+  header: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
+  titleBar: { minHeight: 60, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  titleBarWithBack: { paddingLeft: 4 },
+  back: { marginRight: -6 },
+  toolbarItem: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  body: { gap: 16, padding: GUTTER, paddingBottom: 32 },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  footerContent: { ...READABLE_LAYOUT, gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10 },
+}));

@@ -31,6 +31,7 @@ export function Segments({ label, options, value, onChange }) {
               variant={options.length > MAX_FULL_SIZE_OPTIONS ? 'smallStrong' : 'bodyStrong'}
               color={option.value === value ? 'text' : 'textMuted'}
               numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
             >
               {option.label}
             </Text>

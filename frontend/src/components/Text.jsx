@@ -8,6 +8,15 @@ export function Text({ variant = 'body', color = 'text', style, ...props }) {
 }
 
 /** The uppercase caption above a group of rows. */
-export function GroupHeading(props) {
-  return <Text {...props} role="heading" aria-level={2} variant="overline" color="textMuted" />;
+export function GroupHeading({ style, ...props }) {
+  return (
+    <Text
+      {...props}
+      role="heading"
+      aria-level={2}
+      variant="overline"
+      color="textMuted"
+      style={[{ paddingHorizontal: 4 }, style]}
+    />
+  );
 }

@@ -4,6 +4,7 @@ export const GUTTER = 16;
 export const LIST_GAP = 10;
 export const TOUCH_TARGET = 44;
 export const READABLE_WIDTH = 720;
+export const READABLE_LAYOUT = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' };
 
 export const TEXT_VARIANTS = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '800' },

@@ -1,7 +1,15 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StateScreen } from '../../components';
+import { Button, ResultState, Screen } from '../../components';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();
-  return <StateScreen title={t('common.appName')} result={{ status: 'missing' }} />;
+  return (
+    <Screen
+      title={t('common.appName')}
+      footer={<Button label={t('shell.openStartScreen')} onPress={() => router.replace('/')} />}
+    >
+      <ResultState status="missing" />
+    </Screen>
+  );
 }
