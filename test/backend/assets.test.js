@@ -138,6 +138,15 @@ test('a printed label names the asset, its client and the workspace', async () =
   assert.match(text, /ALD-7\s+Practice firewall\s+Alder Dental\s+Test MSP/);
 });
 
+test('PDF syntax and markup in a name are printed as text', async () => {
+  const name = ') Tj (\\n <b>PC</b>';
+  await updateFirewall({ name });
+
+  const [text] = await renderLabelPages({ assetId: 'firewall' });
+
+  assert.ok(text.includes(name), text);
+});
+
 for (const [paper, expectedCounts] of [
   ['a4', [24, 7]],
   ['letter', [30, 1]],

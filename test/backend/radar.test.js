@@ -197,14 +197,27 @@ test('a late Resolve is refused for a newer incident', async () => {
   await assert.rejects(setStatus(seenItem, { status: 'resolved' }), { code: 'radar-recurred' });
 });
 
+async function createTicketFromEvent(eventFields) {
+  await postEvents({ ...DISK_EVENT, ...eventFields });
+  const { id: itemId } = await getOnlyItem();
+  await workspace.run('tech', radarCommands.createTicket, { itemId, ticketId: 't1' });
+  return workspace.get('tickets/t1');
+}
+
 test("a ticket takes the item's client, asset and severity", async () => {
-  await postEvents(DISK_EVENT);
-  await workspace.run('tech', radarCommands.createTicket, {
-    itemId: (await getOnlyItem()).id,
-    ticketId: 't1',
-  });
-  const { subject, clientId, assetIds, priority } = await workspace.get('tickets/t1');
+  const { subject, clientId, assetIds, priority } = await createTicketFromEvent({});
   assert.deepEqual([subject, clientId, assetIds, priority], ['Disk full: FS01', 'alder', ['fs01'], 'urgent']);
+});
+
+test("markup in an event's summary is text in its ticket", async () => {
+  await createTicketFromEvent({ summary: '<img src=x> free < 5%' });
+  const [{ bodyHtml }] = await workspace.list('tickets/t1/messages');
+  assert.match(bodyHtml, /&lt;img src=x&gt; free &lt; 5%/);
+});
+
+test("a line break in an event's condition does not reach its ticket's subject", async () => {
+  const { subject } = await createTicketFromEvent({ condition: 'Disk\r\nBcc: kim@birch.example' });
+  assert.equal(subject, 'Disk Bcc: kim@birch.example: FS01');
 });
 
 test('a second ticket for an item is refused', async () => {

@@ -7,6 +7,7 @@ import { getVaultEntryKey } from '../vault.js';
 
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
+export const MAX_IMPORT_CELL_LENGTH = 10_000;
 export const IMPORT_BATCH_SIZE = 250;
 
 const CLIENT_ALIASES = [

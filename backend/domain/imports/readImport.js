@@ -1,5 +1,5 @@
 import { unescapeCell } from '../csv.js';
-import { IMPORT_TYPES } from './importTypes.js';
+import { IMPORT_TYPES, MAX_IMPORT_CELL_LENGTH } from './importTypes.js';
 import { detectDateOrder, readDate } from './readDate.js';
 import { readTable } from './readTable.js';
 
@@ -11,7 +11,8 @@ const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 
 function getCellText(cells, { index, isVerbatim, isRequired }) {
   const cell = cells[index] ?? '';
-  if (isVerbatim) return cell;
+  // An oversized cell is left for readCell to refuse: `normalize` is quadratic in a run of combining marks.
+  if (isVerbatim || cell.length > MAX_IMPORT_CELL_LENGTH) return cell;
   const text = unescapeCell(
     cell
       .normalize()
@@ -23,6 +24,8 @@ function getCellText(cells, { index, isVerbatim, isRequired }) {
 }
 
 function readCell(text, column, dateOrder) {
+  if (text.length > MAX_IMPORT_CELL_LENGTH)
+    return { message: 'This cell has over 10,000 characters. Shorten it.' };
   if (UNREADABLE_CHARACTER_PATTERN.test(text)) {
     return { message: 'This cell has damaged or invisible characters. Type it again.' };
   }

@@ -5,9 +5,10 @@ import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from './importTypes.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 50;
+const MAX_HEADER_LENGTH = 200;
 
 const createFileError = (message) => new CommandError('unreadable', message);
-const foldHeader = (text) => foldText(text).replace(/[^a-z0-9]/g, '');
+const foldHeader = (text) => foldText(text.slice(0, MAX_HEADER_LENGTH)).replace(/[^a-z0-9]/g, '');
 const hasContent = (cell) => cell.trim() !== '';
 
 export function assertImportSize(byteCount) {
