@@ -23,15 +23,16 @@ export function deleteRecord(path) {
   return { operation: 'delete', path };
 }
 
+/** Mutates `object`, and copies each nested object that it changes. */
 function setNestedField(object, [key, ...remainingKeys], value) {
-  const nextValue = remainingKeys.length > 0 ? setNestedField(object?.[key], remainingKeys, value) : value;
-  return { ...object, [key]: nextValue };
+  object[key] = remainingKeys.length > 0 ? setNestedField({ ...object[key] }, remainingKeys, value) : value;
+  return object;
 }
 
 function applyUpdate(record, { fields, addTo, removeFrom }) {
-  let updated = { ...record };
+  const updated = { ...record };
   for (const [fieldPath, value] of Object.entries(fields)) {
-    if (value !== undefined) updated = setNestedField(updated, fieldPath.split('.'), value);
+    if (value !== undefined) setNestedField(updated, fieldPath.split('.'), value);
   }
   for (const [field, values] of Object.entries(addTo)) {
     updated[field] = [...new Set([...(updated[field] ?? []), ...values])];

@@ -1,15 +1,26 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { ServicesContext } from './context/services';
 import './locales/i18n';
 import { CrashScreen } from './screens/shell/CrashScreen';
 import { startAlertDelivery } from './services/alerts/alertDelivery';
 import { startAuth } from './services/authState';
+import { preloadRoutes } from './services/preloadRoutes';
 import { connectLockScreenTimer } from './services/timer/connectLockScreenTimer';
 import { assertVendorInterfaces } from './services/vendorInterfaces';
 
 const routes = require.context('../app', true, /\.jsx?$/);
+
+function App({ services }) {
+  useEffect(() => preloadRoutes(routes), []);
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  );
+}
 
 /**
  * Starts the app. `createServices()` returns `{ firebase, signInUrl }`, the vendor services `media`, `push`
@@ -24,11 +35,7 @@ export function startApp(createServices) {
     // These two must not wait for a render: a lock-screen action can start the app with no screen.
     startAlertDelivery(services);
     connectLockScreenTimer(services.lockScreenTimer);
-    registerRootComponent(() => (
-      <ServicesContext value={services}>
-        <ExpoRoot context={routes} />
-      </ServicesContext>
-    ));
+    registerRootComponent(() => <App services={services} />);
   } catch (error) {
     registerRootComponent(() => <CrashScreen error={error} />);
   }

@@ -45,7 +45,18 @@ const READ_ACCESS = [
   { readers: MANAGERS, paths: ['settings/entitlements', 'settings/rates', 'vaultAccess/record'] },
   { readers: ['tech'], paths: toRecordPaths(['members/tech/readMarks', 'members/tech/alerts']) },
   { readers: [...MANAGERS, 'lead', 'tech', 'sales'], paths: toRecordPaths(['savedReplies']) },
-  { readers: [], paths: toRecordPaths(['counters', 'jobs', 'receipts', 'secrets', 'vaultSecrets']) },
+  {
+    readers: [],
+    paths: toRecordPaths([
+      'clientKeys',
+      'counters',
+      'importRevisions',
+      'jobs',
+      'receipts',
+      'secrets',
+      'vaultSecrets',
+    ]),
+  },
 ];
 
 const RECORD = { memberId: 'tech', authorId: 'tech', ownerId: null };

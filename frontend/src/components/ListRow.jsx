@@ -1,6 +1,7 @@
 import { Children, Fragment } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Divider, Switch } from 'react-native-paper';
+import { Badge } from './Badge';
 import { Card } from './Card';
 import { Icon, IconTile } from './Icon';
 import { Column, Row } from './Stack';
@@ -34,11 +35,15 @@ export function RowGroup({ title, action, footer, children }) {
   );
 }
 
-/** `leading` replaces the icon tile. `trailing` replaces the chevron that a row with `onPress` has. */
+/**
+ * `leading` replaces the icon tile. `trailing` replaces the chevron that a row with `onPress` has. `badge`
+ * is the props of a Badge.
+ */
 export function ListRow({
   label,
   hint,
   value,
+  badge,
   icon,
   tone,
   leading,
@@ -67,6 +72,7 @@ export function ListRow({
             {value}
           </Text>
         )}
+        {Boolean(badge) && <Badge {...badge} />}
       </Row>
       {trailing === undefined
         ? onPress && <Icon name="chevron-forward" size={18} color="textMuted" />
@@ -110,7 +116,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   content: { minWidth: '40%', columnGap: 12 },
-  // A value that needs more than the remaining width wraps below the label.
+  // A value or badge that needs more than the remaining width wraps below the label.
   text: { minWidth: '55%' },
   label: { fontWeight: '500' },
   value: { flexShrink: 1 },

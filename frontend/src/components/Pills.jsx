@@ -52,7 +52,13 @@ export function FilterPills({ label, options, value, onChange }) {
 const useStyles = defineStyles(({ colors }) => ({
   scroller: { flexGrow: 0 },
   pills: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER },
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    paddingVertical: 4,
+    justifyContent: 'center',
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,13 @@ import { listUploadedFiles, mergeUploadedFiles } from './itemFiles.js';
 import { loadItemStore } from './itemStore.js';
 import { createSender } from './sender.js';
 
+const FRAME_MS = 16;
+
+// The outer timer waits for React to render. requestAnimationFrame would not fire in the background.
+function runAfterFrame(callback) {
+  setTimeout(() => setTimeout(callback, FRAME_MS));
+}
+
 /**
  * The ordered, persistent queue of a member's writes. An item is `queued`, `sending`, `failed` or
  * `applied`. An applied item keeps overlaying the cache for `settleDelayMs`, while listeners catch up.
@@ -82,7 +89,7 @@ export async function loadOutbox({
    */
   async function enqueue({ replacedItemId, ...fields }) {
     await (replacedItemId ? replaceItem(replacedItemId, fields) : addItem(fields));
-    setTimeout(sender.drain); // The request starts after the frame that answers the tap.
+    runAfterFrame(sender.drain);
   }
 
   // A queued removal survives a restart and waits for a connection.
