@@ -9,6 +9,7 @@ import { getButton } from './locators.js';
 
 const REMOTE_IMAGE_HTML = `<div style="background:url(http://images.example/background.png)">See the offer.
 <img src="http://images.example/banner.png" srcset="http://images.example/banner-2x.png 2x" alt="Banner"></div>`;
+const TEXT_COLORS_BY_SCHEME = { dark: 'rgb(242, 242, 242)', light: 'rgb(26, 39, 68)' };
 
 const listImageRequests = (network) => network.externalUrls.filter((url) => url.includes('images.example'));
 
@@ -87,10 +88,14 @@ test('a table-layout mail is readable in light and dark, and its wide table scro
   const { page } = await openApp('tech', `/tickets/${ticketId}`);
   await expect(page.getByAltText('Vendor logo')).toBeVisible();
 
-  for (const colorScheme of ['dark', 'light']) {
+  for (const [colorScheme, textColor] of Object.entries(TEXT_COLORS_BY_SCHEME)) {
     await page.emulateMedia({ colorScheme });
-    const { violations } = await new AxeBuilder({ page }).withRules('color-contrast').analyze();
+    await expect(page.getByText('One job needs attention.')).toHaveCSS('color', textColor);
+    const { violations, passes } = await new AxeBuilder({ page }).withRules('color-contrast').analyze();
     expect(violations, colorScheme).toEqual([]);
+    // axe reports text in its background's own colour as incomplete, and not as a violation.
+    const readableHtml = passes[0].nodes.map(({ html }) => html).join('');
+    for (const text of ['Backup summary', 'One job needs attention.']) expect(readableHtml).toContain(text);
   }
 
   const lastCell = page.getByText('Snapshot timed out', { exact: true });

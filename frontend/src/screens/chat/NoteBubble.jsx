@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar, Column, FailedItemNotice, IconButton, Row, Text } from '../../components';
 import { useSession } from '../../context/session';
 import { defineStyles } from '../../context/theme';
+import { usePermission } from '../../hooks/useMember';
 import { useTeam } from '../../hooks/useTeam';
 import { formatNames, formatTime, joinParts } from '../../utils/format';
 import { HighlightedText } from '../search/HighlightedText';
@@ -40,6 +41,7 @@ export const NoteBubble = memo(function NoteBubble({ note, isLast, highlight, on
   const styles = useStyles();
   const { memberId } = useSession();
   const { getMemberName } = useTeam();
+  const canReact = usePermission('desk.work');
   const authorName = getMemberName(note.authorId);
   const isMine = note.authorId === memberId;
   const isFailed = note.pending?.state === 'failed';
@@ -70,7 +72,7 @@ export const NoteBubble = memo(function NoteBubble({ note, isLast, highlight, on
           <IconButton
             variant="plain"
             color="textMuted"
-            icon={isMine ? 'ellipsis-horizontal' : 'happy-outline'}
+            icon={canReact && !isMine ? 'happy-outline' : 'ellipsis-horizontal'}
             label={t('chat.noteActions', { name: authorName })}
             disabled={isFailed}
             onPress={() => onOpen(note.id)}

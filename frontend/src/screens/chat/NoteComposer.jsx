@@ -3,7 +3,7 @@ import { buildPreview } from '@rovedesk/backend/domain/messages.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../components';
-import { READABLE_WIDTH } from '../../config/theme';
+import { READABLE_LAYOUT } from '../../config/theme';
 import { useSession } from '../../context/session';
 import { defineStyles } from '../../context/theme';
 import { useCommands } from '../../hooks/useCommands';
@@ -87,5 +87,5 @@ export function NoteComposer({ ticketId, editedNote, onEditEnd, onNoteAdded }) {
 const useStyles = defineStyles(({ colors }) => ({
   // Above a keyboard on a small phone, the mention list shrinks so that the field stays in view.
   bar: { flexShrink: 1, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-  content: { flexShrink: 1, width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
+  content: { flexShrink: 1, ...READABLE_LAYOUT },
 }));

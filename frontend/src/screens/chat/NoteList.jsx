@@ -4,7 +4,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Text } from '../../components';
-import { GUTTER, READABLE_WIDTH } from '../../config/theme';
+import { GUTTER, READABLE_LAYOUT } from '../../config/theme';
 import { formatDate, toDeviceDate } from '../../utils/format';
 import { NoteBubble } from './NoteBubble';
 
@@ -84,9 +84,7 @@ export function NoteList({ listRef, notes, highlight, onLoadOlder, onOpenNote, o
 
 const styles = StyleSheet.create({
   cell: {
-    width: '100%',
-    maxWidth: READABLE_WIDTH,
-    alignSelf: 'center',
+    ...READABLE_LAYOUT,
     paddingHorizontal: GUTTER,
     paddingBottom: 12,
   },

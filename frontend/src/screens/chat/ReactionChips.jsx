@@ -40,7 +40,7 @@ export function ReactionChips({ note }) {
 
 const useStyles = defineStyles(({ colors }) => ({
   row: { marginVertical: -7 },
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', paddingVertical: 7 },
   chip: {
     paddingHorizontal: 9,
     paddingVertical: 3,

@@ -5,6 +5,7 @@ import { Notice, Sheet } from '../../components';
 import { useSession } from '../../context/session';
 import { useTeam } from '../../hooks/useTeam';
 import { formatNames } from '../../utils/format';
+import { formatSenderName } from '../ticket/ticketLabels';
 import { MessagePreview } from './MessagePreview';
 
 /** Warns, without blocking, when a colleague is typing a reply or the thread has grown since the composer opened. */
@@ -44,7 +45,7 @@ export function CollisionWarnings({ form, messages, viewers }) {
           isBanner
           icon="mail-unread"
           message={t(newestMessage.direction === 'in' ? 'composer.newMail' : 'composer.newReply', {
-            name: newestMessage.fromName || newestMessage.from,
+            name: formatSenderName(newestMessage),
           })}
           actions={[{ label: t('composer.read'), onPress: showUnseenMessages }]}
         />

@@ -1,12 +1,10 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FieldFrame, RowGroup } from '../../components';
+import { FieldFrame, InsertableTextField, PillField, RowGroup } from '../../components';
 import { LogTimeField } from '../time/LogTimeField';
 import { AttachmentList } from './AttachmentList';
-import { InsertableTextField } from '../../components/form/InsertableTextField';
 import { MessagePreview } from './MessagePreview';
-import { PillField } from '../../components/form/PillField';
 import { RecipientField } from './RecipientField';
 
 const STATUS_CHOICES = [null, 'pending', 'closed'];

@@ -1,9 +1,10 @@
 import { Avatar, Card, Column, Row, Text } from '../../components';
 import { formatDateTime } from '../../utils/format';
+import { formatSenderName } from '../ticket/ticketLabels';
 
 /** A message's sender and plain text, to read without leaving the composer. */
 export function MessagePreview({ message }) {
-  const senderName = message.fromName || message.from;
+  const senderName = formatSenderName(message);
   return (
     <Card>
       <Row gap={10}>

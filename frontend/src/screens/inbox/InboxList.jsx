@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { getNextWorkingMorning } from '@rovedesk/backend/domain/businessHours.js';
 import { MAX_BULK_TICKET_COUNT } from '@rovedesk/backend/domain/tickets.js';
 import { parseView } from '@rovedesk/backend/domain/ticketViews.js';
+import { router } from 'expo-router';
 import { t } from 'i18next';
 import { useCallback } from 'react';
 import { RecordList, Screen } from '../../components';
@@ -17,15 +18,18 @@ import { useTicketSelection } from './useTicketSelection';
 import { useViewCount } from './useViewCount';
 import { useViewTickets } from './useViewTickets';
 
-function getEmptyState({ view, tab, setView }, { deskAddress }) {
+function getEmptyState({ view, tab, setView }, { deskAddress }, canEdit) {
   const describesView = view === 'archived' ? tab !== 'closed' : tab === 'open';
   const messageKey = describesView ? `inbox.empty.${parseView(view).type}` : `inbox.emptyTab.${tab}`;
-  const showUnassigned = { label: t('inbox.showUnassigned'), onPress: () => setView('unassigned') };
+  const actionsByView = {
+    mine: { label: t('inbox.showUnassigned'), onPress: () => setView('unassigned') },
+    all: { label: t('inbox.newTicket'), onPress: () => router.push('/tickets/new') },
+  };
   return {
     icon: 'file-tray-outline',
     title: t('inbox.emptyTitle'),
     message: t(messageKey, { deskAddress }),
-    action: view === 'mine' && tab === 'open' && showUnassigned,
+    action: canEdit && tab === 'open' && actionsByView[view],
   };
 }
 
@@ -117,7 +121,7 @@ export function InboxList({ activeTicketId, onOpenTicket }) {
       <RecordList
         key={listKey}
         result={{ ...result, refresh: refreshList }}
-        empty={getEmptyState(inboxView, workspace)}
+        empty={getEmptyState(inboxView, workspace, canEdit)}
         renderRow={renderRow}
       />
       {editorSheet}

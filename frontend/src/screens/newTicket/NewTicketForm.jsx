@@ -3,14 +3,13 @@ import { TICKET_PRIORITIES } from '@rovedesk/backend/domain/tickets.js';
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, Notice, SwitchField, TextField } from '../../components';
+import { FormScreen, Notice, PillField, SwitchField, TextField } from '../../components';
 import { useSession } from '../../context/session';
 import { useEditedOutboxItem } from '../../hooks/useEditedOutboxItem';
 import { useCachedRecord } from '../../hooks/useRecord';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { ClientField } from '../clients/ClientField';
 import { ContactField } from '../clients/ContactField';
-import { PillField } from '../../components/form/PillField';
 import { LogTimeField } from '../time/LogTimeField';
 
 export function NewTicketForm({ initialValues }) {

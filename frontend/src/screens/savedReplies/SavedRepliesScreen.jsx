@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Badge,
   Card,
-  Column,
   IconButton,
   RecordList,
   Row,
@@ -25,12 +24,10 @@ function SavedReplyCard({ reply }) {
   const describePlaceholder = (name) => `[${t(`composer.savedReplies.placeholderNames.${name}`)}]`;
   return (
     <Card gap={4} onPress={() => router.push(`/saved-reply/${reply.id}`)}>
-      <Row>
-        <Column grow>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {reply.title}
-          </Text>
-        </Column>
+      <Row wrap gap={4} justify="space-between">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {reply.title}
+        </Text>
         {reply.ownerId ? (
           <Badge tone="purple" icon="person" label={t('composer.savedReplies.personal')} />
         ) : (

@@ -9,6 +9,7 @@ import {
   FieldFrame,
   FormScreen,
   IconButton,
+  InsertableTextField,
   Pill,
   Row,
   StateScreen,
@@ -22,7 +23,6 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createId } from '../../services/ids';
 import { navigateBack } from '../../utils/navigation';
 import { buildUndoAction } from '../../utils/prompts';
-import { InsertableTextField } from '../../components/form/InsertableTextField';
 import { useSavedReplyWrites } from './useSavedReplyWrites';
 
 const formSchema = savedReplyCommands.save.schema.omit({ id: true }).extend({ isShared: z.boolean() });
@@ -88,7 +88,7 @@ function SavedReplyForm({ reply, editedItem }) {
         label={t('composer.savedReplies.placeholders')}
         hint={t('composer.savedReplies.placeholderHint')}
       >
-        <Row wrap>
+        <Row wrap gap={6}>
           {PLACEHOLDER_NAMES.map((name) => (
             <Pill
               key={name}

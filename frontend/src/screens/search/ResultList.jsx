@@ -66,4 +66,4 @@ export function ResultList({ search, selectedId, onOpen, onShowMore, onClearType
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginTop: 4, paddingHorizontal: 4 } });
+const styles = StyleSheet.create({ heading: { marginTop: 4 } });

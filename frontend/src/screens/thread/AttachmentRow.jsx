@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { Column, Icon, IconTile, Text, Touchable } from '../../components';
+import { Column, Icon, IconTile, Spinner, Text, Touchable } from '../../components';
 import { defineStyles } from '../../context/theme';
 import { formatFileSize } from '../../utils/format';
 import { HighlightedText } from '../search/HighlightedText';
@@ -39,7 +38,7 @@ export function AttachmentRow({ message, attachment, canOpen, highlight }) {
     >
       {summary}
       {isSharing ? (
-        <ActivityIndicator aria-label={t('common.loading')} size={18} />
+        <Spinner aria-label={t('common.loading')} />
       ) : (
         <Icon name={viewer ? 'chevron-forward' : 'share-outline'} size={18} color="textMuted" />
       )}

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, ResultState, Screen, StateScreen } from '../../components';
+import { EmptyState, IconButton, ResultState, Screen, StateScreen } from '../../components';
 import { PdfView } from '../../components/PdfView';
 import { GUTTER } from '../../config/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -12,18 +12,17 @@ import { useRouteMessage } from './messageRoutes';
 import { useAttachmentShare, useAttachmentUrl } from './useAttachmentFile';
 import { ZoomableImage } from './ZoomableImage';
 
-function AttachmentContent({ attachment }) {
+function AttachmentPreview({ attachment, onRetry }) {
   const isOffline = useIsOffline();
   const { url, status } = useAttachmentUrl(attachment.storageKey);
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = () => setHasFailed(true);
 
-  if (hasFailed)
-    return <ResultState status={isOffline ? 'offline' : 'error'} retry={() => setHasFailed(false)} />;
-  if (!url) {
+  if (hasFailed || !url) {
+    const failureStatus = isOffline ? 'offline' : 'error';
     return (
       <View style={styles.state}>
-        <ResultState status={status} />
+        <ResultState status={hasFailed ? failureStatus : status} retry={onRetry} />
       </View>
     );
   }
@@ -41,9 +40,12 @@ function AttachmentContent({ attachment }) {
 function AttachmentViewer({ attachment }) {
   const { t } = useTranslation();
   const { shareAttachment, isSharing } = useAttachmentShare(attachment);
+  const [retryCount, setRetryCount] = useState(0);
+  const { icon, tone, viewer } = getAttachmentKind(attachment);
   return (
     <Screen
-      isScrollable={false}
+      isWide
+      isScrollable={!viewer}
       title={attachment.fileName}
       subtitle={formatFileSize(attachment.sizeBytes)}
       actions={
@@ -55,12 +57,26 @@ function AttachmentViewer({ attachment }) {
         />
       }
     >
-      <AttachmentContent attachment={attachment} />
+      {viewer ? (
+        <AttachmentPreview
+          key={retryCount}
+          attachment={attachment}
+          onRetry={() => setRetryCount(retryCount + 1)}
+        />
+      ) : (
+        <EmptyState
+          icon={icon}
+          tone={tone}
+          title={t('thread.noPreviewTitle')}
+          message={t('thread.noPreviewMessage')}
+          action={{ label: t('thread.openInApp'), isLoading: isSharing, onPress: shareAttachment }}
+        />
+      )}
     </Screen>
   );
 }
 
-/** Shows a picture or PDF that is attached to a message. */
+/** Shows a picture or PDF that is attached to a message, and offers any other file to the share sheet. */
 export function AttachmentScreen() {
   const { t } = useTranslation();
   const { attachmentId } = useLocalSearchParams();

@@ -6,6 +6,7 @@ import { Avatar, Badge, Card, Column, Icon, IconButton, Row, Text, Touchable } f
 import { TOUCH_TARGET } from '../../config/theme';
 import { formatDateTime, formatListTime } from '../../utils/format';
 import { SendStatus } from '../composer/SendStatus';
+import { formatSenderName } from '../ticket/ticketLabels';
 import { CardSlice } from './CardSlice';
 import { MessageDetailsSheet } from './MessageDetailsSheet';
 import { RemoteImagesNotice } from './RemoteImagesNotice';
@@ -18,17 +19,13 @@ const BADGES_BY_KIND = {
   log: { icon: 'call', tone: 'amber' },
 };
 
-function getSenderName({ fromName, from }) {
-  return fromName || from || t('thread.unknownSender');
-}
-
 function KindBadge({ message }) {
   const kind = message.automatic ?? message.kind;
   return kind in BADGES_BY_KIND && <Badge {...BADGES_BY_KIND[kind]} label={t(`thread.kinds.${kind}`)} />;
 }
 
 function SenderButton({ message, isExpanded, trailing, onFoldChange, children }) {
-  const name = getSenderName(message);
+  const name = formatSenderName(message);
   return (
     <Touchable
       aria-expanded={isExpanded}

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, EmptyState, Pill, ResultState } from '../../components';
-import { GUTTER, LIST_GAP, READABLE_WIDTH } from '../../config/theme';
+import { GUTTER, LIST_GAP, READABLE_LAYOUT } from '../../config/theme';
 import { MailHtmlProvider } from './html/MailHtmlProvider';
 import { ThreadRow } from './ThreadRow';
 import { useThreadRows } from './useThreadRows';
@@ -77,7 +77,7 @@ export function Thread({ ticket, header, highlight }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  cell: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center', paddingHorizontal: GUTTER },
+  cell: { ...READABLE_LAYOUT, paddingHorizontal: GUTTER },
   content: { paddingTop: 8, paddingBottom: GUTTER },
   spaced: { paddingTop: LIST_GAP },
   floating: { position: 'absolute', bottom: 8, alignSelf: 'center' },

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ResultState, Screen, StateScreen } from '../../components';
-import { GUTTER, READABLE_WIDTH } from '../../config/theme';
+import { GUTTER, READABLE_LAYOUT } from '../../config/theme';
 import { defineStyles } from '../../context/theme';
 import { DownloadOriginalButton } from './DownloadOriginalButton';
 import { MailHtml } from './html/MailHtml';
@@ -66,5 +66,5 @@ export function WholeMessageScreen() {
 const useStyles = defineStyles(({ colors }) => ({
   list: { backgroundColor: colors.card },
   content: { paddingVertical: GUTTER },
-  cell: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center', paddingHorizontal: GUTTER },
+  cell: { ...READABLE_LAYOUT, paddingHorizontal: GUTTER },
 }));

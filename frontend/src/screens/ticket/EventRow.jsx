@@ -1,9 +1,10 @@
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '../../components';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useWorkspace } from '../../hooks/useMember';
 import { useTeam } from '../../hooks/useTeam';
-import { formatDateTime, formatListTime } from '../../utils/format';
+import { formatDateTime, formatListTime, joinParts } from '../../utils/format';
 
 const translateEvent = (key, values) => t(`ticket.events.${key}`, values);
 const findName = (records, id) => records.find((record) => record.id === id)?.name;
@@ -77,18 +78,26 @@ export function isShownInThread(event) {
 export function EventRow({ event }) {
   const workspace = useWorkspace();
   const { getMemberName } = useTeam();
+  const isLargeText = useIsLargeText();
   const { icon, color = 'textMuted', isAutomatic, describe } = EVENT_TYPES[event.type];
   const actor = event.actorId && !isAutomatic ? getMemberName(event.actorId) : translateEvent('system');
+  const description = translateEvent('line', {
+    actor,
+    action: describe(event, { workspace, getMemberName }),
+  });
+  const timeText = formatListTime(event.createdAt);
 
   return (
     <Row align="flex-start" style={styles.row}>
       <Icon name={icon} size={15} color={color} />
       <Text variant="caption" color={color} style={styles.description}>
-        {translateEvent('line', { actor, action: describe(event, { workspace, getMemberName }) })}
+        {joinParts([description, isLargeText && timeText])}
       </Text>
-      <Text variant="caption" color="textMuted">
-        {formatListTime(event.createdAt)}
-      </Text>
+      {!isLargeText && (
+        <Text variant="caption" color="textMuted">
+          {timeText}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -9,7 +9,7 @@ export function TicketScreen() {
       key={`${id}/${segment}`}
       ticketId={id}
       highlightText={highlight?.toString()}
-      initialSegment={segment === 'team' ? 'team' : 'mail'}
+      initialSegment={['team', 'details'].includes(segment) ? segment : 'mail'}
       onLeave={navigateBack}
     />
   );

@@ -34,6 +34,10 @@ export function formatClientName({ clientName, requester }) {
   return clientName || requester?.name || requester?.address || t('ticket.noClient');
 }
 
+export function formatSenderName({ fromName, from }) {
+  return fromName || from || t('thread.unknownSender');
+}
+
 /** A weekday and time within the coming week, and a date after that. */
 export function formatUpcomingTime(instant) {
   if (instant - Date.now() >= 6 * DAY_MS) return formatDate(instant, 'short');
