@@ -3,25 +3,14 @@ import { queryClientAssets, queryWarrantiesEnding } from '@rovedesk/backend/doma
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Column,
-  FilterPills,
-  IconButton,
-  ListCard,
-  RecordList,
-  Row,
-  Screen,
-  SearchInput,
-  SplitView,
-  ToolbarItem,
-  useSplitSelection,
-} from '../../components';
+import { IconButton, ListCard, useSplitSelection } from '../../components';
 import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { useToday } from '../../hooks/useToday';
 import { formatResultCount, joinParts } from '../../utils/format';
 import { ClientSheet } from '../clients/ClientSheet';
+import { DirectoryScreen } from '../directory/DirectoryScreen';
 import { AssetRow } from './AssetRow';
 import { AssetDetail } from './AssetScreen';
 import { PrintLabelsSheet } from './PrintLabelsSheet';
@@ -53,10 +42,20 @@ export function AssetsScreen() {
     label: t('assets.newAsset'),
     onPress: () => router.push(clientId ? `/asset/new?clientId=${clientId}` : '/asset/new'),
   };
+  const viewOptions = VIEWS.map((value) => ({ value, label: t(`assets.filters.${value}`) }));
+  const clientButton = (
+    <IconButton
+      icon="business-outline"
+      count={clientId ? 1 : 0}
+      label={t('assets.clientFilter', { clientName })}
+      onPress={() => setOpenSheet('client')}
+    />
+  );
   const empty = {
-    icon: 'hardware-chip-outline',
     title: t(`assets.empty.${view}`),
-    message: t(view === 'all' ? 'assets.emptyMessage' : 'assets.emptyFilterMessage'),
+    message: t(view === 'all' ? 'assets.emptyMessage' : 'assets.emptyFilterMessage', {
+      context: canEdit ? null : 'readOnly',
+    }),
     action: view === 'all' && addAction,
   };
 
@@ -73,76 +72,44 @@ export function AssetsScreen() {
   }
 
   return (
-    <SplitView
-      detail={selectedId && <AssetDetail key={selectedId} assetId={selectedId} />}
-      placeholder={{
-        icon: empty.icon,
-        title: t('common.noSelection'),
-        message: t('assets.placeholderMessage'),
-      }}
-    >
-      <Screen
-        isScrollable={false}
-        title={t('sections.assets')}
-        subtitle={joinParts([formatResultCount('assets.count', result), client?.name])}
-        actions={
-          <>
-            <IconButton
-              icon="print-outline"
-              label={t('assets.printLabels')}
-              onPress={() => setOpenSheet('print')}
-            />
-            {addAction && <IconButton icon="add" {...addAction} />}
-            <IconButton
-              variant="primary"
-              icon="qr-code-outline"
-              label={t('assets.scan.title')}
-              onPress={() => router.push('/scan')}
-            />
-          </>
-        }
-        toolbar={
-          <>
-            <ToolbarItem>
-              <Row>
-                <Column grow>
-                  <SearchInput label={t('assets.search')} value={filter} onChangeText={setFilter} />
-                </Column>
-                <IconButton
-                  icon="business-outline"
-                  count={clientId ? 1 : 0}
-                  label={t('assets.clientFilter', { clientName })}
-                  onPress={() => setOpenSheet('client')}
-                />
-              </Row>
-            </ToolbarItem>
-            <FilterPills
-              label={t('assets.warranty')}
-              options={VIEWS.map((value) => ({ value, label: t(`assets.filters.${value}`) }))}
-              value={view}
-              onChange={setView}
-            />
-          </>
-        }
-      >
-        <RecordList
-          key={`${view}/${clientId}`}
-          result={result}
-          renderRow={renderRow}
-          empty={result.noMatches ?? empty}
-        />
-        {openSheet === 'client' && (
-          <ClientSheet
-            noneLabel={t('common.allClients')}
-            value={clientId}
-            onSelect={setClientId}
-            onClose={closeSheet}
+    <DirectoryScreen
+      icon="hardware-chip-outline"
+      title={t('sections.assets')}
+      subtitle={joinParts([formatResultCount('assets.count', result), client?.name])}
+      actions={
+        <>
+          <IconButton
+            icon="print-outline"
+            label={t('assets.printLabels')}
+            onPress={() => setOpenSheet('print')}
           />
-        )}
-        {openSheet === 'print' && (
-          <PrintLabelsSheet clientId={clientId} subject={clientName} onClose={closeSheet} />
-        )}
-      </Screen>
-    </SplitView>
+          {addAction && <IconButton icon="add" {...addAction} />}
+          <IconButton
+            variant="primary"
+            icon="qr-code-outline"
+            label={t('assets.scan.title')}
+            onPress={() => router.push('/scan')}
+          />
+        </>
+      }
+      search={{ label: t('assets.search'), value: filter, onChangeText: setFilter, button: clientButton }}
+      pills={{ label: t('assets.warranty'), options: viewOptions, value: view, onChange: setView }}
+      list={{ result, renderRow, empty }}
+      listKey={`${view}/${clientId}`}
+      detail={selectedId && <AssetDetail key={selectedId} assetId={selectedId} />}
+      placeholderMessage={t('assets.placeholderMessage')}
+    >
+      {openSheet === 'client' && (
+        <ClientSheet
+          noneLabel={t('common.allClients')}
+          value={clientId}
+          onSelect={setClientId}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'print' && (
+        <PrintLabelsSheet clientId={clientId} subject={clientName} onClose={closeSheet} />
+      )}
+    </DirectoryScreen>
   );
 }

@@ -41,7 +41,11 @@ export function LabelScreen() {
         icon="qr-code-outline"
         tone="amber"
         title={t(`${textKey}.title`)}
-        message={label ? t(`${textKey}.message`, { label }) : t('assets.scan.notALabel')}
+        message={
+          label
+            ? t(`${textKey}.message`, { label, context: canRegister ? null : 'readOnly' })
+            : t('assets.scan.notALabel')
+        }
       />
     </Screen>
   );

@@ -4,10 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, OptionSheet } from '../../components';
 import { useFilteredQuery } from '../../hooks/useFilteredQuery';
+import { usePermission } from '../../hooks/useMember';
 
 /** Calls `onSelect(clientId)`. `noneLabel` adds a first option whose value is `null`. */
 export function ClientSheet({ title, noneLabel, ...props }) {
   const { t } = useTranslation();
+  const canEdit = usePermission('desk.work');
   const [filter, setFilter] = useState('');
   const { records, status } = useFilteredQuery(queryClients, {}, filter);
   const noneOptions = noneLabel && !filter ? [{ value: null, label: noneLabel, icon: 'business' }] : [];
@@ -31,8 +33,8 @@ export function ClientSheet({ title, noneLabel, ...props }) {
       empty={{
         icon: 'business-outline',
         title: t('clients.empty.clients.title'),
-        message: t('clients.empty.clients.message'),
-        action: { label: t('clients.newClient'), onPress: openClientForm },
+        message: t('clients.empty.clients.message', { context: canEdit ? null : 'readOnly' }),
+        action: canEdit && { label: t('clients.newClient'), onPress: openClientForm },
       }}
       onSearch={setFilter}
     />

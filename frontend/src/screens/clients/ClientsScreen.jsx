@@ -2,23 +2,11 @@ import { queryClients, queryContactSuggestions } from '@rovedesk/backend/domain/
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  Badge,
-  FilterPills,
-  IconButton,
-  ListCard,
-  ListRow,
-  RecordList,
-  Screen,
-  SearchInput,
-  SplitView,
-  ToolbarItem,
-  useSplitSelection,
-} from '../../components';
+import { Avatar, Badge, IconButton, ListCard, ListRow, useSplitSelection } from '../../components';
 import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { usePermission, useWorkspace } from '../../hooks/useMember';
 import { formatResultCount } from '../../utils/format';
+import { DirectoryScreen } from '../directory/DirectoryScreen';
 import { ClientDetail } from './ClientScreen';
 import { ContactRow } from './ContactRow';
 import { ContactDetail } from './ContactScreen';
@@ -58,10 +46,10 @@ export function ClientsScreen() {
     label: t(isContactsView ? 'clients.newContact' : 'clients.newClient'),
     onPress: () => router.push(`${basePath}/new`),
   };
+  const viewOptions = VIEWS.map((value) => ({ value, label: t(`clients.views.${value}`) }));
   const empty = {
-    icon: isContactsView ? 'people-outline' : 'business-outline',
     title: t(`clients.empty.${view}.title`),
-    message: t(`clients.empty.${view}.message`),
+    message: t(`clients.empty.${view}.message`, { context: canEdit ? null : 'readOnly' }),
     action: view !== 'archived' && addAction,
   };
 
@@ -84,35 +72,16 @@ export function ClientsScreen() {
   }
 
   return (
-    <SplitView
+    <DirectoryScreen
+      icon={isContactsView ? 'people-outline' : 'business-outline'}
+      title={t('sections.clients')}
+      subtitle={formatResultCount(`clients.counts.${view}`, result)}
+      actions={addAction && <IconButton variant="primary" icon="add" {...addAction} />}
+      search={{ label: t(`clients.search.${view}`), value: filter, onChangeText: setFilter }}
+      pills={{ label: t('clients.views.label'), options: viewOptions, value: view, onChange: changeView }}
+      list={{ result, renderRow, empty }}
       detail={selectedId && <Detail key={selectedId} id={selectedId} />}
-      placeholder={{
-        icon: empty.icon,
-        title: t('common.noSelection'),
-        message: t('clients.placeholderMessage'),
-      }}
-    >
-      <Screen
-        isScrollable={false}
-        title={t('sections.clients')}
-        subtitle={formatResultCount(`clients.counts.${view}`, result)}
-        actions={addAction && <IconButton variant="primary" icon="add" {...addAction} />}
-        toolbar={
-          <>
-            <ToolbarItem>
-              <SearchInput label={t(`clients.search.${view}`)} value={filter} onChangeText={setFilter} />
-            </ToolbarItem>
-            <FilterPills
-              label={t('clients.views.label')}
-              options={VIEWS.map((value) => ({ value, label: t(`clients.views.${value}`) }))}
-              value={view}
-              onChange={changeView}
-            />
-          </>
-        }
-      >
-        <RecordList key={view} result={result} renderRow={renderRow} empty={result.noMatches ?? empty} />
-      </Screen>
-    </SplitView>
+      placeholderMessage={t('clients.placeholderMessage')}
+    />
   );
 }

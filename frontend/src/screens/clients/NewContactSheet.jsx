@@ -1,4 +1,5 @@
 import { contactCommands, contactFieldsSchema } from '@rovedesk/backend/domain/commands/clients.js';
+import { assertContactUnique } from '@rovedesk/backend/domain/uniqueness.js';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../components';
 import { useSession } from '../../context/session';
@@ -14,6 +15,7 @@ export function NewContactSheet({ initialValues, hasClientField, onCreated, onCl
 
   async function createContact(values) {
     const contact = { ...values, id: createId() };
+    assertContactUnique(contact, Object.values(session.recordCache.store.getState().contacts ?? {}));
     await session.submit(contactCommands.create, contact, {
       summary: t('form.addSummary', values),
       editPath: '/contacts/new',

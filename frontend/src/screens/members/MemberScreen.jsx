@@ -11,6 +11,7 @@ import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { RemoveMemberSheet } from './RemoveMemberSheet';
 import { getRoleOptions } from './roleOptions';
+import { usePendingInvites } from './usePendingInvites';
 
 function MemberActions({ member }) {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ function MemberActions({ member }) {
   const dialogs = useDialogs();
   const toaster = useToaster();
   const currentMember = useMember();
+  const { invitedIds } = usePendingInvites();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -49,13 +51,16 @@ function MemberActions({ member }) {
           value={t(`roles.${member.role}`)}
           onPress={() => setOpenSheet('role')}
         />
-        <ListRow
-          icon="mail"
-          tone="green"
-          label={t('members.resend')}
-          hint={t('members.resendHint')}
-          onPress={resendInvite}
-        />
+        {invitedIds.includes(member.id) && (
+          <ListRow
+            icon="mail"
+            tone="green"
+            label={t('members.resend')}
+            hint={t('members.resendHint')}
+            trailing={null}
+            onPress={resendInvite}
+          />
+        )}
         <ListRow
           icon="person-remove"
           tone="red"

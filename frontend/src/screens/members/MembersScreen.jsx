@@ -1,32 +1,30 @@
-import { memberCommands } from '@rovedesk/backend/domain/commands/members.js';
 import { queryMembers } from '@rovedesk/backend/domain/queries/members.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Badge,
+  Column,
   IconButton,
+  ListCard,
   ListRow,
   ResultState,
-  RowGroup,
   Screen,
   SplitView,
   useSplitSelection,
 } from '../../components';
-import { useServerRead } from '../../hooks/useFetchedValue';
+import { LIST_GAP } from '../../config/theme';
 import { useQuery } from '../../hooks/useQuery';
-import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import { InviteSheet } from './InviteSheet';
 import { MemberDetail } from './MemberScreen';
 import { PlanGroup } from './PlanGroup';
+import { usePendingInvites } from './usePendingInvites';
 
 export function MembersScreen() {
   const { t } = useTranslation();
   const result = useQuery(queryMembers());
   const activeMembers = result.records.filter((member) => member.active);
-  const pendingInvites = useServerRead(memberCommands.listPendingInvites, {});
-  const invitedIds = pendingInvites.value?.memberIds ?? [];
-  useRefocusEffect(pendingInvites.retry);
+  const { invitedIds, refreshInvites } = usePendingInvites();
   const { selectedId, openRecord } = useSplitSelection('/member');
   const [isInviting, setIsInviting] = useState(false);
 
@@ -35,7 +33,7 @@ export function MembersScreen() {
       detail={selectedId && <MemberDetail key={selectedId} memberId={selectedId} />}
       placeholder={{
         icon: 'people-outline',
-        title: t('members.placeholderTitle'),
+        title: t('common.noSelection'),
         message: t('members.placeholderMessage'),
       }}
     >
@@ -52,25 +50,26 @@ export function MembersScreen() {
         }
       >
         {result.status === 'ready' ? (
-          <RowGroup>
+          <Column gap={LIST_GAP}>
             {activeMembers.map(({ id, name, email, role }) => (
-              <ListRow
-                key={id}
-                leading={<Avatar name={name} />}
-                label={name}
-                hint={`${t(`roles.${role}`)} · ${email}`}
-                trailing={
-                  invitedIds.includes(id) ? <Badge tone="amber" label={t('members.pending')} /> : undefined
-                }
-                onPress={() => openRecord(id)}
-              />
+              <ListCard key={id} isSelected={id === selectedId}>
+                <ListRow
+                  leading={<Avatar name={name} />}
+                  label={name}
+                  hint={`${t(`roles.${role}`)} · ${email}`}
+                  trailing={
+                    invitedIds.includes(id) ? <Badge tone="amber" label={t('members.pending')} /> : undefined
+                  }
+                  onPress={() => openRecord(id)}
+                />
+              </ListCard>
             ))}
-          </RowGroup>
+          </Column>
         ) : (
           <ResultState {...result} />
         )}
         <PlanGroup memberCount={activeMembers.length} />
-        {isInviting && <InviteSheet onInvited={pendingInvites.retry} onClose={() => setIsInviting(false)} />}
+        {isInviting && <InviteSheet onInvited={refreshInvites} onClose={() => setIsInviting(false)} />}
       </Screen>
     </SplitView>
   );

@@ -2,7 +2,7 @@ import { billingCommands } from '@rovedesk/backend/domain/commands/billing.js';
 import { ENTITLEMENTS_PATH } from '@rovedesk/backend/domain/workspace.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '../../components';
+import { ListRow, PlaceholderRow, RowGroup } from '../../components';
 import { useServices } from '../../context/services';
 import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
@@ -15,7 +15,7 @@ export function PlanGroup({ memberCount }) {
   const { billing } = useServices();
   const session = useSession();
   const toaster = useToaster();
-  const { record: entitlements } = useRecord(ENTITLEMENTS_PATH);
+  const { record: entitlements, status } = useRecord(ENTITLEMENTS_PATH);
   const [isBusy, setIsBusy] = useState(false);
 
   async function runBillingAction(action, message) {
@@ -37,15 +37,19 @@ export function PlanGroup({ memberCount }) {
 
   return (
     <RowGroup title={t('members.plan')}>
-      <ListRow
-        icon="ribbon"
-        tone="accent"
-        label={entitlements ? t('members.planName', entitlements) : t('members.noSeatLimit')}
-        hint={t(entitlements ? 'members.seatsInUse' : 'members.count', {
-          count: memberCount,
-          seats: entitlements?.seats,
-        })}
-      />
+      {entitlements || status === 'missing' ? (
+        <ListRow
+          icon="ribbon"
+          tone="accent"
+          label={entitlements ? t('members.planName', entitlements) : t('members.noSeatLimit')}
+          hint={t(entitlements ? 'members.seatsInUse' : 'members.count', {
+            count: memberCount,
+            seats: entitlements?.seats,
+          })}
+        />
+      ) : (
+        <PlaceholderRow status={status} />
+      )}
       {billing && (
         <ListRow
           icon="card"

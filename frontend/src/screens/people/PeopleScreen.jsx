@@ -4,17 +4,10 @@ import { queryMembers } from '@rovedesk/backend/domain/queries/members.js';
 import { matchesFilter } from '@rovedesk/backend/domain/text.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  FilterPills,
-  RecordList,
-  Screen,
-  SearchInput,
-  SplitView,
-  ToolbarItem,
-  useSplitSelection,
-} from '../../components';
+import { useSplitSelection } from '../../components';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useToday';
+import { DirectoryScreen } from '../directory/DirectoryScreen';
 import { PersonRow } from './PersonRow';
 import { PersonDetail } from './PersonScreen';
 
@@ -36,52 +29,34 @@ export function PeopleScreen() {
     label: t(`availability.${value}`),
     count: people.filter((person) => person.status === value).length,
   }));
+  const empty = { title: t('common.noMatches'), message: t('hr.people.emptyMessage') };
+
+  function renderRow(person) {
+    return (
+      <PersonRow
+        person={person}
+        absence={absences.find(({ memberId }) => memberId === person.id)}
+        isSelected={person.id === selectedId}
+        onPress={() => openRecord(person.id)}
+      />
+    );
+  }
 
   return (
-    <SplitView
-      detail={selectedId && <PersonDetail key={selectedId} memberId={selectedId} />}
-      placeholder={{
-        icon: 'people-outline',
-        title: t('hr.people.chooseTitle'),
-        message: t('hr.people.chooseMessage'),
+    <DirectoryScreen
+      icon="people-outline"
+      title={t('sections.people')}
+      subtitle={result.status === 'ready' && t('hr.people.count', { count: people.length })}
+      search={{ label: t('hr.people.search'), value: filter, onChangeText: setFilter }}
+      pills={{
+        label: t('hr.people.availability'),
+        options: [{ value: null, label: t('common.all') }, ...statusOptions],
+        value: status,
+        onChange: setStatus,
       }}
-    >
-      <Screen
-        isScrollable={false}
-        title={t('sections.people')}
-        subtitle={t('hr.people.count', { count: people.length })}
-        toolbar={
-          <>
-            <ToolbarItem>
-              <SearchInput label={t('hr.people.search')} value={filter} onChangeText={setFilter} />
-            </ToolbarItem>
-            <FilterPills
-              label={t('hr.people.availability')}
-              options={[{ value: null, label: t('common.all') }, ...statusOptions]}
-              value={status}
-              onChange={setStatus}
-            />
-          </>
-        }
-      >
-        <RecordList
-          result={result}
-          rows={rows}
-          renderRow={(person) => (
-            <PersonRow
-              person={person}
-              absence={absences.find(({ memberId }) => memberId === person.id)}
-              isSelected={person.id === selectedId}
-              onPress={() => openRecord(person.id)}
-            />
-          )}
-          empty={{
-            icon: 'people-outline',
-            title: t('common.noMatches'),
-            message: t('hr.people.emptyMessage'),
-          }}
-        />
-      </Screen>
-    </SplitView>
+      list={{ result, rows, renderRow, empty }}
+      detail={selectedId && <PersonDetail key={selectedId} memberId={selectedId} />}
+      placeholderMessage={t('hr.people.placeholderMessage')}
+    />
   );
 }

@@ -2,7 +2,7 @@ import { canDecideFor } from '@rovedesk/backend/domain/approvals.js';
 import { queryOwnReviews, queryTeammateReviews } from '@rovedesk/backend/domain/queries/hr.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, ListRow, ResultState, RowGroup } from '../../components';
+import { Button, ListRow, PlaceholderRow, RowGroup } from '../../components';
 import { useMember } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useTeam } from '../../hooks/useTeam';
@@ -13,9 +13,8 @@ export function ReviewGroup({ memberId }) {
   const { t } = useTranslation();
   const member = useMember();
   const { getMemberName } = useTeam();
-  const result = useQuery(
-    member.id === memberId ? queryOwnReviews({ memberId }) : queryTeammateReviews({ memberId }),
-  );
+  const isSelf = member.id === memberId;
+  const result = useQuery(isSelf ? queryOwnReviews({ memberId }) : queryTeammateReviews({ memberId }));
   if (result.status === 'forbidden') return null;
 
   const writeButton = canDecideFor(member, memberId) && (
@@ -30,7 +29,7 @@ export function ReviewGroup({ memberId }) {
     <RowGroup
       title={t('hr.reviews.title')}
       action={writeButton}
-      footer={t('hr.reviews.privacy', { name: getMemberName(memberId) })}
+      footer={t(isSelf ? 'hr.reviews.ownPrivacy' : 'hr.reviews.privacy', { name: getMemberName(memberId) })}
     >
       {result.records.map(({ id, period, authorId, createdAt }) => (
         <ListRow
@@ -43,12 +42,8 @@ export function ReviewGroup({ memberId }) {
         />
       ))}
       {result.hasMore && <ListRow label={t('hr.reviews.older')} onPress={result.loadMore} />}
-      {result.status === 'loading' && (
-        <ListRow icon="ribbon-outline" tone="grey" label={t('common.loading')} />
-      )}
-      {['offline', 'error'].includes(result.status) && <ResultState {...result} />}
-      {result.status === 'ready' && result.records.length === 0 && (
-        <ListRow icon="ribbon-outline" tone="grey" label={t('hr.reviews.empty')} />
+      {result.records.length === 0 && (
+        <PlaceholderRow status={result.status} emptyLabel={t('hr.reviews.empty')} />
       )}
     </RowGroup>
   );

@@ -47,13 +47,14 @@ export function ReviewScreen() {
   if (!review) return <StateScreen title={t('hr.reviews.title')} result={result} />;
 
   const subjectName = getMemberName(review.memberId);
+  const privacyKey = member.id === review.memberId ? 'hr.reviews.ownPrivacy' : 'hr.reviews.privacy';
   return (
     <Screen
       title={review.period}
       subtitle={subjectName}
       actions={canDecideFor(member, review.memberId) && <ReviewActions reviewId={review.id} />}
     >
-      <Notice tone="purple" icon="lock-closed" message={t('hr.reviews.privacy', { name: subjectName })} />
+      <Notice tone="purple" icon="lock-closed" message={t(privacyKey, { name: subjectName })} />
       <Card gap={12}>
         <Text selectable>{review.summary}</Text>
         <Text variant="caption" color="textMuted">

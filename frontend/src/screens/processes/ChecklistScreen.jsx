@@ -68,6 +68,7 @@ export function ChecklistDetail({ id: checklistId, onDeleted }) {
         canWork && (
           <IconButton
             icon="trash-outline"
+            color="danger"
             label={t('operations.checklists.delete')}
             onPress={() => confirmDelete(checklist.title, { checklistId })}
           />

@@ -41,6 +41,7 @@ export function ProcessDetail({ id: processId, onDeleted }) {
       />
       <IconButton
         icon="trash-outline"
+        color="danger"
         label={t('operations.processes.delete')}
         onPress={() => confirmDelete(template.title, { processId })}
       />

@@ -2,9 +2,10 @@ import { queryChecklists, queryProcesses } from '@rovedesk/backend/domain/querie
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterPills, IconButton, RecordList, Screen, SplitView, useSplitSelection } from '../../components';
+import { IconButton, useSplitSelection } from '../../components';
 import { usePermission } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
+import { DirectoryScreen } from '../directory/DirectoryScreen';
 import { ChecklistDetail } from './ChecklistScreen';
 import { ChecklistCard, ProcessCard } from './ProcessCards';
 import { ProcessDetail } from './ProcessScreen';
@@ -30,6 +31,19 @@ export function ProcessesScreen() {
     view === 'templates'
       ? { label: t('operations.processes.new'), onPress: () => router.push('/process/new') }
       : { label: t('operations.checklists.start'), onPress: () => setIsTemplateSheetOpen(true) };
+  const viewOptions = Object.keys(VIEWS).map((value) => ({
+    value,
+    label: t(`operations.processes.views.${value}.label`),
+  }));
+  const empty = {
+    title: t(`operations.processes.views.${view}.emptyTitle`),
+    message: t(`operations.processes.views.${view}.emptyMessage`, { context: canWork ? null : 'readOnly' }),
+    action: canWork && addAction,
+  };
+
+  function renderRow(record) {
+    return <RowCard record={record} isSelected={record.id === selectedId} onPress={openRecord} />;
+  }
 
   function changeView(nextView) {
     clearSelection();
@@ -37,45 +51,20 @@ export function ProcessesScreen() {
   }
 
   return (
-    <SplitView
+    <DirectoryScreen
+      icon="checkbox-outline"
+      title={t('sections.processes')}
+      subtitle={t('sectionHints.processes')}
+      actions={canWork && <IconButton variant="primary" icon="add" {...addAction} />}
+      pills={{ label: t('sections.processes'), options: viewOptions, value: view, onChange: changeView }}
+      list={{ result, renderRow, empty }}
       detail={selectedId && <Detail key={selectedId} id={selectedId} onDeleted={clearSelection} />}
-      placeholder={{ icon: 'checkbox-outline', title: t('operations.processes.placeholder') }}
+      placeholderMessage={t('operations.processes.placeholderMessage')}
     >
-      <Screen
-        title={t('sections.processes')}
-        subtitle={t('sectionHints.processes')}
-        isScrollable={false}
-        actions={canWork && <IconButton variant="primary" icon="add" {...addAction} />}
-        toolbar={
-          <FilterPills
-            label={t('sections.processes')}
-            options={Object.keys(VIEWS).map((value) => ({
-              value,
-              label: t(`operations.processes.views.${value}.label`),
-            }))}
-            value={view}
-            onChange={changeView}
-          />
-        }
-      >
-        <RecordList
-          key={view}
-          result={result}
-          renderRow={(record) => (
-            <RowCard record={record} isSelected={record.id === selectedId} onPress={openRecord} />
-          )}
-          empty={{
-            icon: 'checkbox-outline',
-            title: t(`operations.processes.views.${view}.emptyTitle`),
-            message: t(`operations.processes.views.${view}.emptyMessage`),
-            action: canWork && addAction,
-          }}
-        />
-        {isTemplateSheetOpen && (
-          <TemplateSheet onSelect={setChosenTemplate} onClose={() => setIsTemplateSheetOpen(false)} />
-        )}
-        {chosenTemplate && <TargetSheet template={chosenTemplate} onClose={() => setChosenTemplate(null)} />}
-      </Screen>
-    </SplitView>
+      {isTemplateSheetOpen && (
+        <TemplateSheet onSelect={setChosenTemplate} onClose={() => setIsTemplateSheetOpen(false)} />
+      )}
+      {chosenTemplate && <TargetSheet template={chosenTemplate} onClose={() => setChosenTemplate(null)} />}
+    </DirectoryScreen>
   );
 }

@@ -1,12 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, IconTile, Row, Text } from '../../components';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatListTime, joinParts } from '../../utils/format';
 import { listRadarBadges, SEVERITY_TONES, SOURCE_ICONS } from './radarLabels';
 
 /** A list row that calls `onPress(itemId)`. Without `onPress` it shows the item's text in full. */
 export const RadarItemCard = memo(function RadarItemCard({ item, isSelected, onPress }) {
-  const lineLimit = onPress ? 2 : undefined;
+  const rowLineLimit = useIsLargeText() ? 4 : 2;
+  const lineLimit = onPress ? rowLineLimit : undefined;
   const location = joinParts([item.assetName, item.clientName]);
   const description = onPress ? location || item.summary : item.summary;
 
@@ -18,14 +20,9 @@ export const RadarItemCard = memo(function RadarItemCard({ item, isSelected, onP
         size={40}
       />
       <Column grow gap={4}>
-        <Row align="flex-start">
-          <Text variant="bodyStrong" numberOfLines={lineLimit} style={styles.title}>
-            {item.condition}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {formatListTime(item.firstSeenAt)}
-          </Text>
-        </Row>
+        <Text variant="bodyStrong" numberOfLines={lineLimit}>
+          {item.condition}
+        </Text>
         {Boolean(description) && (
           <Text variant="small" color="textSecondary" selectable={!onPress} numberOfLines={lineLimit}>
             {description}
@@ -35,10 +32,13 @@ export const RadarItemCard = memo(function RadarItemCard({ item, isSelected, onP
           {listRadarBadges(item).map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}
+          <Text variant="caption" color="textMuted" style={styles.time}>
+            {formatListTime(item.firstSeenAt)}
+          </Text>
         </Row>
       </Column>
     </Card>
   );
 });
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row' }, title: { flex: 1, minWidth: 0 } });
+const styles = StyleSheet.create({ card: { flexDirection: 'row' }, time: { marginLeft: 'auto' } });

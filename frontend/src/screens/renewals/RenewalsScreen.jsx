@@ -63,6 +63,7 @@ export function RenewalsScreen() {
 
   return (
     <Screen
+      isWide
       isScrollable={false}
       title={t('sections.renewals')}
       subtitle={result.status === 'ready' && joinParts(subtitleParts)}

@@ -66,13 +66,9 @@ function EncryptionKeys() {
       title={t('vault.keys.title')}
       subtitle={t('vault.keys.checkedAt', { time: formatDateTime(result.fetchedAt) })}
       footer={
-        <Button
-          icon="refresh"
-          label={buttonLabel}
-          isLoading={isRunning}
-          disabled={!hasOlderEntries}
-          onPress={reencryptAll}
-        />
+        hasOlderEntries && (
+          <Button icon="refresh" label={buttonLabel} isLoading={isRunning} onPress={reencryptAll} />
+        )
       }
     >
       {usage.orphanCount > 0 && (

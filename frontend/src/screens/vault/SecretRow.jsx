@@ -5,7 +5,7 @@ import { useNow } from '../../hooks/useNow';
 import { CopySecretButton } from './CopySecretButton';
 import { useRevealSecret } from './useSecret';
 
-const MASKS = { secret: '••••••••••', totp: '••• •••' };
+const MASKS = { secret: '••••••••', totp: '••• •••' };
 
 function getRunColor(run) {
   if (/\d/.test(run)) return 'blue';

@@ -2,16 +2,7 @@ import { vaultCommands } from '@rovedesk/backend/domain/commands/vault.js';
 import { queryAssetsByPassword } from '@rovedesk/backend/domain/queries/assets.js';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import {
-  FactRow,
-  IconButton,
-  MenuButton,
-  Notice,
-  RowGroup,
-  Screen,
-  StateScreen,
-  Text,
-} from '../../components';
+import { FactRow, IconButton, MenuButton, Notice, RowGroup, Screen, StateScreen } from '../../components';
 import { useDialogs } from '../../context/DialogProvider';
 import { useToaster } from '../../context/ToastProvider';
 import { useCommands } from '../../hooks/useCommands';
@@ -37,10 +28,9 @@ function PlainRow({ label, value }) {
   return (
     <FactRow
       label={label}
+      value={value}
       buttons={<IconButton icon="copy-outline" label={t('vault.copyField', { label })} onPress={copyValue} />}
-    >
-      <Text selectable>{value}</Text>
-    </FactRow>
+    />
   );
 }
 

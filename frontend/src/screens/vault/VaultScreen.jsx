@@ -9,15 +9,11 @@ import {
   IconButton,
   ListCard,
   MenuButton,
-  RecordList,
-  Screen,
-  SearchInput,
-  SplitView,
-  ToolbarItem,
   useSplitSelection,
 } from '../../components';
 import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { usePermission } from '../../hooks/useMember';
+import { DirectoryScreen } from '../directory/DirectoryScreen';
 import { CopySecretButton } from './CopySecretButton';
 import { DeviceLockGate } from './DeviceLockGate';
 import { VaultEntryDetail } from './VaultEntryScreen';
@@ -39,6 +35,12 @@ export function VaultScreen() {
   const result = useFilteredQuery(queryVaultEntries, {}, filter);
   const { selectedId, openRecord, clearSelection } = useSplitSelection('/passwords');
   const addAction = { label: t('vault.newEntry'), onPress: () => router.push('/passwords/new') };
+  const empty = {
+    tone: 'amber',
+    title: t('vault.emptyTitle'),
+    message: t('vault.emptyMessage'),
+    action: addAction,
+  };
   const adminActions = [
     {
       icon: 'list',
@@ -73,48 +75,23 @@ export function VaultScreen() {
 
   return (
     <DeviceLockGate>
-      <SplitView
+      <DirectoryScreen
+        icon="key-outline"
+        title={t('sections.vault')}
+        subtitle={t('vault.subtitle')}
+        actions={
+          <>
+            {canManage && <MenuButton title={t('sections.vault')} actions={adminActions} />}
+            <IconButton variant="primary" icon="add" {...addAction} />
+          </>
+        }
+        search={{ label: t('vault.search'), value: filter, onChangeText: setFilter }}
+        list={{ result, rows: buildRows(result.records), renderRow, empty }}
         detail={
           selectedId && <VaultEntryDetail key={selectedId} entryId={selectedId} onDeleted={clearSelection} />
         }
-        placeholder={{
-          icon: 'key-outline',
-          title: t('common.noSelection'),
-          message: t('vault.placeholderMessage'),
-        }}
-      >
-        <Screen
-          isScrollable={false}
-          title={t('sections.vault')}
-          subtitle={t('vault.subtitle')}
-          actions={
-            <>
-              {canManage && <MenuButton title={t('sections.vault')} actions={adminActions} />}
-              <IconButton variant="primary" icon="add" {...addAction} />
-            </>
-          }
-          toolbar={
-            <ToolbarItem>
-              <SearchInput label={t('vault.search')} value={filter} onChangeText={setFilter} />
-            </ToolbarItem>
-          }
-        >
-          <RecordList
-            result={result}
-            rows={buildRows(result.records)}
-            renderRow={renderRow}
-            empty={
-              result.noMatches ?? {
-                icon: 'key-outline',
-                tone: 'amber',
-                title: t('vault.emptyTitle'),
-                message: t('vault.emptyMessage'),
-                action: addAction,
-              }
-            }
-          />
-        </Screen>
-      </SplitView>
+        placeholderMessage={t('vault.placeholderMessage')}
+      />
     </DeviceLockGate>
   );
 }
