@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow } from '../../components';
+import { ListRow } from '../../components';
 import { joinParts } from '../../utils/format';
 import { useWarranty } from './useWarranty';
 
@@ -13,19 +13,14 @@ export function describeAsset(asset, detailField = 'model') {
   };
 }
 
-function AssetBadge({ asset }) {
+function useAssetBadge(asset) {
   const { t } = useTranslation();
   const { status, ...badge } = useWarranty(asset);
-  if (asset.retired) return <Badge label={t('assets.filters.retired')} />;
-  return ['ending', 'expired'].includes(status) && <Badge {...badge} icon="shield-half" />;
+  if (asset.retired) return { label: t('assets.filters.retired') };
+  return ['ending', 'expired'].includes(status) && { ...badge, icon: 'shield-half' };
 }
 
 export function AssetRow({ asset, detailField, onPress }) {
-  return (
-    <ListRow
-      {...describeAsset(asset, detailField)}
-      trailing={<AssetBadge asset={asset} />}
-      onPress={onPress}
-    />
-  );
+  const badge = useAssetBadge(asset);
+  return <ListRow {...describeAsset(asset, detailField)} badge={badge} trailing={null} onPress={onPress} />;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, FactRow, ListRow, PlaceholderRow, RowGroup } from '../../components';
+import { FactRow, ListRow, PlaceholderRow, RowGroup } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
 import { formatDate } from '../../utils/format';
 import { ClientLinkRow } from '../clients/ClientLinkRow';
@@ -30,9 +30,8 @@ export function AssetSummary({ asset }) {
         label={t(`assets.warrantyLines.${status}`, {
           date: asset.warrantyEnd && formatDate(asset.warrantyEnd),
         })}
-        labelLines={4}
         hint={t('assets.warranty')}
-        trailing={status !== 'unknown' && <Badge tone={tone} label={label} />}
+        badge={status !== 'unknown' && { tone, label }}
       />
       <UserRow contactId={asset.userContactId} />
     </RowGroup>

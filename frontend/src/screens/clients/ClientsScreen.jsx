@@ -2,7 +2,7 @@ import { queryClients, queryContactSuggestions } from '@rovedesk/backend/domain/
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, IconButton, ListCard, ListRow, useSplitSelection } from '../../components';
+import { Avatar, IconButton, ListCard, ListRow, useSplitSelection } from '../../components';
 import { useFilteredQuery } from '../../hooks/useFilteredQuery';
 import { usePermission, useWorkspace } from '../../hooks/useMember';
 import { formatResultCount } from '../../utils/format';
@@ -20,9 +20,8 @@ function ClientRow({ client, onPress }) {
       leading={<Avatar name={client.name} size={40} />}
       label={client.name}
       hint={client.domains?.[0]}
-      trailing={
-        client.tier && <Badge label={client.tier} tone={client.tier === defaultTier ? 'grey' : 'purple'} />
-      }
+      badge={client.tier && { label: client.tier, tone: client.tier === defaultTier ? 'grey' : 'purple' }}
+      trailing={null}
       onPress={onPress}
     />
   );

@@ -3,8 +3,7 @@ import { IMPORT_TYPE_NAMES } from '@rovedesk/backend/domain/imports/importTypes.
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
-import { Icon, ListRow, RowGroup, Screen } from '../../components';
+import { Icon, ListRow, RowGroup, Screen, Spinner } from '../../components';
 import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
 import { shareFile } from '../../services/shareFile';
@@ -33,13 +32,7 @@ function ExportRow({ type }) {
       label={t(`imports.types.${type}.export`)}
       hint={type === 'passwords' && t('imports.noSecrets')}
       disabled={isExporting}
-      trailing={
-        isExporting ? (
-          <ActivityIndicator aria-hidden size={18} />
-        ) : (
-          <Icon name="share-outline" color="primary" />
-        )
-      }
+      trailing={isExporting ? <Spinner aria-hidden /> : <Icon name="share-outline" color="primary" />}
       onPress={exportRecords}
     />
   );

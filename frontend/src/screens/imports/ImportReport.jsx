@@ -63,9 +63,7 @@ function Report({ notice, newLabel, newCount, storedCount, errors, children }) {
         <CountCard label={t('imports.counts.errors')} count={errorRowCount} color="red" />
       </Row>
       {children}
-      {errors.length > 0 && (
-        <GroupHeading style={{ paddingHorizontal: 4 }}>{t('imports.errorsTitle')}</GroupHeading>
-      )}
+      {errors.length > 0 && <GroupHeading>{t('imports.errorsTitle')}</GroupHeading>}
     </Column>
   );
   return (

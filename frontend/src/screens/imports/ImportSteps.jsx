@@ -2,7 +2,7 @@ import { IMPORT_TYPES } from '@rovedesk/backend/domain/imports/importTypes.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { Badge, Card, ListRow, Notice, RowGroup, Text } from '../../components';
+import { Card, ListRow, Notice, RowGroup, Text } from '../../components';
 import { formatDate, formatNumber } from '../../utils/format';
 
 export function ColumnGuide({ type }) {
@@ -18,7 +18,7 @@ export function ColumnGuide({ type }) {
             key={field}
             label={header}
             hint={t(`imports.types.${type}.columns.${field}`)}
-            trailing={isRequired && <Badge tone="blue" label={t('imports.required')} />}
+            badge={isRequired && { tone: 'blue', label: t('imports.required') }}
           />
         ))}
       </RowGroup>

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
-  Badge,
   Column,
   IconButton,
   ListCard,
@@ -57,9 +56,7 @@ export function MembersScreen() {
                   leading={<Avatar name={name} />}
                   label={name}
                   hint={`${t(`roles.${role}`)} · ${email}`}
-                  trailing={
-                    invitedIds.includes(id) ? <Badge tone="amber" label={t('members.pending')} /> : undefined
-                  }
+                  badge={invitedIds.includes(id) && { tone: 'amber', label: t('members.pending') }}
                   onPress={() => openRecord(id)}
                 />
               </ListCard>

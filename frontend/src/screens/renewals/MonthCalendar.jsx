@@ -77,7 +77,13 @@ export function MonthCalendar({ month, today, items, selectedDate, onChangeMonth
           label={t('renewals.previousMonth')}
           onPress={() => onChangeMonth(addMonths(month, -1))}
         />
-        <Text role="heading" aria-level={2} variant="heading" style={styles.centred}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.centred}
+        >
           {formatDate(`${month}-01`, 'month')}
         </Text>
         <IconButton

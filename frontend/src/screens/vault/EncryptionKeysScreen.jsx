@@ -1,7 +1,7 @@
 import { vaultCommands } from '@rovedesk/backend/domain/commands/vault.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, ListRow, Notice, RoleGate, RowGroup, Screen, StateScreen } from '../../components';
+import { Button, ListRow, Notice, RoleGate, RowGroup, Screen, StateScreen } from '../../components';
 import { useSession } from '../../context/session';
 import { useToaster } from '../../context/ToastProvider';
 import { useServerRead } from '../../hooks/useFetchedValue';
@@ -20,7 +20,7 @@ function KeyRow({ id, isActive, entryCount }) {
       tone={tone}
       label={id}
       hint={t('vault.keys.entryCount', { count: entryCount })}
-      trailing={<Badge tone={tone} label={t(`vault.keys.states.${state}`)} />}
+      badge={{ tone, label: t(`vault.keys.states.${state}`) }}
     />
   );
 }

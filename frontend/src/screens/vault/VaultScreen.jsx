@@ -96,4 +96,4 @@ export function VaultScreen() {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingHorizontal: 4, paddingTop: 6 } });
+const styles = StyleSheet.create({ heading: { paddingTop: 6 } });
