@@ -38,7 +38,7 @@ export function createDecimalSchema({ decimalPlaces, max }) {
     if (decimal.startsWith('-')) return 'Cannot be negative.';
     // Counted as typed, so that the ambiguous `1,500` is rejected instead of read as 1.5.
     if (decimal.split('.')[1]?.length > decimalPlaces) return `Use at most ${decimalPlaces} decimals.`;
-    return Big(decimal).gt(max) ? `Enter at most ${max.toLocaleString('en-US')}.` : null;
+    return Number(decimal) > max ? `Enter at most ${max.toLocaleString('en-US')}.` : null;
   }
 
   return z.union([z.string(), z.number()], 'Enter a number.').transform((value, context) => {

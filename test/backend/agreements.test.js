@@ -90,16 +90,16 @@ test('on completion the signers and the author get the record of signatures', as
     assert.ok(text.includes(expected), expected);
 });
 
-test('a name that the PDF font lacks stays exact in the signed copy', async () => {
+test('a name that every PDF font lacks stays exact in the signed copy', async () => {
   const { workspace, links } = await mailAgreement();
-  await postSignature(links[0], '张伟');
+  await postSignature(links[0], 'አበበ');
   await postSignature(links[1], 'Omar');
 
   await workspace.drainJobs();
 
   const [mail] = smtp.mails;
-  assert.match(mail.text, /Signed as: 张伟; Omar/);
-  assert.match((await readPdf(mail.attachments[0].content)).text, /U\+5F20\s+U\+4F1F/);
+  assert.match(mail.text, /Signed as: አበበ; Omar/);
+  assert.match((await readPdf(mail.attachments[0].content)).text, /U\+12A0\s+U\+1260\s+U\+1260/);
 });
 
 test('one decline voids the agreement for everyone', async () => {

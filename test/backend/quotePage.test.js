@@ -60,10 +60,11 @@ test('a press on the page marks the quote viewed, once', async () => {
   );
 });
 
-test('Accept posted twice gives one acceptance and one alert', async () => {
+test('Accept posted twice at once, and again later, gives one acceptance and one alert', async () => {
   const { workspace, link, getQuote } = await mailQuote();
 
   await Promise.all([postForm(link, ACCEPTANCE), postForm(link, ACCEPTANCE)]);
+  await postForm(link, ACCEPTANCE);
 
   assert.deepEqual(
     (await getQuote()).timeline.map(({ type }) => type),
@@ -94,11 +95,13 @@ test('a decision without a name is refused and the comment is kept', async () =>
 
 for (const [date, clockTime, expectedStatus, expectedHeading] of [
   ['2031-03-31', '23:59', 'accepted', /This quote was accepted/],
-  ['2031-04-01', '00:00', 'sent', /This quote has expired/],
+  ['2031-04-01', '00:00', 'viewed', /This quote has expired/],
 ]) {
   test(`valid until 31 March, Accept on ${date} at ${clockTime} leaves the quote ${expectedStatus}`, async () => {
     const now = toInstant('2031-03-01', '09:00', TIME_ZONE);
     const { link, getQuote } = await mailQuote({ validUntil: '2031-03-31' }, { timeZone: TIME_ZONE, now });
+    pageClock.now = toInstant('2031-03-31', '23:50', TIME_ZONE);
+    assert.match(await (await postForm(link, { action: 'view' })).text(), /Accept the quote/);
     pageClock.now = toInstant(date, clockTime, TIME_ZONE);
 
     const response = await postForm(link, ACCEPTANCE);

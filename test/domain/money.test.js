@@ -68,6 +68,15 @@ test('arbitrary text gives null or a decimal string that reads as itself', () =>
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
+test('any value gives an amount with two decimals or a message, and never throws', () => {
+  const valueArbitrary = fc.oneof(fc.anything(), fc.string({ unit: fc.constantFrom(..."0019.,-' e") }));
+  const property = fc.property(valueArbitrary, (value) => {
+    const { data, error } = amountSchema.safeParse(value);
+    assert.match(data ?? error.issues[0].message, error ? /^(Enter|Use|Cannot) / : /^\d{1,10}\.\d\d$/);
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
 test('text of over 40 characters is rejected', () => {
   const amounts = [40, 41, 1_000_000].map((length) => parseAmount('1'.repeat(length)));
   assert.deepEqual(amounts, ['1'.repeat(40), null, null]);

@@ -6,7 +6,7 @@ import { renderProse } from './sections.js';
 
 function renderLine({ desc, qty, unitPrice, tax, amount }) {
   return markup`<tr>
-    <th scope="row">${desc}<small>${qty} × ${unitPrice} · ${tax} tax</small></th>
+    <th scope="row"><bdi>${desc}</bdi><small>${qty} × ${unitPrice} · ${tax} tax</small></th>
     <td>${amount}</td>
   </tr>`;
 }

@@ -10,7 +10,7 @@ const IMPLICIT_SUBMISSION_GUARD = markup`<button disabled hidden></button>`;
 export function renderSummary({ documentName, title, facts, footer }) {
   return markup`<section>
     <div><p class="overline">${documentName}</p><h1>${title}</h1></div>
-    <dl>${facts.map(([label, value]) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>
+    <dl>${facts.map(([label, value]) => markup`<div><dt>${label}</dt><dd><bdi>${value}</bdi></dd></div>`)}</dl>
     ${footer}
   </section>`;
 }

@@ -31,6 +31,7 @@ button:active, .button:active { opacity: 0.7; }
 :focus-visible { outline: 3px solid ${colors.primary}; outline-offset: 2px; }
 .secondary { background: ${colors.primaryTint}; color: ${colors.primary}; }
 .prose { white-space: pre-wrap; }
+h1, .prose { unicode-bidi: plaintext; }
 .error { margin-top: 0.375rem; color: ${tones.red.text}; font-weight: 600; }
 .outcome { padding: 1rem; border-radius: 0.75rem; background: ${tones.grey.fill}; }
 .positive { background: ${tones.green.fill}; color: ${tones.green.text}; }

@@ -11,15 +11,18 @@ const TOTALS_WIDTH = 240;
 const LABEL_STYLE = { font: 'bold', size: 8, color: 'textMuted' };
 
 // pdfkit's time and memory grow with the square of the length of a run that it cannot wrap.
-const UNBROKEN_RUN_PATTERN = /[^ \n]{200}(?=[^ \n])| {200}/gu;
-const PARAGRAPH_CHUNK_PATTERN = /[^]{1,2000}(?: |$)/gu;
+const UNBROKEN_RUN_PATTERN = /[^ \n]{200}(?=[^ \n])/gu;
+const SPACE_RUN_PATTERN = / {200}/g;
+const PARAGRAPH_CHUNK_PATTERN = /[^]{1,2000}(?:[ \u200b]|$)/gu;
+const ZERO_WIDTH_SPACE = '\u200b';
 
 // The font has no glyph for a control character.
 function toPrintableText(value) {
   return String(value ?? '')
     .replaceAll('\t', '    ')
     .replace(/(?!\n)\p{Cc}/gu, '')
-    .replace(UNBROKEN_RUN_PATTERN, '$&\n')
+    .replace(UNBROKEN_RUN_PATTERN, `$&${ZERO_WIDTH_SPACE}`)
+    .replace(SPACE_RUN_PATTERN, '$&\n')
     .replace(/\n{4,}/g, '\n\n\n');
 }
 

@@ -1,58 +1,32 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { BRAND_COLORS as colors } from '../../domain/brand.js';
-import { findUnprintableText } from '../../domain/pdfText.js';
-
-const { resolve: resolveModulePath } = createRequire(import.meta.url);
-
-// The standard PDF fonts cover Western European text only. Inter adds Greek, Cyrillic and Vietnamese.
-const FONT_FILES = {
-  regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-  bold: '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
-};
 
 const MARGINS = { top: 88, bottom: 64, left: 48, right: 48 };
 const HEADER_HEIGHT = 56;
 const PAGE_NUMBER_WIDTH = 90;
 const UNPRINTABLE_TEXT_NOTE = 'Boxes stand for characters that this PDF cannot show';
 
-/** A pdfkit document whose `hasUnprintableText` is true once it has drawn a character without a glyph. */
-async function createDocument(options) {
-  const { default: PdfDocument } = await import('pdfkit');
-
-  class GlyphCheckingDocument extends PdfDocument {
-    hasUnprintableText = false;
-
-    text(text, ...layoutArguments) {
-      this.hasUnprintableText ||= findUnprintableText(text) !== null;
-      return super.text(text, ...layoutArguments);
-    }
-  }
-
-  return new GlyphCheckingDocument(options);
-}
-
 /**
- * Runs `draw(pdf)` on a blank pdfkit document that has the fonts `regular` and `bold`, and returns the
- * file as a Buffer. `options` are pdfkit's, such as `size` and `margins`.
+ * Runs `draw(pdf)` on a blank MultiScriptDocument, and returns the file as a Buffer. `options` are
+ * pdfkit's, such as `size` and `margins`.
  */
 export async function renderPdf({ title, ...options }, draw) {
-  const pdf = await createDocument({
+  const { MultiScriptDocument } = await import('./MultiScriptDocument.js');
+  const pdf = new MultiScriptDocument({
     size: 'A4',
     lang: 'en',
     displayTitle: true,
     info: { Title: title, Creator: 'Rovedesk' },
     ...options,
   });
-  for (const [name, file] of Object.entries(FONT_FILES)) pdf.registerFont(name, resolveModulePath(file));
   await draw(setTextStyle(pdf));
   pdf.end();
   return buffer(pdf);
 }
 
-/** `color` is a key of BRAND_COLORS. Returns `pdf`. */
+/** `font` is `regular` or `bold`, and `color` is a key of BRAND_COLORS. Returns `pdf`. */
 export function setTextStyle(pdf, { font = 'regular', size = 10, color = 'text' } = {}) {
-  return pdf.font(font).fontSize(size).fillColor(colors[color]);
+  return pdf.setTextStyle({ font, size, color: colors[color] });
 }
 
 /** Returns the `left` edge and `width` of the area between the current page's margins. */
@@ -71,7 +45,7 @@ function drawPageFrame(pdf, { headerText, footerText, pageLabel }) {
   const { left, width } = getContentBox(pdf);
   const footerTop = pdf.page.height - 40;
   // With a `height`, pdfkit truncates the text instead of adding a page for it.
-  const singleLine = { height: 14, ellipsis: true };
+  const singleLine = { height: 14, ellipsis: true, align: 'left' };
 
   pdf.rect(0, 0, pdf.page.width, HEADER_HEIGHT).fill(colors.primary);
   pdf.rect(0, HEADER_HEIGHT, pdf.page.width, 3).fill(colors.accent);

@@ -154,7 +154,7 @@ export async function renderReportPdf(workspace, report) {
   const preparedOn = formatLongDate(getZonedDate(report.createdAt, workspace.timeZone));
 
   const bytes = await renderBrandedPdf({ workspace, title }, (pdf) => {
-    drawTitle(pdf, report.title, `${clientName} · ${period}`);
+    drawTitle(pdf, report.title, `${clientName}\n${period}`);
     drawSummary(pdf, report);
     drawParagraph(
       pdf,

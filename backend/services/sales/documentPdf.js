@@ -1,5 +1,4 @@
 import { getZonedDate } from '../../domain/dates.js';
-import { findUnprintableText } from '../../domain/pdfText.js';
 import { formatLongDate } from '../formatLongDate.js';
 import { drawFacts, drawHeading, drawParagraph, drawTable, drawTitle, drawTotals } from '../pdf/blocks.js';
 import { getContentBox, renderBrandedPdf, setTextStyle } from '../pdf/document.js';
@@ -67,9 +66,9 @@ function formatCodePoint(character) {
   return `U+${character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}`;
 }
 
-// A signature must stay exact, so a name that the font cannot draw is recorded as its code points.
-function formatSignedName(name) {
-  return findUnprintableText(name) ? `In Unicode: ${Array.from(name, formatCodePoint).join(' ')}` : name;
+// A signature must stay exact, so a name that no font can draw is recorded as its code points.
+function formatSignedName(pdf, name) {
+  return pdf.canDrawText(name) ? name : `In Unicode: ${Array.from(name, formatCodePoint).join(' ')}`;
 }
 
 function drawAgreementBody(pdf, { text, textHash, signers }, { timeZone }) {
@@ -78,7 +77,7 @@ function drawAgreementBody(pdf, { text, textHash, signers }, { timeZone }) {
   const rows = signers.map((signer) => [
     `${signer.name}\n${signer.email}`,
     formatSignerStatus(signer),
-    signer.signedName && formatSignedName(signer.signedName),
+    signer.signedName && formatSignedName(pdf, signer.signedName),
     signer.signedName && formatInstant(signer.at, timeZone),
   ]);
   drawTable(pdf, { columns: SIGNATURE_COLUMNS, rows });
