@@ -16,6 +16,7 @@ jest.mock('../../frontend/src/hooks/useMember', () => ({
 const LINES_SCHEMA = quoteCommands.create.schema.pick({ lines: true });
 const SIGNERS_SCHEMA = agreementCommands.create.schema.pick({ signers: true });
 const LINE = { desc: 'Access point', qty: '1', unitPrice: '100', taxPct: '0' };
+const MANY_LINES = Array.from({ length: 14 }, (_, index) => ({ ...LINE, desc: `Part ${index + 1}` }));
 const SIGNER = { name: 'Dana Whitlock', email: 'dana@alder.example' };
 
 function EditorForm({ Editor, schema, values }) {
@@ -53,6 +54,33 @@ test('a collapsed line opens to show its field error', async () => {
   pressButton('Save');
 
   expect(await screen.findByText('Must be above zero.')).toBeOnTheScreen();
+});
+
+test('a long draft shows its later lines on request', () => {
+  renderLines(MANY_LINES);
+  expect(screen.queryByText('Part 13')).not.toBeOnTheScreen();
+
+  pressButton('Show all 14 lines');
+
+  expect(screen.getByText('Part 13')).toBeOnTheScreen();
+});
+
+test('a hidden line opens to show its field error', async () => {
+  renderLines([...MANY_LINES, { ...LINE, qty: '0' }]);
+
+  pressButton('Save');
+
+  expect(await screen.findByText('Must be above zero.')).toBeOnTheScreen();
+});
+
+test('a line added to a long draft stays visible after it is closed', () => {
+  renderLines(MANY_LINES);
+  pressButton('Add line');
+  fireEvent.changeText(screen.getByLabelText('Product or service'), 'Cabling');
+
+  pressButton('Part 1');
+
+  expect(screen.getByText('Cabling')).toBeOnTheScreen();
 });
 
 test('the error on the total clears when a line is corrected', async () => {

@@ -143,8 +143,8 @@ test('a full quote takes no more lines, and edits made while it is sent become a
   await expectText(page, 'Use at most 200 lines.');
 
   await workspace.run('admin', quoteCommands.send, { id: input.id, contactId: 'dana' });
-  await expectText(page, /has been sent and can no longer be changed/);
-  await getButton(page, 'Save as new draft').click();
+  await expectText(page, /has been sent and cannot be changed/);
+  await getButton(page, 'Save as a copy').click();
 
   await expectText(page, 'Quote Q-1002');
   await expectText(page, 'Late change');

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterPills, IconButton, Screen, Segments, SplitView, useSplitSelection } from '../../components';
 import { InvoiceListActions } from './invoices/InvoiceListActions';
@@ -11,9 +12,11 @@ function SalesTab({ tab, filter }) {
   const { t } = useTranslation();
   const { collection, icon } = RECORD_TYPES[tab.type];
   const { selectedId, openRecord, clearSelection } = useSplitSelection(`/${collection}`);
+  const [invoiceSheet, setInvoiceSheet] = useState(null);
+  const isInvoiceTab = tab.type === 'invoice';
   const createAction = {
     label: t(`sales.${tab.type}.new`),
-    onPress: () => router.push(`/${collection}/new`),
+    onPress: () => (isInvoiceTab ? setInvoiceSheet('sources') : router.push(`/${collection}/new`)),
   };
 
   const toolbar = (
@@ -50,11 +53,10 @@ function SalesTab({ tab, filter }) {
         title={t('sections.sales')}
         toolbar={toolbar}
         actions={
-          tab.type === 'invoice' ? (
-            <InvoiceListActions />
-          ) : (
+          <>
+            {isInvoiceTab && <InvoiceListActions openSheet={invoiceSheet} setOpenSheet={setInvoiceSheet} />}
             <IconButton variant="primary" icon="add" {...createAction} />
-          )
+          </>
         }
       >
         <SalesList

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, RowGroup, Text } from '../../components';
@@ -6,7 +6,7 @@ import { Button, Column, RowGroup, Text } from '../../components';
 const COLLAPSED_LENGTH = 700;
 
 /** A titled card of a user's text, collapsed when it is long. Renders nothing for empty `text`. */
-export function TextSection({ title, text }) {
+export const TextSection = memo(function TextSection({ title, text }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   if (!text) return null;
@@ -28,6 +28,6 @@ export function TextSection({ title, text }) {
       )}
     </RowGroup>
   );
-}
+});
 
 const styles = StyleSheet.create({ text: { padding: 14 } });

@@ -1,5 +1,6 @@
 import { queryClientContracts } from '@rovedesk/backend/domain/queries/contracts.js';
 import { useLocalSearchParams } from 'expo-router';
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,7 @@ import { formatTerm } from '../describeRecord';
 import { DraftEditor } from '../editor/DraftEditor';
 import { SignerEditor } from './SignerEditor';
 
-function AgreementFields({ form }) {
+const AgreementFields = memo(function AgreementFields({ form }) {
   const { t } = useTranslation();
   const clientId = useWatch({ control: form.control, name: 'clientId' });
   const { records: contracts } = useQuery(clientId ? queryClientContracts({ clientId }) : null);
@@ -26,7 +27,7 @@ function AgreementFields({ form }) {
         name="contractId"
         label={t('sales.fields.contract')}
         icon="briefcase-outline"
-        placeholder={t('common.none')}
+        placeholder={t(clientId ? 'common.none' : 'clients.chooseClientFirst')}
         disabled={contracts.length === 0}
         options={contractOptions}
       />
@@ -42,7 +43,7 @@ function AgreementFields({ form }) {
       <SignerEditor form={form} clientId={clientId} />
     </>
   );
-}
+});
 
 export function AgreementEditorScreen() {
   const { contractId = null } = useLocalSearchParams();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, MenuButton, Notice, Screen } from '../../../components';
 import { useDialogs } from '../../../context/DialogProvider';
 import { useCommands } from '../../../hooks/useCommands';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { describeRecord } from '../describeRecord';
 import { FooterButtons } from '../FooterButtons';
@@ -34,6 +35,8 @@ export function DocumentScreen({
   const dialogs = useDialogs();
   const { submit } = useCommands();
   const isOffline = useIsOffline();
+  // A title that has to wrap would otherwise break at the reference's hyphen.
+  const titleSeparator = useIsLargeText() ? '\n' : ' ';
   const { collection, commands } = RECORD_TYPES[type];
   const routePath = `/${getDocumentPath(type, record.id)}`;
   const isDraft = record.status === 'draft';
@@ -68,7 +71,7 @@ export function DocumentScreen({
 
   return (
     <Screen
-      title={[t(`sales.${type}.name`), getReference(type, record)].filter(Boolean).join(' ')}
+      title={[t(`sales.${type}.name`), getReference(type, record)].filter(Boolean).join(titleSeparator)}
       subtitle={record.clientName}
       actions={
         <>

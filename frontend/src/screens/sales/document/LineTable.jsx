@@ -1,17 +1,22 @@
 import { calculateTotals } from '@rovedesk/backend/domain/lines.js';
-import { useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, ListRow, Row, RowGroup, Text } from '../../../components';
 import { formatMoney } from '../../../utils/format';
 import { describeLine } from '../describeRecord';
 
-const COLLAPSED_LINE_COUNT = 12;
+export const PREVIEW_LINE_COUNT = 12;
+
+const LineRow = memo(function LineRow({ desc, currency, ...amounts }) {
+  return <ListRow label={desc} labelLines={0} {...describeLine(amounts, currency)} />;
+});
 
 export function LineTable({ record: { lines, currency } }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownLines = isExpanded ? lines : lines.slice(0, COLLAPSED_LINE_COUNT);
+  const shownLines = isExpanded ? lines : lines.slice(0, PREVIEW_LINE_COUNT);
+  const totals = useMemo(() => calculateTotals(lines), [lines]);
 
   function renderTotal([name, amount]) {
     const textProps =
@@ -27,7 +32,7 @@ export function LineTable({ record: { lines, currency } }) {
   return (
     <RowGroup title={t('sales.lines.title')}>
       {shownLines.map((line, index) => (
-        <ListRow key={index} label={line.desc} labelLines={0} {...describeLine(line, currency)} />
+        <LineRow key={index} {...line} currency={currency} />
       ))}
       {shownLines.length < lines.length && (
         <Button
@@ -37,7 +42,7 @@ export function LineTable({ record: { lines, currency } }) {
         />
       )}
       <Column gap={4} style={styles.totals}>
-        {Object.entries(calculateTotals(lines)).map(renderTotal)}
+        {Object.entries(totals).map(renderTotal)}
       </Column>
     </RowGroup>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../../components';
 import { useTeam } from '../../../hooks/useTeam';
@@ -22,7 +23,7 @@ const APPEARANCE_BY_EVENT_TYPE = {
 };
 
 /** A document's events, newest first. */
-export function Timeline({ events }) {
+export const Timeline = memo(function Timeline({ events }) {
   const { t } = useTranslation();
   const { getMemberName } = useTeam();
 
@@ -44,4 +45,4 @@ export function Timeline({ events }) {
   }
 
   return <RowGroup title={t('sales.document.timeline')}>{events.map(renderEvent).reverse()}</RowGroup>;
-}
+});

@@ -73,7 +73,8 @@ function DraftForm({
 /**
  * Edits the draft that the route's `id` names, or starts one: a copy of `?copyOf=`, or `blankValues` for
  * `?clientId=`. A new draft, copied or not, also gets `freshValues`. Choosing a client clears the field
- * named `clientDependentField`.
+ * named `clientDependentField`. Saving renders the editor several times, so `renderFields` and
+ * `renderAccessory` should return memoized components.
  */
 export function DraftEditor({ type, blankValues, freshValues, ...formProps }) {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
 import { MAX_LINE_COUNT } from '@rovedesk/backend/domain/lines.js';
 import { queryRecentProducts } from '@rovedesk/backend/domain/queries/salesDocuments.js';
-import { useDeferredValue, useState } from 'react';
+import { useState, useTransition } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components';
 import { useToaster } from '../../../context/ToastProvider';
 import { useQuery } from '../../../hooks/useQuery';
 import { buildUndoAction } from '../../../utils/prompts';
+import { PREVIEW_LINE_COUNT } from '../document/LineTable';
 import { CollapsedLine } from './CollapsedLine';
 import { FieldArrayFrame } from './FieldArrayFrame';
 import { LineFields } from './LineFields';
-
-const FIRST_RENDER_LINE_COUNT = 12;
 
 export function buildBlankLine(taxPct = 0) {
   return { desc: '', qty: '1', unitPrice: '', taxPct: String(taxPct) };
@@ -24,8 +24,14 @@ export function LineEditor({ form }) {
   const { errors } = useFormState({ control: form.control, name: 'lines' });
   const { records: products } = useQuery(queryRecentProducts());
   const [openIndex, setOpenIndex] = useState(fields.length === 1 ? 0 : null);
-  // The lines below the first screenful mount in a background render, after the editor has opened.
-  const mountedLineCount = useDeferredValue(Infinity, FIRST_RENDER_LINE_COUNT);
+  // A long draft opens with its first lines only, which keeps the fields below them within reach.
+  const [hiddenIds, setHiddenIds] = useState(
+    () => new Set(fields.slice(PREVIEW_LINE_COUNT).map(({ id }) => id)),
+  );
+  const [isExpanding, startExpanding] = useTransition();
+  const isOpen = (index) => index === openIndex || Boolean(errors.lines?.[index]);
+  const isHidden = ({ id }, index) => hiddenIds.has(id) && !isOpen(index);
+  const firstHiddenIndex = fields.findIndex(isHidden);
 
   function addLine() {
     append(buildBlankLine(form.getValues('lines').at(-1)?.taxPct), {
@@ -54,7 +60,19 @@ export function LineEditor({ form }) {
   }
 
   function renderLine({ id }, index) {
-    if (index !== openIndex && !errors.lines?.[index]) {
+    if (index === firstHiddenIndex) {
+      return (
+        <Button
+          key={id}
+          variant="text"
+          label={t('sales.lines.showAll', { lineCount: fields.length })}
+          isLoading={isExpanding}
+          onPress={() => startExpanding(() => setHiddenIds(new Set()))}
+        />
+      );
+    }
+    if (isHidden({ id }, index)) return null;
+    if (!isOpen(index)) {
       return (
         <CollapsedLine key={id} {...form.getValues(`lines.${index}`)} index={index} onOpen={setOpenIndex} />
       );
@@ -82,7 +100,7 @@ export function LineEditor({ form }) {
       limitMessage={t('sales.lines.limit', { maxCount: MAX_LINE_COUNT })}
       onAdd={addLine}
     >
-      {fields.slice(0, mountedLineCount).map(renderLine)}
+      {fields.map(renderLine)}
     </FieldArrayFrame>
   );
 }

@@ -1,8 +1,8 @@
 import { matchesFilter } from '@rovedesk/backend/domain/text.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Column, IconButton, Row, TextField } from '../../../components';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useWorkspace } from '../../../hooks/useMember';
 import { formatMoney } from '../../../utils/format';
 import { FieldArrayCard } from './FieldArrayCard';
@@ -11,7 +11,6 @@ import { SuggestionPills } from './SuggestionPills';
 const AMOUNT_FIELDS = ['qty', 'unitPrice', 'taxPct'];
 const PRODUCT_FIELDS = ['desc', 'unitPrice', 'taxPct'];
 const MAX_SUGGESTION_COUNT = 6;
-const MAX_FONT_SCALE_FOR_ROW = 1.3;
 
 /** Offers matching products from earlier lines until this line has a price. */
 function ProductSuggestions({ form, linePath, products }) {
@@ -41,7 +40,7 @@ function ProductSuggestions({ form, linePath, products }) {
 
 export function LineFields({ form, index, products, onFocus, onMoveUp, onRemove }) {
   const { t } = useTranslation();
-  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_ROW;
+  const isStacked = useIsLargeText();
   const linePath = `lines.${index}`;
   const getFieldProps = (name) => ({
     form,

@@ -1,4 +1,5 @@
 import { addDays } from '@rovedesk/backend/domain/dates.js';
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField, TextField } from '../../../components';
@@ -11,28 +12,32 @@ import { LiveTotal } from './LiveTotal';
 
 const FIRST_DEFAULTS = { terms: '', taxPct: 0 };
 
+const PricedFields = memo(function PricedFields({ form, type, dateField, today }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ClientContactField form={form} />
+      <TextField form={form} name="title" label={t('sales.fields.title')} />
+      <LineEditor form={form} />
+      <DateField form={form} name={dateField} label={t(`sales.fields.${dateField}`)} minDate={today} />
+      <TextField
+        multiline
+        form={form}
+        name="terms"
+        label={t(`sales.${type}.terms`)}
+        hint={t('sales.editor.termsHint')}
+      />
+    </>
+  );
+});
+
 /** The editor of quotes and invoices. A new one's `dateField` is `defaultDayCount` days from today. */
 export function PricedDraftEditor({ type, dateField, defaultDayCount }) {
-  const { t } = useTranslation();
   const today = useToday();
   const [lastUsed, setLastUsed] = useDeviceValue(`salesDefaults:${type}`, FIRST_DEFAULTS);
 
-  function renderFields(form) {
-    return (
-      <>
-        <ClientContactField form={form} />
-        <TextField form={form} name="title" label={t('sales.fields.title')} />
-        <LineEditor form={form} />
-        <DateField form={form} name={dateField} label={t(`sales.fields.${dateField}`)} minDate={today} />
-        <TextField
-          multiline
-          form={form}
-          name="terms"
-          label={t(`sales.${type}.terms`)}
-          hint={t('sales.editor.termsHint')}
-        />
-      </>
-    );
+  function saveDefaults({ terms, lines: [{ taxPct }] }) {
+    if (terms !== lastUsed.terms || taxPct !== lastUsed.taxPct) setLastUsed({ terms, taxPct });
   }
 
   return (
@@ -41,9 +46,9 @@ export function PricedDraftEditor({ type, dateField, defaultDayCount }) {
       blankValues={{ contactId: null, lines: [buildBlankLine(lastUsed.taxPct)], terms: lastUsed.terms }}
       freshValues={{ [dateField]: addDays(today, defaultDayCount) }}
       clientDependentField="contactId"
-      renderFields={renderFields}
+      renderFields={(form) => <PricedFields form={form} type={type} dateField={dateField} today={today} />}
       renderAccessory={(form) => <LiveTotal form={form} />}
-      onQueued={({ terms, lines }) => setLastUsed({ terms, taxPct: lines[0].taxPct })}
+      onQueued={saveDefaults}
     />
   );
 }

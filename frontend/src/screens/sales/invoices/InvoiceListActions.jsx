@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, IconButton } from '../../../components';
 import { ExportInvoicesSheet } from './ExportInvoicesSheet';
 import { UnbilledTimeSheet } from './UnbilledTimeSheet';
 
-export function InvoiceListActions() {
+/** `openSheet` is `sources`, `time`, `export` or `null`. */
+export function InvoiceListActions({ openSheet, setOpenSheet }) {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const sources = [
     { id: 'time', icon: 'time-outline', onPress: () => setOpenSheet('time') },
@@ -25,12 +24,6 @@ export function InvoiceListActions() {
         icon="share-outline"
         label={t('sales.invoice.export')}
         onPress={() => setOpenSheet('export')}
-      />
-      <IconButton
-        variant="primary"
-        icon="add"
-        label={t('sales.invoice.new')}
-        onPress={() => setOpenSheet('sources')}
       />
       {openSheet === 'sources' && (
         <ActionSheet title={t('sales.invoice.new')} actions={sources} onClose={closeSheet} />

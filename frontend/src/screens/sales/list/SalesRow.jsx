@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, Row, Text } from '../../../components';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useWorkspace } from '../../../hooks/useMember';
 import { joinParts } from '../../../utils/format';
 import { describeRecord } from '../describeRecord';
@@ -10,9 +11,10 @@ import { listUnfinishedDeliveries } from '../document/DeliveryNotices';
 import { StatusBadge } from '../StatusBadge';
 
 export function RowHeading({ record, figure }) {
+  const isLargeText = useIsLargeText();
   return (
     <Row wrap align="flex-start">
-      <Column style={styles.names}>
+      <Column style={[styles.names, isLargeText && styles.fullWidth]}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {record.title}
         </Text>
@@ -48,5 +50,6 @@ export const SalesRow = memo(function SalesRow({ type, record, isSelected, onOpe
 const styles = StyleSheet.create({
   // A figure too wide for the rest of the row moves below the names instead of breaking between digits.
   names: { flexBasis: '55%', flexGrow: 1, flexShrink: 1 },
+  fullWidth: { flexBasis: '100%' },
   figure: { fontVariant: ['tabular-nums'] },
 });
