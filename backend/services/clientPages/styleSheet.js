@@ -9,7 +9,7 @@ header p, main { max-width: 44rem; margin: 0 auto; padding: 1rem; }
 main, section, form { display: grid; gap: 1rem; }
 section { padding: clamp(1rem, 4vw, 1.5rem); border: 1px solid ${colors.border}; border-radius: 1rem; background: ${colors.card}; }
 h1, h2, p, dl, dd { margin: 0; }
-h1 { font-size: 1.5rem; line-height: 1.25; }
+h1 { font-size: 1.5rem; line-height: 1.25; text-align: left; }
 h2 { font-size: 1.125rem; }
 dt, label, thead th, .overline { color: ${colors.textMuted}; font-size: 0.75rem; font-weight: 700; letter-spacing: 0.05em; text-transform: uppercase; }
 dl { display: grid; grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr)); gap: 0.75rem; }

@@ -71,7 +71,8 @@ export class MultiScriptDocument extends PdfDocument {
     const paragraphs = text.normalize().replace(/\n$/, '').split('\n');
     return paragraphs.flatMap((paragraph) => {
       const { lines, isRightToLeft } = layOutParagraph(paragraph, { width, ellipsis, fontStack, measureRun });
-      const offsetRatio = OFFSET_RATIOS_BY_ALIGNMENT[align ?? (isRightToLeft ? 'right' : 'left')];
+      const defaultAlignment = isRightToLeft && !ellipsis ? 'right' : 'left';
+      const offsetRatio = OFFSET_RATIOS_BY_ALIGNMENT[align ?? defaultAlignment];
       return lines.map((line) => {
         const runs = line.map((run) => ({ ...run, width: measureRun(run), features: getFeatures(run) }));
         return { runs, offset: offsetRatio * runs.reduce((freeWidth, run) => freeWidth - run.width, width) };

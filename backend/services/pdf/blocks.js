@@ -32,19 +32,19 @@ function getFontFeatures(text) {
   return /\d ?[x*] ?\d|[<>]/.test(text) ? { calt: false } : undefined;
 }
 
-function drawFlowingText(pdf, text, style, gapBelow) {
+function drawFlowingText(pdf, text, { align, ...style }, gapBelow) {
   const { left, width } = getContentBox(pdf);
   setTextStyle(pdf, style);
   const paragraphs = toPrintableText(text).split(/(?<=\n)/);
   for (const chunk of paragraphs.flatMap((paragraph) => paragraph.match(PARAGRAPH_CHUNK_PATTERN) ?? [])) {
-    pdf.text(chunk, left, pdf.y, { width, lineGap: 2, features: getFontFeatures(chunk) });
+    pdf.text(chunk, left, pdf.y, { width, align, lineGap: 2, features: getFontFeatures(chunk) });
   }
   pdf.y += gapBelow;
 }
 
 export function drawTitle(pdf, title, subtitle = '') {
   drawFlowingText(pdf, title, { font: 'bold', size: 20 }, 0);
-  drawFlowingText(pdf, subtitle, { size: 12, color: 'textSecondary' }, BLOCK_GAP);
+  drawFlowingText(pdf, subtitle, { size: 12, color: 'textSecondary', align: 'left' }, BLOCK_GAP);
 }
 
 /** A section heading, kept on the same page as the first lines below it. */
@@ -53,8 +53,8 @@ export function drawHeading(pdf, text) {
   drawFlowingText(pdf, text, { font: 'bold', size: 12, color: 'primary' }, 6);
 }
 
-/** `style` is that of setTextStyle. */
-export function drawParagraph(pdf, text, style) {
+/** `style` is that of setTextStyle. A right-to-left paragraph is aligned right. */
+export function drawParagraph(pdf, text, style = {}) {
   drawFlowingText(pdf, text, style, BLOCK_GAP);
 }
 

@@ -45,7 +45,7 @@ function drawPageFrame(pdf, { headerText, footerText, pageLabel }) {
   const { left, width } = getContentBox(pdf);
   const footerTop = pdf.page.height - 40;
   // With a `height`, pdfkit truncates the text instead of adding a page for it.
-  const singleLine = { height: 14, ellipsis: true, align: 'left' };
+  const singleLine = { height: 14, ellipsis: true };
 
   pdf.rect(0, 0, pdf.page.width, HEADER_HEIGHT).fill(colors.primary);
   pdf.rect(0, HEADER_HEIGHT, pdf.page.width, 3).fill(colors.accent);

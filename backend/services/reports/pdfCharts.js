@@ -1,5 +1,5 @@
 import { BRAND_COLORS as colors } from '../../domain/brand.js';
-import { drawHeading } from '../pdf/blocks.js';
+import { drawHeading, drawParagraph } from '../pdf/blocks.js';
 import { ensureSpace, getContentBox, setTextStyle } from '../pdf/document.js';
 
 // Like the blocks of the PDF layout, each chart starts at `pdf.y` and leaves `pdf.y` below itself.
@@ -53,7 +53,12 @@ function drawLegend(pdf, series) {
 }
 
 /** Draws a group of columns for each of `labels`. `series` are `{ label, color, values }`. */
-export function drawColumnChart(pdf, { title, labels, series }) {
+export function drawColumnChart(pdf, { title, labels, series, emptyText }) {
+  if (series.every(({ values }) => values.every((value) => value === 0))) {
+    drawHeading(pdf, title);
+    drawParagraph(pdf, emptyText);
+    return;
+  }
   ensureSpace(pdf, HEADING_HEIGHT + LEGEND_HEIGHT + PLOT_HEIGHT + 2 * LABEL_HEIGHT);
   drawHeading(pdf, title);
   if (series.length > 1) drawLegend(pdf, series);

@@ -66,6 +66,7 @@ function drawSummary(pdf, { kind, figures: { summary, previousSummary, carriedOv
 function drawTicketTrend(pdf, { kind, figures: { trend } }) {
   drawColumnChart(pdf, {
     title: 'Tickets opened and closed',
+    emptyText: 'No tickets were opened or closed in this period.',
     labels: trend.map(kind === 'qbr' ? formatMonthLabel : formatWeekLabel),
     series: [
       { label: 'Opened', color: 'primary', values: trend.map(({ openedCount }) => openedCount) },
@@ -91,6 +92,7 @@ function drawServiceTrends(pdf, { trend }) {
   const hours = trend.map(({ minutes }) => Number((minutes / 60).toFixed(1)));
   drawColumnChart(pdf, {
     title: 'Hours by month',
+    emptyText: 'No time was logged in these months.',
     labels: trend.map(formatMonthLabel),
     series: [{ color: 'primary', values: hours }],
   });

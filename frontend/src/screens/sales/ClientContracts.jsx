@@ -6,7 +6,7 @@ import { useWorkspace } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { describeRecord } from './describeRecord';
 import { RECORD_TYPES } from './recordTypes';
-import { StatusBadge } from './StatusBadge';
+import { describeStatus } from './StatusBadge';
 
 /** A client's contracts. Renders nothing for a role outside sales. */
 export function ClientContracts({ clientId }) {
@@ -35,7 +35,7 @@ export function ClientContracts({ clientId }) {
         tone="green"
         label={contract.title}
         hint={`${figure}\n${caption}`}
-        trailing={<StatusBadge status={contract.status} />}
+        badge={describeStatus(contract.status)}
         onPress={() => router.push(`/contracts/${contract.id}`)}
       />
     );

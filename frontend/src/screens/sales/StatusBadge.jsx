@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Badge } from '../../components';
 
 const TONES_BY_STATUS = {
@@ -16,8 +16,11 @@ const TONES_BY_STATUS = {
   overdue: 'red',
 };
 
-/** Shows the status of a sales record or of a signer. */
+/** Returns the Badge props for the status of a sales record or of a signer. */
+export function describeStatus(status) {
+  return { tone: TONES_BY_STATUS[status], label: t(`sales.statuses.${status}`) };
+}
+
 export function StatusBadge({ status }) {
-  const { t } = useTranslation();
-  return <Badge tone={TONES_BY_STATUS[status]} label={t(`sales.statuses.${status}`)} />;
+  return <Badge {...describeStatus(status)} />;
 }

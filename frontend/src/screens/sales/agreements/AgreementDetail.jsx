@@ -7,7 +7,7 @@ import { useToaster } from '../../../context/ToastProvider';
 import { formatDateTime } from '../../../utils/format';
 import { DocumentScreen } from '../document/DocumentScreen';
 import { SendSheet } from '../document/SendSheet';
-import { StatusBadge } from '../StatusBadge';
+import { describeStatus } from '../StatusBadge';
 import { TextSection } from '../TextSection';
 import { useOnlineAction } from '../useOnlineAction';
 
@@ -69,7 +69,7 @@ export function AgreementDetail({ record: agreement, onDeleted }) {
             leading={<Avatar name={name} />}
             label={name}
             hint={at ? `${email}\n${formatDateTime(at)}` : email}
-            trailing={(isOut || status !== 'pending') && <StatusBadge status={status} />}
+            badge={(isOut || status !== 'pending') && describeStatus(status)}
           />
         ))}
       </RowGroup>
