@@ -49,7 +49,9 @@ async function findAssetsToPrint(store, { assetId, clientId, fileIndex }) {
   if (assetId) return [await getAsset(store, assetId)];
   const offset = fileIndex * LABELS_PER_FILE;
   const query = { ...queryClientAssets({ clientId }), limit: offset + LABELS_PER_FILE };
-  return (await store.find(query, { select: ['label', 'name', 'clientName'] })).slice(offset);
+  return (await store.find(query, { select: ['label', 'name', 'model', 'serial', 'clientName'] })).slice(
+    offset,
+  );
 }
 
 export async function renderLabels({ store, workspace }, input) {

@@ -1,4 +1,5 @@
 import { buildLabelLink } from '../domain/assetLabels.js';
+import { findUnprintableText } from '../domain/pdfText.js';
 import { renderPdf, setTextStyle } from './pdf/document.js';
 
 // In points. `a4` is 3 x 8 labels of 63.5 x 33.9 mm; `letter` is 3 x 10 labels of 2.625 x 1 inch.
@@ -25,6 +26,11 @@ function drawQrCode(pdf, modules, left, top) {
   pdf.fill('black').restore();
 }
 
+/** Returns the first of `texts` that the PDF fonts can draw whole, or else the empty string. */
+function findPrintableText(texts) {
+  return texts.find((text) => text && !findUnprintableText(text)) ?? '';
+}
+
 function drawCaption(pdf, { asset, workspace }, { left, top, width }) {
   // The label is typed in when a code is damaged, so it shrinks and wraps instead of being truncated.
   const labelWidth = setTextStyle(pdf, { font: 'bold', size: MAX_LABEL_FONT_SIZE }).widthOfString(
@@ -35,15 +41,15 @@ function drawCaption(pdf, { asset, workspace }, { left, top, width }) {
     .fontSize(Math.max(fittingSize, MIN_LABEL_FONT_SIZE))
     .text(asset.label, left, top, { width, lineGap: -1 });
 
-  const singleLine = { width, height: 11, ellipsis: true };
-  setTextStyle(pdf, { size: 8 }).text(asset.name, left, top + 19, singleLine);
-  setTextStyle(pdf, { size: 7, color: 'textSecondary' }).text(asset.clientName, left, top + 30, singleLine);
-  setTextStyle(pdf, { font: 'bold', size: 7, color: 'primary' }).text(
-    workspace.name,
-    left,
-    top + 45,
-    singleLine,
-  );
+  const singleLine = { width, height: 11, ellipsis: true, align: 'left' };
+  const lines = [
+    { texts: [asset.name, asset.model, asset.serial], offset: 19, style: { size: 8 } },
+    { texts: [asset.clientName], offset: 30, style: { size: 7, color: 'textSecondary' } },
+    { texts: [workspace.name], offset: 45, style: { font: 'bold', size: 7, color: 'primary' } },
+  ];
+  for (const { texts, offset, style } of lines) {
+    setTextStyle(pdf, style).text(findPrintableText(texts), left, top + offset, singleLine);
+  }
 }
 
 /** Returns a PDF, as a Buffer, with one QR label per asset on label sheets of the format `paper`. */

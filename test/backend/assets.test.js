@@ -147,6 +147,22 @@ test('PDF syntax and markup in a name are printed as text', async () => {
   assert.ok(text.includes(name), text);
 });
 
+test('a Japanese name is printed', async () => {
+  await updateFirewall({ name: '受付のパソコン' });
+
+  const [text] = await renderLabelPages({ assetId: 'firewall' });
+
+  assert.match(text, /受付のパソコン/);
+});
+
+test("a name that no font covers is replaced by the asset's model", async () => {
+  await updateFirewall({ name: 'ኮምፒውተር', model: 'FortiGate 60F' });
+
+  const [text] = await renderLabelPages({ clientId: 'alder' });
+
+  assert.match(text, /ALD-7\s+FortiGate 60F\s+Alder Dental/);
+});
+
 for (const [paper, expectedCounts] of [
   ['a4', [24, 7]],
   ['letter', [30, 1]],

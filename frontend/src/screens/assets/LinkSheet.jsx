@@ -1,5 +1,6 @@
 import { subtractIds } from '@rovedesk/backend/domain/ticketChanges.js';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../components';
 import { useSession } from '../../context/session';
 import { useFilteredQuery } from '../../hooks/useFilteredQuery';
@@ -9,6 +10,7 @@ import { useFilteredQuery } from '../../hooks/useFilteredQuery';
  * calls `onChange({ addedIds, removedIds })`.
  */
 export function LinkSheet({ title, buildQuery, clientId, linkedIds, describeRecord, onChange, onClose }) {
+  const { t } = useTranslation();
   const { recordCache } = useSession();
   const [filter, setFilter] = useState('');
   // A link that a colleague adds while the sheet is open must not count as removed.
@@ -38,6 +40,11 @@ export function LinkSheet({ title, buildQuery, clientId, linkedIds, describeReco
       }))}
       value={initialIds}
       status={status}
+      empty={{
+        icon: 'link',
+        title: t('assets.nothingToLink'),
+        message: clientId && t('assets.searchOtherClients'),
+      }}
       onSearch={setFilter}
       onSelect={handleSelect}
       onClose={onClose}

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   Column,
@@ -11,6 +12,7 @@ import {
   RowGroup,
   Text,
 } from '../../components';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatDate, formatNumber, joinParts } from '../../utils/format';
 import { TYPE_APPEARANCE } from './typeAppearance';
@@ -18,13 +20,14 @@ import { TYPE_APPEARANCE } from './typeAppearance';
 const SAMPLE_ROW_COUNT = 3;
 
 function CountCard({ label, count, color }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card
       accessible
       role="group"
       aria-label={`${label}: ${count}`}
       gap={0}
-      style={{ flex: 1, paddingHorizontal: 12 }}
+      style={[styles.countCard, isLargeText && styles.wideCountCard]}
     >
       <Text variant="figure" color={count > 0 ? color : 'textMuted'} numberOfLines={1} adjustsFontSizeToFit>
         {formatNumber(count)}
@@ -57,7 +60,7 @@ function Report({ notice, newLabel, newCount, storedCount, errors, children }) {
   const header = (
     <Column gap={16}>
       {notice}
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <CountCard label={newLabel} count={newCount} color="green" />
         <CountCard label={t('imports.counts.stored')} count={storedCount} color="text" />
         <CountCard label={t('imports.counts.errors')} count={errorRowCount} color="red" />
@@ -160,3 +163,8 @@ export function ImportResult({ type, result: { addedCount, storedCount, errors, 
     </Report>
   );
 }
+
+const styles = StyleSheet.create({
+  countCard: { flex: 1, paddingHorizontal: 12 },
+  wideCountCard: { minWidth: '40%' },
+});

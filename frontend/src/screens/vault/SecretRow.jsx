@@ -70,7 +70,7 @@ export function SecretRow({ entry, field }) {
 const styles = StyleSheet.create({
   secret: {
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-    fontSize: 17,
+    fontSize: 16,
     lineHeight: 24,
   },
 });
