@@ -1,6 +1,7 @@
 import { Children, Fragment } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Divider, Switch } from 'react-native-paper';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import { Icon, IconTile } from './Icon';
@@ -11,9 +12,9 @@ import { Touchable } from './Touchable';
 /** A card of rows under an optional `title`. `action` sits at the right of the title. */
 export function RowGroup({ title, action, footer, children }) {
   return (
-    <Column gap={action ? 2 : 8}>
+    <Column gap={8}>
       {Boolean(title) && (
-        <Row wrap justify="space-between">
+        <Row wrap justify="space-between" style={action && styles.titleWithAction}>
           <GroupHeading>{title}</GroupHeading>
           {action}
         </Row>
@@ -52,17 +53,18 @@ export function ListRow({
   labelLines = 2,
   ...props
 }) {
+  const lineFactor = useIsLargeText() ? 2 : 1;
   const Container = onPress ? Touchable : View;
   return (
     <Container {...props} {...(onPress && { onPress })} style={styles.row}>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <Row grow wrap gap={2} style={styles.content}>
         <Column grow gap={1} style={styles.text}>
-          <Text numberOfLines={labelLines} style={styles.label}>
+          <Text numberOfLines={labelLines * lineFactor} style={styles.label}>
             {label}
           </Text>
           {Boolean(hint) && (
-            <Text variant="caption" color="textMuted" numberOfLines={3}>
+            <Text variant="caption" color="textMuted" numberOfLines={3 * lineFactor}>
               {hint}
             </Text>
           )}
@@ -106,6 +108,7 @@ export function SwitchRow({ value, onChange, disabled, ...props }) {
 
 const styles = StyleSheet.create({
   caption: { paddingHorizontal: 4 },
+  titleWithAction: { marginBottom: -6 },
   group: { padding: 0 },
   row: {
     minHeight: 56,

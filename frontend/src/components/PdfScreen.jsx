@@ -16,6 +16,7 @@ export function PdfScreen({ title, subtitle, command, input }) {
   const sharePdf = () => shareFile({ ...file, mime: 'application/pdf' }).catch(toaster.showError);
   return (
     <Screen
+      isWide
       isScrollable={false}
       title={title}
       subtitle={subtitle}

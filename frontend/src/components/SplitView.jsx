@@ -17,7 +17,10 @@ export function useSplitSelection(detailPath) {
   return { selectedId: isTablet ? selectedId : null, openRecord, clearSelection: () => setSelectedId(null) };
 }
 
-/** Shows `children` alone on a phone, and beside `detail` on a tablet. `placeholder` is EmptyState props. */
+/**
+ * Shows `children` alone on a phone, and beside `detail` on a tablet. `placeholder` is EmptyState props, or
+ * `false` when the list has nothing to choose.
+ */
 export function SplitView({ detail, placeholder, children }) {
   const styles = useStyles();
   const isTablet = useIsTablet();
@@ -30,7 +33,7 @@ export function SplitView({ detail, placeholder, children }) {
       {isTablet && (
         <View style={[styles.pane, !detail && styles.placeholder]}>
           <ScreenFrameContext value={detailFrame}>
-            {detail || <EmptyState {...placeholder} />}
+            {detail || (placeholder && <EmptyState {...placeholder} />)}
           </ScreenFrameContext>
         </View>
       )}

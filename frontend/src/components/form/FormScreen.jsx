@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useDialogs } from '../../context/DialogProvider';
 import { getDiscardPrompt } from '../../hooks/useSchemaForm';
@@ -25,20 +25,16 @@ export function FormScreen({
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const { isDirty } = useFormState({ control: form.control });
-  const [saved, setSaved] = useState(null);
-  const handleSaved = useEffectEvent(onSaved);
+  // A ref, so that leaving needs no further render of the form.
+  const savedRef = useRef(null);
 
-  usePreventRemove(isDirty && !saved && !isAutosaved, async ({ data }) => {
-    if (await dialogs.confirm(getDiscardPrompt())) navigation.dispatch(data.action);
+  usePreventRemove(isDirty && !isAutosaved, async ({ data }) => {
+    if (savedRef.current || (await dialogs.confirm(getDiscardPrompt()))) navigation.dispatch(data.action);
   });
 
-  // Navigation waits for the render in which the guard above is off.
-  useEffect(() => {
-    if (saved) handleSaved(saved.result);
-  }, [saved]);
-
   async function handleSubmit(values) {
-    if (!saved) setSaved({ result: await onSubmit(values) });
+    savedRef.current ??= { result: await onSubmit(values) };
+    if (navigation.isFocused()) onSaved(savedRef.current.result);
   }
 
   return (
