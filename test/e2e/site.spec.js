@@ -20,6 +20,8 @@ test('a client and its contact made offline show at once and reach the server', 
   await page.getByRole('textbox', { name: 'Name' }).fill('Birch Legal');
   await page.getByRole('textbox', { name: 'Mail domains' }).fill('Birch.example');
   await getButton(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Birch Legal' })).toBeVisible();
+  await expect(getVisibleText(page, /^No tickets/)).toBeVisible();
   await getButton(page, 'New contact').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Kim Osei');
   await page.getByRole('textbox', { name: 'Phone' }).fill('202 555 0121');

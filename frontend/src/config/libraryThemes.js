@@ -1,7 +1,15 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
-const fonts = configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } });
+const systemFonts = configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } });
+
+// The date and time pickers draw their days, titles and buttons in these. A line of 24 makes a 44 px button.
+const fonts = {
+  ...systemFonts,
+  bodySmall: { ...systemFonts.bodySmall, fontSize: 15, lineHeight: 20 },
+  labelMedium: { ...systemFonts.labelMedium, fontSize: 15, lineHeight: 20, fontWeight: '700' },
+  labelLarge: { ...systemFonts.labelLarge, fontSize: 15, lineHeight: 24, fontWeight: '700' },
+};
 
 export function buildPaperTheme({ isDark, colors }) {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;

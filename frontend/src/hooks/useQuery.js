@@ -1,4 +1,5 @@
 import { evaluateQuery } from '@rovedesk/backend/domain/queries/evaluateQuery.js';
+import { listParentPaths } from '@rovedesk/backend/domain/queries/listParentPaths.js';
 import { hasPermission } from '@rovedesk/backend/domain/roles.js';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
@@ -31,6 +32,13 @@ function useCachedRecords(query) {
   return useStore(recordCache.store, selectRecords);
 }
 
+// The server has nothing that belongs to a record which exists only in the outbox.
+function useHasPendingParent(query) {
+  const { recordCache } = useSession();
+  const parentPaths = query ? listParentPaths(query) : [];
+  return useStore(recordCache.store, () => parentPaths.some((path) => recordCache.getRecord(path)?.pending));
+}
+
 /**
  * Serves a catalogue query from the cache, then live; `null` gives no records. `loadMore` doubles the
  * limit, so the documents read stay proportional to the rows seen.
@@ -47,7 +55,8 @@ export function useQuery(query) {
   const records = useCachedRecords(pagedQuery);
   const listener = useListener(pagedQuery);
   const hasMore = (listener.resultCount ?? records.length) >= limit && limit < MAX_LIMIT;
-  const status = records.length > 0 ? 'ready' : listener.status;
+  const hasPendingParent = useHasPendingParent(pagedQuery);
+  const status = records.length > 0 || hasPendingParent ? 'ready' : listener.status;
 
   function loadMore() {
     if (hasMore) setPaging({ key, limit: Math.min(limit * 2, MAX_LIMIT) });

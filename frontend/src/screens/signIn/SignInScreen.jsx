@@ -36,7 +36,9 @@ export function SignInScreen({ notice }) {
         <Text role="heading" variant="display" color="onHeader">
           {t('common.appName')}
         </Text>
-        <Text color="onHeaderMuted">{t('signIn.tagline')}</Text>
+        <Text color="onHeaderMuted" style={styles.tagline}>
+          {t('signIn.tagline')}
+        </Text>
       </View>
       <View style={[styles.body, { paddingBottom: insets.bottom + GUTTER }]}>
         <Card gap={16} style={styles.card}>
@@ -70,6 +72,7 @@ const useStyles = defineStyles(({ colors }) => ({
     borderBottomColor: colors.accent,
     backgroundColor: colors.header,
   },
+  tagline: { textAlign: 'center' },
   body: { alignItems: 'center', marginTop: -36, paddingHorizontal: GUTTER },
   card: { width: '100%', maxWidth: 440, padding: 20, borderRadius: 20 },
 }));
