@@ -78,8 +78,8 @@ export async function seedHr(demo) {
   const today = getZonedDate(now, workspace.timeZone);
   for (const [index, { memberKey, status, ...request }] of listTimeOffRequests(today).entries()) {
     const requestId = `time-off-${index + 1}`;
-    const requestedAt =
-      Math.min(Date.parse(request.from) - 7 * DAY_MS, now - DAY_MS) - index * 47 * MINUTE_MS;
+    const requestedOn = request.from > today ? addDays(today, -1) : addDays(request.from, -7);
+    const requestedAt = toInstant(requestedOn, '09:30', workspace.timeZone) + index * 47 * MINUTE_MS;
     await demo.run(memberKey, timeOffCommands.request, { ...request, requestId }, { now: requestedAt });
     if (status)
       await demo.run(

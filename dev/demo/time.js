@@ -12,6 +12,15 @@ import { addTimeEntry } from '@rovedesk/backend/services/timeEntries.js';
 
 const MEMBER_KEYS = ['tech', 'tech2', 'lead'];
 
+// Logged today for each member, so that Home and the day view are filled at night and at weekends too.
+const TYPED_ENTRIES = [
+  { memberKey: 'owner', minutes: 30, note: 'Called the client to agree next steps.' },
+  { memberKey: 'lead', minutes: 20, note: 'Checked progress and updated the client.' },
+  { memberKey: 'tech', minutes: 45, note: 'Picked up on call. Applied a workaround.' },
+  { memberKey: 'tech2', minutes: 15, note: 'Checked that the fix has held.' },
+  { memberKey: 'sales', minutes: 25, note: 'Priced the replacement parts.' },
+];
+
 // Each block is a start, an end, a work type and a note. A block with `isInternal` has no ticket.
 const DAY_PLANS = [
   [
@@ -48,6 +57,22 @@ function listEntries({ dates, tickets, timeZone, offset }) {
   );
 }
 
+function addTypedEntries(demo, tickets, now) {
+  return demo.transact(async (context) => {
+    for (const [index, { memberKey, minutes, note }] of TYPED_ENTRIES.entries()) {
+      const entry = {
+        id: `time-typed-${memberKey}`,
+        ticketId: tickets[index].id,
+        period: { start: now, minutes },
+        workType: 'Remote support',
+        billable: true,
+        note,
+      };
+      await addTimeEntry({ ...context, member: demo.members[memberKey] }, entry);
+    }
+  });
+}
+
 /** Fills last week and this one. Last week is approved for one technician and waits for the others. */
 export async function seedTime(demo) {
   const now = Date.now();
@@ -66,8 +91,10 @@ export async function seedTime(demo) {
     await demo.transact(async (context) => {
       for (const entry of entries) await addTimeEntry({ ...context, member: demo.members[memberKey] }, entry);
     });
-    await demo.run(memberKey, timesheetCommands.submit, { weekStart });
+    const submittedAt = toInstant(addDays(weekStart, 4), `17:${offset}5`, timeZone);
+    await demo.run(memberKey, timesheetCommands.submit, { weekStart }, { now: submittedAt });
   }
+  await addTypedEntries(demo, tickets, now);
 
   const memberId = demo.members.tech.id;
   const { minutes } = await demo.get(getTimesheetPath(memberId, weekStart));
