@@ -67,7 +67,15 @@ test('a timer that ran offline is saved without stopping a later one from anothe
   assert.equal((await getRunningTimer()).entryId, 'tablet');
 });
 
-test('a timer left on over a weekend stops, and can be corrected to 42 minutes', async () => {
+test('a timer left on over a weekend stops, and is saved before any correction', async () => {
+  await startTimer('first', getFridayInstant('16:00'));
+  await stopTimer('first', Date.parse('2026-06-08T09:00Z'));
+
+  assert.deepEqual(await listMinutes(), [['first', 65 * 60]]);
+  assert.equal(await getRunningTimer(), null);
+});
+
+test('a timer left on over a weekend can be corrected to 42 minutes', async () => {
   await startTimer('first', getFridayInstant('16:00'));
   await stopTimer('first', Date.parse('2026-06-08T09:00Z'));
   const period = { start: getFridayInstant('16:00'), end: getFridayInstant('16:40') };

@@ -3,10 +3,12 @@ import { createAlerts } from '../../backend/services/alerts.js';
 import { receiveMail } from '../../backend/services/inbound/receiveMail.js';
 import { PUSH_RELAY_URL } from '../../dev/standIns/serverPush.js';
 import { buildRawMail } from '../support/buildMail.js';
+import { openPath } from '../support/device.js';
 import { expect, getVisibleText, test, waitForMails } from './fixtures.js';
 import { getButton } from './locators.js';
 
 const PUSH_TIMEOUT = { timeout: 45_000 };
+const FIRESTORE_URL_PATTERN = '**/google.firestore.v1.Firestore/**';
 const FIRST_MAIL_ID = 'first@alder.example';
 
 const getNotification = (page) => page.getByRole('region', { name: 'Notification' });
@@ -118,11 +120,17 @@ test('a tap after the listener has dropped opens the ticket with its new mail', 
   openApp,
 }) => {
   const { page, goOffline, goOnline, ticketId } = await openLeadDevice({ workspace, openApp });
+  await openPath(page, `/tickets/${ticketId}`);
+  await expect(getVisibleText(page, 'The scanner at reception')).toBeVisible();
+  await openPath(page, '/more');
   await goOffline();
+  await page.route(FIRESTORE_URL_PATTERN, (route) => route.abort());
   await deliverClientReply(workspace, 'Now it is smoking.');
   await goOnline();
+  await expect(getNotification(page)).toContainText('Now it is smoking.', PUSH_TIMEOUT);
+  await page.unroute(FIRESTORE_URL_PATTERN);
 
-  await getNotification(page).getByText('Now it is smoking.').click(PUSH_TIMEOUT);
+  await getNotification(page).getByText('Now it is smoking.').click();
 
   await expect(page).toHaveURL(`/tickets/${ticketId}`);
   await expect(getNotification(page)).toBeHidden();

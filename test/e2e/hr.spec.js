@@ -19,7 +19,7 @@ test('leave picked as 10 March in Los Angeles is approved as 10 March in Aucklan
   await expect(getButtonContaining(page, `Mar 10, ${year} Requested`)).toBeVisible();
 
   const { page: adminPage } = await openApp('admin', '/hr?tab=approvals', { timezoneId: 'Pacific/Auckland' });
-  await getButtonContaining(adminPage, `Tess Turner Mar 10, ${year}`).click();
+  await getButtonContaining(adminPage, `Tess Turner Requested Mar 10, ${year}`).click();
   await expect(getVisibleText(adminPage, 'Tom Tanaka')).toBeVisible();
   await getButton(adminPage, /^Approve$/).click();
   await getButtonContaining(adminPage, 'Approve time off').click();

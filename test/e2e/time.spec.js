@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { describeSeenTickets, ticketCommands } from '../../backend/domain/commands/tickets.js';
 import { timerCommands } from '../../backend/domain/commands/time.js';
 import { getZonedDate, MINUTE_MS } from '../../backend/domain/dates.js';
-import { changeTicket } from '../../backend/services/tickets.js';
 import { addEntry, seedTimeFixtures, WORK_TYPE } from '../support/timeFixtures.js';
 import { expect, getVisibleText, test } from './fixtures.js';
 import { getButton } from './locators.js';
@@ -85,10 +85,13 @@ test('a timer on a ticket that a colleague closed can be stopped from Home', asy
   workspace,
   openApp,
 }) => {
-  await startTimer(await seedTimeFixtures(workspace), Date.now() - 25 * MINUTE_MS);
-  const ticket = await workspace.get('tickets/printer');
-  await workspace.transact((context) => changeTicket(context, ticket, { status: 'closed' }));
+  await seedTimeFixtures(workspace, { assigneeId: workspace.members.tech.id });
+  await startTimer(workspace, Date.now() - 25 * MINUTE_MS);
   const { page } = await openApp('tech', '/home');
+  await expect(getButton(page, /^My open tickets.* 1$/)).toBeVisible();
+  const seenTickets = describeSeenTickets([await workspace.get('tickets/printer')]);
+  await workspace.run('tech2', ticketCommands.setStatus, { ...seenTickets, status: 'closed' });
+  await expect(getButton(page, /^My open tickets.* 0$/)).toBeVisible();
 
   await getButton(page, 'Stop timer').click();
 

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, IconTile, Row, Text, UnreadDot } from '../../components';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getAlertTypeLabel } from '../../services/alerts/alertDelivery';
 import { formatListTime } from '../../utils/format';
 
@@ -13,10 +14,12 @@ export const AlertRow = memo(function AlertRow({ alert, onPress }) {
   const { t } = useTranslation();
   const { icon, tone } = ALERT_TYPES[alert.type] ?? UNKNOWN_TYPE;
   const isUnread = alert.readAt === null;
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 4 : 2;
 
   return (
     <Card gap={12} onPress={() => onPress(alert)} style={styles.card}>
-      <IconTile name={icon} tone={isUnread ? tone : 'grey'} size={40} />
+      {!isLargeText && <IconTile name={icon} tone={isUnread ? tone : 'grey'} size={40} />}
       <Column grow gap={2}>
         <Row gap={6}>
           <Row grow wrap gap={6}>
@@ -30,11 +33,11 @@ export const AlertRow = memo(function AlertRow({ alert, onPress }) {
           </Text>
           {isUnread && <UnreadDot label={t('alerts.unread')} />}
         </Row>
-        <Text variant={isUnread ? 'bodyStrong' : 'body'} numberOfLines={2}>
+        <Text variant={isUnread ? 'bodyStrong' : 'body'} numberOfLines={maxLineCount}>
           {alert.title}
         </Text>
         {Boolean(alert.body) && (
-          <Text variant="small" color="textSecondary" numberOfLines={2}>
+          <Text variant="small" color="textSecondary" numberOfLines={maxLineCount}>
             {alert.body}
           </Text>
         )}

@@ -47,7 +47,7 @@ export function FavouritesCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 4 },
+  card: { flexGrow: 1, paddingTop: 4 },
   edit: { marginRight: -8 },
   favourite: { width: '25%', alignItems: 'center', gap: 6, paddingVertical: 6 },
   label: { textAlign: 'center' },

@@ -2,9 +2,10 @@ import { MINUTE_MS } from '@rovedesk/backend/domain/dates.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Card, Column, Icon, Pill, Row, Screen, Text } from '../../components';
 import { LIST_GAP } from '../../config/theme';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useMember } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
 import { formatDate } from '../../utils/format';
@@ -21,8 +22,8 @@ function Greeting() {
   const statusLabel = t(`availability.${member.status}`);
 
   return (
-    <Row>
-      <Column grow>
+    <Row wrap justify="space-between">
+      <Column style={styles.greeting}>
         <Text variant="title" numberOfLines={2}>
           {t('home.greeting', { name: member.name.split(' ')[0] })}
         </Text>
@@ -45,8 +46,9 @@ function Greeting() {
 export function HomeScreen() {
   const { t } = useTranslation();
   const cards = getHomeCards(useMember());
+  const cellStyle = useIsTablet() ? styles.halfWidthCell : styles.fullWidthCell;
   return (
-    <Screen header={<HomeHeader />}>
+    <Screen isWide header={<HomeHeader />}>
       <Greeting />
       <Column gap={LIST_GAP}>
         <Card gap={10} onPress={() => router.navigate('/search')} style={styles.searchBar}>
@@ -56,9 +58,13 @@ export function HomeScreen() {
           </Text>
         </Card>
         <SuppressionNotice />
-        {cards.map(({ id, Component }) => (
-          <Component key={id} />
-        ))}
+        <Row wrap gap={LIST_GAP} align="stretch">
+          {cards.map(({ id, Component }) => (
+            <View key={id} style={cellStyle}>
+              <Component />
+            </View>
+          ))}
+        </Row>
         <Button
           variant="text"
           icon="swap-vertical"
@@ -71,6 +77,9 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  greeting: { flexShrink: 1 },
+  fullWidthCell: { width: '100%' },
+  halfWidthCell: { flexGrow: 1, flexBasis: '45%' },
   searchBar: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12, borderRadius: 12 },
   searchLabel: { flex: 1 },
 });

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { Card, Icon, IconTile, Row, Text } from '../../components';
+import { Card, Icon, IconTile, Row, Spinner, Text } from '../../components';
 
 export function SummaryContent({ icon, tone, label, hint, children }) {
   return (
@@ -26,11 +25,11 @@ export function SummaryCard({ path, status = 'ready', figure, hint, ...summaryPr
   const { t } = useTranslation();
   const isReady = status === 'ready';
   return (
-    <Card onPress={() => router.navigate(path)}>
+    <Card onPress={() => router.navigate(path)} style={styles.card}>
       <Row>
         <SummaryContent {...summaryProps} hint={isReady ? hint : t(`home.statuses.${status}`)}>
           {isReady && figure !== undefined && <Text variant="figure">{figure}</Text>}
-          {status === 'loading' && <ActivityIndicator size={20} aria-label={t('common.loading')} />}
+          {status === 'loading' && <Spinner aria-label={t('common.loading')} />}
         </SummaryContent>
         <Icon name="chevron-forward" size={18} color="textMuted" />
       </Row>
@@ -39,6 +38,7 @@ export function SummaryCard({ path, status = 'ready', figure, hint, ...summaryPr
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
   content: { columnGap: 12 },
   // With large text, the figure wraps to its own line instead of squeezing the label.
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },

@@ -67,6 +67,6 @@ export function TodayHoursCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, flexDirection: 'row' },
 });

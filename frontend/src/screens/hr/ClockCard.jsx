@@ -13,7 +13,9 @@ import { formatDateTime, formatDuration } from '../../utils/format';
 function Total({ label, minutes }) {
   return (
     <Column grow>
-      <Text variant="figure">{formatDuration(minutes)}</Text>
+      <Text variant="figure" maxFontSizeMultiplier={1.4}>
+        {formatDuration(minutes)}
+      </Text>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>

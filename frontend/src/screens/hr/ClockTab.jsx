@@ -1,8 +1,9 @@
 import { queryOpenShifts, queryOwnShifts } from '@rovedesk/backend/domain/queries/hr.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Column, GroupHeading, ListRow, RowGroup } from '../../components';
-import { useMember } from '../../hooks/useMember';
+import { Avatar, Column, GroupHeading, ListRow, RowGroup, Screen } from '../../components';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useMember, usePermission } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useTeam } from '../../hooks/useTeam';
 import { formatListTime } from '../../utils/format';
@@ -33,11 +34,27 @@ function ClockedInTeammates() {
   );
 }
 
+const useOwnShifts = () => useQuery(queryOwnShifts({ memberId: useMember().id }));
+
+/** On a tablet the shifts sit beside ClockTab instead of under it. */
+export function OwnShiftsPane() {
+  const { t } = useTranslation();
+  const result = useOwnShifts();
+  return (
+    <Screen isScrollable={false} title={t('hr.shifts.mine')}>
+      <ShiftList isEditable result={result} />
+    </Screen>
+  );
+}
+
 export function ClockTab() {
   const { t } = useTranslation();
   const { id: memberId } = useMember();
-  const result = useQuery(queryOwnShifts({ memberId }));
-  const header = (
+  const isTablet = useIsTablet();
+  const canReadTimesheets = usePermission('time.readAll');
+  const canApprove = usePermission('workspace.manage');
+  const result = useOwnShifts();
+  const header = result.status !== 'loading' && (
     <Column gap={16}>
       <ClockCard shifts={result.records} />
       <RowGroup>
@@ -53,10 +70,18 @@ export function ClockTab() {
           label={t('hr.reviews.mine')}
           onPress={() => router.push(`/person/${memberId}`)}
         />
+        {canReadTimesheets && !canApprove && (
+          <ListRow
+            icon="time"
+            tone="green"
+            label={t('time.timesheets.title')}
+            onPress={() => router.push('/timesheets')}
+          />
+        )}
       </RowGroup>
       <ClockedInTeammates />
-      <GroupHeading>{t('hr.shifts.mine')}</GroupHeading>
+      {!isTablet && <GroupHeading>{t('hr.shifts.mine')}</GroupHeading>}
     </Column>
   );
-  return <ShiftList isEditable result={result} header={result.status !== 'loading' && header} />;
+  return isTablet ? header : <ShiftList isEditable result={result} header={header} />;
 }

@@ -1,7 +1,7 @@
 import { countShiftMinutes, MAX_SHIFT_MS } from '@rovedesk/backend/domain/shifts.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Column, RecordList, Row, Text } from '../../components';
+import { Badge, Card, RecordList, Row, Text } from '../../components';
 import { formatDate, formatDateTime, formatDuration, formatTime, toDeviceDate } from '../../utils/format';
 import { ShiftSheet } from './ShiftSheet';
 
@@ -14,23 +14,23 @@ function formatShiftTimes({ start, end }) {
 function ShiftRow({ shift, onPress }) {
   const { t } = useTranslation();
   return (
-    <Card onPress={onPress}>
-      <Row>
-        <Column grow>
-          <Text variant="bodyStrong">{formatDate(shift.start, 'day')}</Text>
-          <Text variant="small" color="textSecondary">
-            {formatShiftTimes(shift)}
+    <Card gap={2} onPress={onPress}>
+      <Row wrap gap={4} justify="space-between">
+        <Text variant="bodyStrong">{formatDate(shift.start, 'day')}</Text>
+        {shift.end === null ? (
+          <Badge tone="green" label={t('hr.shifts.inProgress')} />
+        ) : (
+          <Text variant="bodyStrong" color="primary">
+            {formatDuration(countShiftMinutes(shift))}
           </Text>
-        </Column>
-        <Column align="flex-end" gap={2}>
-          {shift.end === null ? (
-            <Badge tone="green" label={t('hr.shifts.inProgress')} />
-          ) : (
-            <Text variant="bodyStrong">{formatDuration(countShiftMinutes(shift))}</Text>
-          )}
-          {shift.end > shift.start + MAX_SHIFT_MS && <Badge tone="amber" label={t('hr.shifts.tooLong')} />}
-          {shift.correctedAt !== null && <Badge label={t('hr.shifts.corrected')} />}
-        </Column>
+        )}
+      </Row>
+      <Row wrap gap={4} justify="space-between">
+        <Text variant="small" color="textSecondary">
+          {formatShiftTimes(shift)}
+        </Text>
+        {shift.end > shift.start + MAX_SHIFT_MS && <Badge tone="amber" label={t('hr.shifts.tooLong')} />}
+        {shift.correctedAt !== null && <Badge label={t('hr.shifts.corrected')} />}
       </Row>
     </Card>
   );

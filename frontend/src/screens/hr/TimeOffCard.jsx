@@ -1,6 +1,7 @@
 import { countWorkingDays } from '@rovedesk/backend/domain/timeOff.js';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, Card, Column, Icon, IconTile, Row, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Avatar, Badge, Card, Column, IconTile, Row, Text } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
 import { formatDateRange } from '../../utils/format';
 import { TIME_OFF_ICONS, TIME_OFF_STATUS_TONES } from './timeOffAppearance';
@@ -12,11 +13,11 @@ function StatusBadge({ request: { status, pending } }) {
 }
 
 /** `memberName` is given where the request may be someone else's. */
-export function TimeOffCard({ request, memberName, onPress }) {
+export function TimeOffCard({ request, memberName, isSelected, onPress }) {
   const { t } = useTranslation();
   const count = countWorkingDays(request, useWorkspace());
   return (
-    <Card onPress={onPress}>
+    <Card isSelected={isSelected} onPress={onPress}>
       <Row gap={12}>
         {memberName ? (
           <Avatar size={40} name={memberName} />
@@ -24,17 +25,20 @@ export function TimeOffCard({ request, memberName, onPress }) {
           <IconTile size={40} name={TIME_OFF_ICONS[request.type]} />
         )}
         <Column grow gap={3}>
-          {Boolean(memberName) && <Text variant="bodyStrong">{memberName}</Text>}
-          <Text variant={memberName ? 'body' : 'bodyStrong'}>{formatDateRange(request)}</Text>
-          <Row wrap gap={6}>
-            <StatusBadge request={request} />
-            <Text variant="small" color="textSecondary">
-              {t(`hr.timeOff.types.${request.type}`)} · {t('hr.timeOff.workingDays', { count })}
+          <Row wrap gap={4} justify="space-between">
+            <Text variant="bodyStrong" style={styles.title}>
+              {memberName ?? formatDateRange(request)}
             </Text>
+            <StatusBadge request={request} />
           </Row>
+          {Boolean(memberName) && <Text>{formatDateRange(request)}</Text>}
+          <Text variant="small" color="textSecondary">
+            {t(`hr.timeOff.types.${request.type}`)} · {t('hr.timeOff.workingDays', { count })}
+          </Text>
         </Column>
-        {onPress && <Icon name="chevron-forward" size={18} color="textMuted" />}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });

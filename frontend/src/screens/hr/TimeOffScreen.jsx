@@ -3,14 +3,14 @@ import { timeOffCommands } from '@rovedesk/backend/domain/commands/timeOff.js';
 import { canCancelTimeOff, hasTakenDays } from '@rovedesk/backend/domain/timeOff.js';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Screen, StateScreen, Text } from '../../components';
+import { Button, Card, FailedItemNotice, Screen, StateScreen, Text } from '../../components';
 import { useDialogs } from '../../context/DialogProvider';
 import { useCommands } from '../../hooks/useCommands';
 import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { useTeam } from '../../hooks/useTeam';
-import { formatDateTime } from '../../utils/format';
 import { useToday } from '../../hooks/useToday';
+import { formatDateTime } from '../../utils/format';
 import { AbsenceGroup } from './AbsenceGroup';
 import { DecisionBar } from './DecisionBar';
 import { TimeOffCard } from './TimeOffCard';
@@ -48,9 +48,8 @@ function CancelButton({ request, today }) {
   return <Button variant="danger" label={label} onPress={cancelRequest} />;
 }
 
-export function TimeOffScreen() {
+export function TimeOffDetail({ id }) {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams();
   const member = useMember();
   const today = useToday();
   const { getMemberName } = useTeam();
@@ -61,6 +60,7 @@ export function TimeOffScreen() {
   const canDecide = status === 'requested' && canDecideFor(member, memberId);
   return (
     <Screen title={t('hr.tabs.timeOff')} footer={canDecide && <DecisionBar requestId={request.id} />}>
+      {request.pending?.state === 'failed' && <FailedItemNotice pending={request.pending} />}
       <TimeOffCard request={request} memberName={getMemberName(memberId)} />
       <HistoryCard
         title={t('hr.timeOff.history.requested', { name: getMemberName(memberId) })}
@@ -82,4 +82,8 @@ export function TimeOffScreen() {
       )}
     </Screen>
   );
+}
+
+export function TimeOffScreen() {
+  return <TimeOffDetail id={useLocalSearchParams().id} />;
 }

@@ -2,16 +2,16 @@ import { addDays } from '@rovedesk/backend/domain/dates.js';
 import { queryOwnTimeOff } from '@rovedesk/backend/domain/queries/hr.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, GroupHeading, RecordList } from '../../components';
+import { Button, Column, GroupHeading } from '../../components';
 import { useMember } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useToday';
 import { AbsenceGroup } from './AbsenceGroup';
-import { TimeOffCard } from './TimeOffCard';
+import { TimeOffList } from './TimeOffList';
 
 const UPCOMING_DAY_COUNT = 30;
 
-export function TimeOffTab() {
+export function TimeOffTab(selectionProps) {
   const { t } = useTranslation();
   const member = useMember();
   const today = useToday();
@@ -30,12 +30,10 @@ export function TimeOffTab() {
   );
 
   return (
-    <RecordList
+    <TimeOffList
+      {...selectionProps}
       result={result}
       header={header}
-      renderRow={(request) => (
-        <TimeOffCard request={request} onPress={() => router.push(`/time-off/${request.id}`)} />
-      )}
       empty={{
         icon: 'sunny-outline',
         title: t('hr.timeOff.emptyTitle'),

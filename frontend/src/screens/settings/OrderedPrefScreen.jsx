@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Icon, ListRow, Notice, RowGroup, Screen, StateScreen, Text } from '../../components';
 import { useCommands } from '../../hooks/useCommands';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMember } from '../../hooks/useMember';
 import { ORDERED_PREFS } from './orderedPrefs';
 import { ReorderButtons } from './ReorderButtons';
@@ -14,6 +15,8 @@ function OrderedPrefEditor({ prefName }) {
   const selection = listSelection(member);
   const selectedIds = selection.map(({ value }) => value);
   const remainingOptions = listOptions(member).filter(({ value }) => !selectedIds.includes(value));
+  // A large label does not fit between an icon and three buttons.
+  const hasIcons = !useIsLargeText();
   const isFull = selection.length >= maxCount;
 
   const saveIds = (ids) => updatePrefs({ [prefName]: ids });
@@ -30,10 +33,11 @@ function OrderedPrefEditor({ prefName }) {
         {t(`settings.lists.${prefName}.message`, { maxCount })}
       </Text>
       <RowGroup title={t('settings.inYourOrder')}>
-        {selection.map(({ value: id, ...rowProps }, index) => (
+        {selection.map(({ value: id, icon, ...rowProps }, index) => (
           <ListRow
             key={id}
             {...rowProps}
+            icon={hasIcons && icon}
             trailing={
               <ReorderButtons
                 label={rowProps.label}

@@ -38,7 +38,7 @@ export function QuietHoursScreen() {
 
   return (
     <Screen title={t('settings.quietHours')}>
-      <RowGroup>
+      <RowGroup footer={t(prefs.urgentBypass ? 'settings.quietWithBypass' : 'settings.quietWithoutBypass')}>
         <SwitchRow
           icon="bed"
           tone="purple"

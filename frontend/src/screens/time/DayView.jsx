@@ -1,14 +1,15 @@
 import { queryTicketsRepliedOn } from '@rovedesk/backend/domain/queries/time.js';
 import { findOverlappingEntry } from '@rovedesk/backend/domain/timeEntries.js';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Notice } from '../../components';
+import { Notice } from '../../components';
 import { useMember } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { EntryGroup } from './EntryGroup';
+import { NoTimeState } from './NoTimeState';
 import { Suggestions } from './Suggestions';
 import { useTimer } from './useTimer';
 
-export function DayView({ date, week }) {
+export function DayView({ date, week, onAdd }) {
   const { t } = useTranslation();
   const { running } = useTimer();
   const { records: answeredTickets } = useQuery(queryTicketsRepliedOn({ memberId: useMember().id, date }));
@@ -18,14 +19,7 @@ export function DayView({ date, week }) {
   const suggestedTickets = isOpen ? answeredTickets.filter((ticket) => !timedTicketIds.has(ticket.id)) : [];
 
   if (entries.length === 0 && suggestedTickets.length === 0) {
-    return (
-      <EmptyState
-        icon="time-outline"
-        tone="green"
-        title={t('time.emptyTitle')}
-        message={isOpen && t('time.emptyMessage')}
-      />
-    );
+    return <NoTimeState canLog={isOpen} onAdd={onAdd} />;
   }
   return (
     <>

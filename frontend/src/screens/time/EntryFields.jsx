@@ -2,10 +2,10 @@ import { getWeekStart, getZonedParts } from '@rovedesk/backend/domain/dates.js';
 import { roundedMinutes } from '@rovedesk/backend/domain/time.js';
 import { findOverlappingEntry } from '@rovedesk/backend/domain/timeEntries.js';
 import { resolveRangePeriod } from '@rovedesk/backend/domain/timePeriods.js';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Notice, Pill, Row, SwitchField, Text, TextField, TimeField } from '../../components';
+import { Column, Notice, PillField, Row, SwitchField, Text, TextField, TimeField } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
 import { formatDuration, formatTime, formatTimeZone } from '../../utils/format';
 import { formatEntryRange, formatTicketTitle } from './timeFormat';
@@ -53,22 +53,15 @@ export function RangeSummary({ form, entry }) {
 /** A typed duration, or a start and an end. */
 export function PeriodFields({ form, entry }) {
   const { t } = useTranslation();
-  const { field } = useController({ control: form.control, name: 'isRange' });
+  const isRange = useWatch({ control: form.control, name: 'isRange' });
+  const modeOptions = [
+    { value: false, label: t('time.fields.typed') },
+    { value: true, label: t('time.fields.range') },
+  ];
   return (
-    <Column gap={8}>
-      <Row wrap role="radiogroup" aria-label={t('time.fields.mode')}>
-        {[false, true].map((isRange) => (
-          <Pill
-            key={String(isRange)}
-            role="radio"
-            aria-checked={field.value === isRange}
-            isSelected={field.value === isRange}
-            label={t(isRange ? 'time.fields.range' : 'time.fields.typed')}
-            onPress={() => field.onChange(isRange)}
-          />
-        ))}
-      </Row>
-      {field.value ? (
+    <Column gap={10}>
+      <PillField form={form} name="isRange" label={t('time.fields.mode')} options={modeOptions} />
+      {isRange ? (
         <>
           <Row gap={12} align="flex-start">
             <TimeField grow form={form} name="startTime" label={t('time.fields.start')} />

@@ -1,7 +1,6 @@
 import { findOverlappingEntry, sumEntries } from '@rovedesk/backend/domain/timeEntries.js';
 import { router } from 'expo-router';
 import { RowGroup, Text } from '../../components';
-import { useMember } from '../../hooks/useMember';
 import { formatDate } from '../../utils/format';
 import { EntryRow } from './EntryRow';
 import { formatTotals } from './timeFormat';
@@ -13,7 +12,6 @@ function openEntry(entry) {
 
 /** Those of `weekEntries` that are on `date`, under their totals. */
 export function EntryGroup({ date, weekEntries }) {
-  const member = useMember();
   const entries = weekEntries.filter((entry) => entry.date === date);
   if (entries.length === 0) return null;
 
@@ -29,7 +27,7 @@ export function EntryGroup({ date, weekEntries }) {
           key={entry.id}
           entry={entry}
           isOverlapping={Boolean(findOverlappingEntry(entry, weekEntries))}
-          onPress={entry.memberId === member.id ? () => openEntry(entry) : null}
+          onPress={() => openEntry(entry)}
         />
       ))}
     </RowGroup>

@@ -2,6 +2,7 @@ import { isOverlong, isRateMissing } from '@rovedesk/backend/domain/timeEntries.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Row, Text, Touchable } from '../../components';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useWorkspace } from '../../hooks/useMember';
 import { formatDuration, joinParts } from '../../utils/format';
 import { formatEntryRange, formatTicketTitle } from './timeFormat';
@@ -26,25 +27,32 @@ export function EntryRow({
   title = formatTicketTitle(entry),
   caption = entry.clientName,
   isOverlapping = false,
+  isExpanded = false,
   onPress,
 }) {
   const { t } = useTranslation();
   const { timeZone } = useWorkspace();
+  const isLargeText = useIsLargeText();
   const badges = getBadges(entry, isOverlapping);
+  const maxLineCount = isExpanded ? undefined : 3;
   const Container = onPress ? Touchable : View;
 
   return (
     <Container {...(onPress && { onPress })} style={styles.row}>
-      <Row gap={12} align="flex-start">
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+      <Row wrap gap={2} align="flex-start">
+        <Text
+          variant="bodyStrong"
+          numberOfLines={maxLineCount}
+          style={isLargeText ? styles.fullWidthTitle : styles.title}
+        >
           {title}
         </Text>
         <Text variant="bodyStrong" color="primary">
           {formatDuration(entry.minutes)}
         </Text>
       </Row>
-      <Row wrap gap={2} justify="space-between" style={styles.details}>
-        <Text variant="caption" color="textMuted">
+      <Row wrap gap={2} justify="space-between">
+        <Text variant="caption" color="textMuted" style={styles.caption}>
           {joinParts([caption, entry.workType])}
         </Text>
         {Boolean(entry.end) && (
@@ -54,7 +62,7 @@ export function EntryRow({
         )}
       </Row>
       {Boolean(entry.note) && (
-        <Text variant="small" color="textSecondary" numberOfLines={3}>
+        <Text variant="small" color="textSecondary" numberOfLines={maxLineCount}>
           {entry.note}
         </Text>
       )}
@@ -71,6 +79,7 @@ export function EntryRow({
 
 const styles = StyleSheet.create({
   row: { gap: 3, paddingHorizontal: 14, paddingVertical: 12 },
-  title: { flex: 1 },
-  details: { columnGap: 12 },
+  title: { flex: 1, marginRight: 10 },
+  fullWidthTitle: { width: '100%' },
+  caption: { marginRight: 10 },
 });

@@ -9,6 +9,7 @@ import { DateField, FormScreen, IconButton, Notice, RowGroup, Screen, StateScree
 import { useEditedOutboxItem } from '../../hooks/useEditedOutboxItem';
 import { useMember, useWorkspace } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
+import { useTeam } from '../../hooks/useTeam';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, formatMoney } from '../../utils/format';
 import { navigateBack } from '../../utils/navigation';
@@ -71,6 +72,20 @@ function EntryForm({ entry, draft = entry, ...screenProps }) {
   );
 }
 
+/** `children` say why `entry` cannot be edited. */
+function ReadOnlyEntry({ entry, children }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('time.entry.title')} subtitle={formatDate(entry.date)}>
+      {children}
+      <RowGroup>
+        <EntryRow isExpanded entry={entry} />
+      </RowGroup>
+      <RateNotice entry={entry} />
+    </Screen>
+  );
+}
+
 function OwnEntry({ entry, onDelete }) {
   const { t } = useTranslation();
   const week = useOwnWeek(entry.weekStart);
@@ -83,17 +98,23 @@ function OwnEntry({ entry, onDelete }) {
     return <EntryForm entry={entry} title={t('time.entry.editTitle')} actions={deleteButton} />;
   }
   return (
-    <Screen title={t('time.entry.title')} subtitle={formatDate(entry.date)}>
+    <ReadOnlyEntry entry={entry}>
       {lockReason === 'invoiced' ? (
         <Notice tone="green" icon="lock-closed" message={t('time.locks.invoiced')} />
       ) : (
         <WeekLockNotice week={week} />
       )}
-      <RowGroup>
-        <EntryRow entry={entry} />
-      </RowGroup>
-      <RateNotice entry={entry} />
-    </Screen>
+    </ReadOnlyEntry>
+  );
+}
+
+function TeammateEntry({ entry }) {
+  const { t } = useTranslation();
+  const name = useTeam().getMemberName(entry.memberId);
+  return (
+    <ReadOnlyEntry entry={entry}>
+      <Notice icon="person" message={t('time.entry.teammate', { name })} />
+    </ReadOnlyEntry>
   );
 }
 
@@ -109,7 +130,7 @@ export function EntryScreen() {
   // Unmounts the form, whose guard would otherwise ask about unsaved edits.
   if (isDeleting) return <Screen title={title} />;
   if (!entry) return <StateScreen title={title} result={result} />;
-  if (entry.memberId !== member.id) return <StateScreen title={title} result={{ status: 'missing' }} />;
+  if (entry.memberId !== member.id) return <TeammateEntry entry={entry} />;
   return <OwnEntry entry={entry} onDelete={deleteEntry} />;
 }
 

@@ -25,14 +25,14 @@ export function StopSheet({ entry, onClose }) {
       <Row gap={12}>
         <IconTile name="checkmark" tone="green" size={44} />
         <Column grow>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {formatTicketTitle(entry)}
+          <Text variant="figure" maxFontSizeMultiplier={1.5}>
+            {duration}
           </Text>
+          <Text numberOfLines={2}>{formatTicketTitle(entry)}</Text>
           <Text variant="caption" color="textMuted">
             {joinParts([entry.clientName, formatDate(entry.date, 'day')])}
           </Text>
         </Column>
-        <Text variant="figure">{duration}</Text>
       </Row>
       {entry.end - entry.start > TIMER_REMINDER_DELAY_MS && (
         <Notice tone="amber" message={t('time.stopSheet.longRun', { duration })} />

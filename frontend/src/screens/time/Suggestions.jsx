@@ -3,10 +3,12 @@ import { resolveTypedPeriod } from '@rovedesk/backend/domain/timePeriods.js';
 import { getTicketFields } from '@rovedesk/backend/domain/timeEntries.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, ListRow, RowGroup } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Button, Column, ListRow, RowGroup } from '../../components';
 import { useToaster } from '../../context/ToastProvider';
 import { useCommands } from '../../hooks/useCommands';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useWorkspace } from '../../hooks/useMember';
 import { createId } from '../../services/ids';
 import { formatDuration } from '../../utils/format';
@@ -23,6 +25,7 @@ export function Suggestions({ date, tickets }) {
   const commands = useCommands();
   const toaster = useToaster();
   const [workType] = useDefaultWorkType();
+  const isLargeText = useIsLargeText();
   const duration = formatDuration(SUGGESTED_MINUTES);
 
   async function logTime(ticketId, title) {
@@ -52,10 +55,18 @@ export function Suggestions({ date, tickets }) {
         label={t('time.suggestions.log', { duration })}
         aria-label={t('time.suggestions.logOn', { duration, title })}
         onPress={() => handleLog(ticket.id, title)}
+        style={isLargeText && styles.buttonBelow}
       />
     );
-    return <ListRow key={ticket.id} label={title} hint={ticket.clientName} trailing={logButton} />;
+    return (
+      <Column key={ticket.id}>
+        <ListRow label={title} hint={ticket.clientName} trailing={!isLargeText && logButton} />
+        {isLargeText && logButton}
+      </Column>
+    );
   }
 
   return <RowGroup title={t('time.suggestions.title')}>{tickets.map(renderSuggestion)}</RowGroup>;
 }
+
+const styles = StyleSheet.create({ buttonBelow: { marginHorizontal: 14, marginBottom: 12 } });

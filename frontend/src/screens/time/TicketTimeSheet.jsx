@@ -2,12 +2,13 @@ import { queryOwnTicketEntries, queryTicketEntries } from '@rovedesk/backend/dom
 import { sumEntries } from '@rovedesk/backend/domain/timeEntries.js';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ResultState, RowGroup, Sheet } from '../../components';
+import { Button, ResultState, RowGroup, Sheet } from '../../components';
 import { useMember, usePermission } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { useTeam } from '../../hooks/useTeam';
 import { formatDate } from '../../utils/format';
 import { EntryRow } from './EntryRow';
+import { NoTimeState } from './NoTimeState';
 import { formatTotals } from './timeFormat';
 
 /** The time on a ticket: everyone's for the roles that may read it, else the member's own. */
@@ -42,14 +43,7 @@ export function TicketTimeSheet({ ticket, onClose }) {
       onClose={onClose}
     >
       {result.status !== 'ready' && <ResultState {...result} />}
-      {result.status === 'ready' && result.records.length === 0 && (
-        <EmptyState
-          icon="time-outline"
-          tone="green"
-          title={t('time.emptyTitle')}
-          message={t('time.emptyMessage')}
-        />
-      )}
+      {result.status === 'ready' && result.records.length === 0 && <NoTimeState canLog={canWork} />}
       {result.records.length > 0 && (
         <RowGroup title={result.hasMore ? t('time.ticket.latest') : formatTotals(sumEntries(result.records))}>
           {result.records.map((entry) => (
@@ -58,7 +52,7 @@ export function TicketTimeSheet({ ticket, onClose }) {
               entry={entry}
               title={getMemberName(entry.memberId)}
               caption={formatDate(entry.date, 'day')}
-              onPress={entry.memberId === member.id ? () => openPath(`/time-entries/${entry.id}`) : null}
+              onPress={() => openPath(`/time-entries/${entry.id}`)}
             />
           ))}
         </RowGroup>

@@ -11,6 +11,7 @@ import { formatDuration } from '../../utils/format';
 import { DayStrip } from './DayStrip';
 import { DayView } from './DayView';
 import { ExportSheet } from './ExportSheet';
+import { NoTimeState } from './NoTimeState';
 import { formatWeek } from './timeFormat';
 import { useOwnWeek } from './useOwnWeek';
 import { WeekDetails } from './WeekDetails';
@@ -44,15 +45,12 @@ export function TimeScreen() {
     router.setParams({ date: nextDate === today ? '' : nextDate, view: nextView });
   }
 
+  const openNewEntry = () => router.push(`/time-entries/new?date=${date}`);
+
   const actions = (
     <>
       <IconButton icon="share-outline" label={t('time.export.title')} onPress={() => setIsExportOpen(true)} />
-      <IconButton
-        variant="primary"
-        icon="add"
-        label={t('time.add')}
-        onPress={() => router.push(`/time-entries/new?date=${date}`)}
-      />
+      <IconButton variant="primary" icon="add" label={t('time.add')} onPress={openNewEntry} />
     </>
   );
   const toolbar = (
@@ -98,7 +96,8 @@ export function TimeScreen() {
         footer={view === 'week' && submitButton}
       >
         <WeekFrame week={week}>
-          {view === 'week' ? weekDetails : <DayView date={date} week={week} />}
+          {view === 'week' ? weekDetails : <DayView date={date} week={week} onAdd={openNewEntry} />}
+          {view === 'week' && entries.length === 0 && <NoTimeState canLog={status === 'open'} />}
         </WeekFrame>
         {isExportOpen && <ExportSheet weekStart={weekStart} onClose={() => setIsExportOpen(false)} />}
       </Screen>

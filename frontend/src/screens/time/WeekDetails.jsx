@@ -1,7 +1,7 @@
 import { isRateMissing, sumEntries } from '@rovedesk/backend/domain/timeEntries.js';
 import { listWeekDates } from '@rovedesk/backend/domain/timesheets.js';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, EmptyState, Notice, Row, Text } from '../../components';
+import { Card, Column, Notice, Row, Text } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
 import { formatDuration, formatMoney } from '../../utils/format';
 import { DayBars } from './DayBars';
@@ -13,7 +13,9 @@ function Figure({ label, value }) {
       <Text variant="overline" color="textMuted">
         {label}
       </Text>
-      <Text variant="title">{value}</Text>
+      <Text variant="title" maxFontSizeMultiplier={1.5}>
+        {value}
+      </Text>
     </Column>
   );
 }
@@ -38,7 +40,6 @@ export function WeekDetails({ weekStart, entries, onSelectDate }) {
       {missingRateCount > 0 && (
         <Notice tone="amber" message={t('time.week.missingRates', { count: missingRateCount })} />
       )}
-      {entries.length === 0 && <EmptyState icon="time-outline" tone="green" title={t('time.emptyTitle')} />}
       {listWeekDates(weekStart).map((date) => (
         <EntryGroup key={date} date={date} weekEntries={entries} />
       ))}

@@ -18,7 +18,7 @@ export function WeekNavigator({ date, today, onChange }) {
         onPress={() => setIsPickerOpen(true)}
         style={styles.week}
       >
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.weekLabel}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.4} style={styles.weekLabel}>
           {formatWeek(weekStart)}
         </Text>
         <Icon name="chevron-down" size={14} color="textMuted" />

@@ -43,7 +43,7 @@ function RatesForm({ settings }) {
         icon="cash-outline"
         label={t('time.rates.currency')}
         hint={t('time.rates.currencyHint')}
-        options={currencies.map((code) => ({ value: code, label: code }))}
+        options={currencies.map((code) => ({ value: code, label: t(`time.rates.currencies.${code}`, code) }))}
       />
       <SelectField
         form={form}

@@ -37,22 +37,22 @@ function TimesheetRow({ timesheet, isSelected, onPress }) {
     <Card onPress={onPress} isSelected={isSelected}>
       <Row gap={12}>
         <Avatar name={name} />
-        <Column grow gap={2} align="flex-start">
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {name}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {formatWeek(timesheet.weekStart)}
-          </Text>
-          {timesheet.hasLateEntries && <Badge tone="purple" label={t('time.timesheets.lateEntries')} />}
-        </Column>
-        <Column gap={2} align="flex-end">
-          <Text variant="bodyStrong" color="primary">
-            {formatDuration(timesheet.minutes)}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {t('time.timesheets.billable', { duration: formatDuration(timesheet.billableMinutes) })}
-          </Text>
+        <Column grow gap={2}>
+          <Row wrap gap={4} justify="space-between">
+            <Text variant="bodyStrong">{name}</Text>
+            <Text variant="bodyStrong" color="primary">
+              {formatDuration(timesheet.minutes)}
+            </Text>
+          </Row>
+          <Row wrap gap={4} justify="space-between">
+            <Text variant="caption" color="textMuted">
+              {formatWeek(timesheet.weekStart)}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {t('time.timesheets.billable', { duration: formatDuration(timesheet.billableMinutes) })}
+            </Text>
+            {timesheet.hasLateEntries && <Badge tone="purple" label={t('time.timesheets.lateEntries')} />}
+          </Row>
         </Column>
       </Row>
     </Card>
@@ -71,7 +71,11 @@ function TimesheetList() {
   return (
     <SplitView
       detail={selectedId && <TimesheetDetail key={selectedId} id={selectedId} />}
-      placeholder={{ icon: 'calendar-outline', title: t('time.timesheets.placeholder') }}
+      placeholder={{
+        icon: 'calendar-outline',
+        title: t('time.timesheets.chooseTitle'),
+        message: t('time.timesheets.chooseMessage'),
+      }}
     >
       <Screen
         isScrollable={false}
