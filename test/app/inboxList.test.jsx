@@ -1,6 +1,5 @@
 import { ticketCommands } from '@rovedesk/backend/domain/commands/tickets.js';
 import { WORKSPACE_PATH } from '@rovedesk/backend/domain/paths.js';
-import { queryViewTickets } from '@rovedesk/backend/domain/queries/tickets.js';
 import { buildTicket } from '@rovedesk/backend/domain/tickets.js';
 import { buildWorkspace } from '@rovedesk/backend/domain/workspace.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -159,11 +158,12 @@ test('a ticket that a colleague closes lowers the count of a view of several pag
   expect(await screen.findByText('39 open tickets')).toBeOnTheScreen();
 });
 
-test('starting a selection renders only the selected row', async () => {
+test("starting a selection renders no row's content", async () => {
   await renderInbox();
   TicketSummary.mockClear();
   await performRowAction('Case 2', 'select');
-  expect(TicketSummary.mock.calls.map(([{ ticket }]) => ticket.id)).toEqual(['ticket-2']);
+  expect(screen.getByRole('checkbox', { name: /^Case 2/ })).toBeChecked();
+  expect(TicketSummary).not.toHaveBeenCalled();
 });
 
 test('the view picker lists 30 views', async () => {
@@ -173,11 +173,24 @@ test('the view picker lists 30 views', async () => {
   expect(await screen.findAllByRole('radio')).toHaveLength(30);
 });
 
-test('of my 100 prefetched tickets, 20 have their threads prefetched', () => {
+/** Returns the number of threads requested, when `isSynced(target)` says which listeners get a response. */
+function countPrefetchedThreads(isSynced) {
   const session = createSession(createTickets(101).map((ticket) => ({ ...ticket, assigneeId: 'me' })));
-  const queryKey = JSON.stringify(queryViewTickets({ view: 'mine', memberId: 'me', limit: 100 }));
-  session.liveQueries.store.setState({ [queryKey]: { state: 'synced' } });
+  const { store, subscribe } = session.liveQueries;
+  subscribe.mockImplementation((target) => {
+    if (isSynced(target)) setTimeout(() => store.setState({ [JSON.stringify(target)]: { state: 'synced' } }));
+  });
   renderWithProviders(<InboxEffects />, { session });
-  const collections = session.liveQueries.subscribe.mock.calls.map(([{ collection }]) => collection);
-  expect(collections.filter((collection) => collection.endsWith('/messages'))).toHaveLength(20);
+  while (jest.getTimerCount() > 0) act(() => jest.runOnlyPendingTimers());
+  return subscribe.mock.calls.filter(([{ collection }]) => collection.endsWith('/messages')).length;
+}
+
+test('of my 100 prefetched tickets, 20 have their threads prefetched', () => {
+  expect(countPrefetchedThreads(({ collection, limit }) => collection !== 'tickets' || limit === 100)).toBe(
+    20,
+  );
+});
+
+test('threads are prefetched two at a time', () => {
+  expect(countPrefetchedThreads(({ collection }) => collection === 'tickets')).toBe(2);
 });

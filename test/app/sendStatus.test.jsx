@@ -22,7 +22,9 @@ function renderUncertainMessage() {
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -6,6 +6,5 @@ export const queryTicketNotes = defineQuery({
   build: ({ ticketId }) => ({
     collection: `tickets/${ticketId}/notes`,
     orderBy: [['createdAt', 'desc']],
-    limit: 100,
   }),
 });

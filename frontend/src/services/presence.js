@@ -9,6 +9,9 @@ const HEARTBEAT_INTERVAL_MS = 10_000;
 const PRESENCE_TTL_MS = 30_000;
 const TYPING_TIMEOUT_MS = 5000;
 
+// Keeps the write out of the frame that responds to Send.
+const CLEAR_TYPING_DELAY_MS = 200;
+
 // Moving between a ticket and its composer must not look like leaving.
 export const LEAVE_DELAY_MS = 500;
 
@@ -85,6 +88,10 @@ export function createPresenceChannel({ source, connection, memberId, ticketId }
     restartTimeout('typing', () => setTypingIn(null), TYPING_TIMEOUT_MS);
   }
 
+  function clearTyping() {
+    restartTimeout('typing', () => setTypingIn(null), CLEAR_TYPING_DELAY_MS);
+  }
+
   function disconnect() {
     Object.values(timeoutIds).forEach((timeoutId) => clearTimeout(timeoutId));
     stopListening?.();
@@ -111,7 +118,7 @@ export function createPresenceChannel({ source, connection, memberId, ticketId }
     };
   }
 
-  return { store, join, reportTyping, clearTyping: () => setTypingIn(null) };
+  return { store, join, reportTyping, clearTyping };
 }
 
 /** Returns the session's one channel for `ticketId`. */

@@ -1,13 +1,13 @@
 import { queryTicketNotes } from '@rovedesk/backend/domain/queries/notes.js';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Column, EmptyState, Notice, ResultState } from '../../components';
 import { GUTTER } from '../../config/theme';
 import { useSession } from '../../context/session';
 import { usePermission } from '../../hooks/useMember';
-import { useQuery } from '../../hooks/useQuery';
+import { useThreadQuery } from '../search/useThreadQuery';
 import { NoteComposer } from './NoteComposer';
 import { NoteList } from './NoteList';
 import { NoteSheet } from './NoteSheet';
@@ -25,18 +25,18 @@ function useEditedNote() {
 export function TeamChat({ ticket, highlight = null }) {
   const { t } = useTranslation();
   const canWrite = usePermission('desk.work');
-  const { records: notes, status, retry, loadMore } = useQuery(queryTicketNotes({ ticketId: ticket.id }));
+  const {
+    records: notes,
+    status,
+    retry,
+    loadMore,
+  } = useThreadQuery(queryTicketNotes({ ticketId: ticket.id }), { isSearched: Boolean(highlight) });
   const listRef = useRef(null);
   const [openNoteId, setOpenNoteId] = useState(null);
   const [editedNote, setEditedNote] = useEditedNote();
   const openNote = notes.find(({ id }) => id === openNoteId);
-  const matchId = highlight?.active?.sourceId;
-  const isMatchOnLaterPage = Boolean(matchId) && !notes.some(({ id }) => id === matchId);
 
   useMarkNotesSeen(ticket.id, notes);
-  useEffect(() => {
-    if (isMatchOnLaterPage) loadMore();
-  }, [isMatchOnLaterPage, loadMore]);
 
   return (
     <Column grow>

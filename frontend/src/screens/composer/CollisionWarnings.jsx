@@ -1,18 +1,21 @@
+import { queryTicketMessages } from '@rovedesk/backend/domain/queries/messages.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice, Sheet } from '../../components';
 import { useSession } from '../../context/session';
+import { useQuery } from '../../hooks/useQuery';
 import { useTeam } from '../../hooks/useTeam';
 import { formatNames } from '../../utils/format';
 import { formatSenderName } from '../ticket/ticketLabels';
 import { MessagePreview } from './MessagePreview';
 
 /** Warns, without blocking, when a colleague is typing a reply or the thread has grown since the composer opened. */
-export function CollisionWarnings({ form, messages, viewers }) {
+export function CollisionWarnings({ form, ticketId, viewers }) {
   const { t } = useTranslation();
   const { memberId } = useSession();
   const { getMemberName } = useTeam();
+  const { records: messages } = useQuery(queryTicketMessages({ ticketId }));
   const seenInboundAt = useWatch({ control: form.control, name: 'seenInboundAt' });
   const [shownMessages, setShownMessages] = useState([]);
   const typistNames = viewers

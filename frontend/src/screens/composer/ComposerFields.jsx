@@ -9,7 +9,7 @@ import { RecipientField } from './RecipientField';
 
 const STATUS_CHOICES = [null, 'pending', 'closed'];
 
-/** Memoised, because sending changes the ticket and its messages just before the composer closes. */
+/** Memoised, because the form around it renders when a colleague arrives or types. */
 export const ComposerFields = memo(function ComposerFields({
   form,
   ticketId,
@@ -21,11 +21,10 @@ export const ComposerFields = memo(function ComposerFields({
 }) {
   const { t } = useTranslation();
   const [startsWithRecipient] = useState(() => Boolean(form.getValues('to')));
-  const [startsWithoutContacts] = useState(hasUnloadedContacts);
 
   return (
     <>
-      <RowGroup footer={startsWithoutContacts && mode !== 'forward' && t('composer.contactsNotLoaded')}>
+      <RowGroup footer={hasUnloadedContacts && mode !== 'forward' && t('composer.contactsNotLoaded')}>
         <RecipientField
           form={form}
           name="to"

@@ -1,6 +1,6 @@
 import { getMessagePath } from '@rovedesk/backend/domain/outboundMessages.js';
 import { fillPlaceholders } from '@rovedesk/backend/domain/savedReplies.js';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components';
@@ -22,7 +22,8 @@ function findRecipientName(address, { contacts, messages }) {
   return contact?.name ?? messages.find(({ from }) => from === address)?.fromName;
 }
 
-export function ComposerForm({ ticket, replyContext, target }) {
+/** `ticket` and `replyContext` are as they were when the composer opened. */
+export const ComposerForm = memo(function ComposerForm({ ticket, replyContext, target }) {
   const { t } = useTranslation();
   const member = useMember();
   const { viewers, reportTyping, clearTyping } = usePresence(ticket.id);
@@ -74,7 +75,7 @@ export function ComposerForm({ ticket, replyContext, target }) {
           {!editedItem && <DiscardButton form={form} onDiscard={deleteDraft} />}
         </>
       }
-      toolbar={<CollisionWarnings form={form} messages={replyContext.messages} viewers={viewers} />}
+      toolbar={<CollisionWarnings form={form} ticketId={ticket.id} viewers={viewers} />}
       submitLabel={t(`composer.send.${status ?? 'keep'}`)}
       submitProps={{ icon: 'paper-plane', accessory }}
       onSubmit={handleSubmit}
@@ -90,4 +91,4 @@ export function ComposerForm({ ticket, replyContext, target }) {
       />
     </FormScreen>
   );
-}
+});

@@ -9,35 +9,30 @@ import { COMPOSER_MODES } from './composerModes';
 import { useReplyContext } from './useReplyContext';
 
 function TicketComposer({ ticket, title }) {
-  const { mode, messageId, draftId } = useLocalSearchParams();
+  const { mode, messageId } = useLocalSearchParams();
   const replyContext = useReplyContext(ticket);
   const hasTarget = Boolean(messageId) && COMPOSER_MODES.includes(mode);
   const sourceResult = useRecord(hasTarget ? getMessagePath(ticket.id, messageId) : null);
-  // A reconnect can make an empty thread load again, which must not unmount the form.
-  const [isReady, setIsReady] = useState(false);
-  if (!isReady && !replyContext.isLoading) setIsReady(true);
+  const isSourceMissing = hasTarget && !sourceResult.record;
+  // The form keeps the props that it opened with, so that neither a reconnect nor its own send renders it.
+  const [formProps, setFormProps] = useState(null);
+  if (!formProps && !isSourceMissing && !replyContext.isLoading) {
+    setFormProps({ ticket, replyContext, target: hasTarget ? { mode, source: sourceResult.record } : null });
+  }
 
-  if (hasTarget && !sourceResult.record) return <StateScreen title={title} result={sourceResult} />;
-  if (!isReady) return <StateScreen title={title} result={{ status: 'loading' }} />;
-  return (
-    <ComposerForm
-      key={draftId}
-      ticket={ticket}
-      replyContext={replyContext}
-      target={hasTarget ? { mode, source: sourceResult.record } : null}
-    />
-  );
+  if (formProps) return <ComposerForm {...formProps} />;
+  return <StateScreen title={title} result={isSourceMissing ? sourceResult : { status: 'loading' }} />;
 }
 
 export function ComposerScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams();
+  const { id, draftId } = useLocalSearchParams();
   const result = useRecord(`tickets/${id}`);
   const title = t('composer.modes.reply');
   return (
     <RoleGate permission="desk.work" title={title}>
       {result.record ? (
-        <TicketComposer ticket={result.record} title={title} />
+        <TicketComposer key={`${id}/${draftId}`} ticket={result.record} title={title} />
       ) : (
         <StateScreen title={title} result={result} />
       )}

@@ -1,11 +1,10 @@
 import { queryMembers } from '@rovedesk/backend/domain/queries/members.js';
-import { queryTicketMessages } from '@rovedesk/backend/domain/queries/messages.js';
-import { queryTicketNotes } from '@rovedesk/backend/domain/queries/notes.js';
 import { queryReadMarks, queryViewTickets } from '@rovedesk/backend/domain/queries/tickets.js';
-import { memo } from 'react';
+import { useReducer } from 'react';
 import { useSession } from '../../context/session';
 import { useListener } from '../../hooks/useListener';
 import { useQuery } from '../../hooks/useQuery';
+import { ThreadPrefetch } from '../ticket/ThreadPrefetch';
 import { useTicketConflicts } from './useTicketConflicts';
 
 const PREFETCHED_TICKET_COUNT = 100;
@@ -13,12 +12,8 @@ const PREFETCHED_TICKET_COUNT = 100;
 // Each thread takes three listeners, and Firestore advises at most 100 a client.
 const PREFETCHED_THREAD_COUNT = 20;
 
-const ThreadPrefetch = memo(function ThreadPrefetch({ ticketId, contactId }) {
-  useListener(queryTicketMessages({ ticketId }));
-  useListener(queryTicketNotes({ ticketId }));
-  useListener(contactId ? { collection: 'contacts', id: contactId } : null);
-  return null;
-});
+// Listeners share one stream, so the open screen's next query waits behind every thread in flight.
+const CONCURRENT_THREAD_COUNT = 2;
 
 /** Keeps the team, my read marks, my open tickets and their newest threads on the device. */
 export function InboxEffects() {
@@ -29,10 +24,13 @@ export function InboxEffects() {
   const { records, isSynced } = useQuery(
     queryViewTickets({ view: 'mine', memberId, limit: PREFETCHED_TICKET_COUNT }),
   );
+  const [loadedCount, incrementLoadedCount] = useReducer((count) => count + 1, 0);
 
   // Threads wait for the list, so that they never delay the first rows.
   if (!isSynced) return null;
   return records
-    .slice(0, PREFETCHED_THREAD_COUNT)
-    .map(({ id, contactIds }) => <ThreadPrefetch key={id} ticketId={id} contactId={contactIds[0]} />);
+    .slice(0, Math.min(loadedCount + CONCURRENT_THREAD_COUNT, PREFETCHED_THREAD_COUNT))
+    .map(({ id, contactIds }) => (
+      <ThreadPrefetch key={id} ticketId={id} contactId={contactIds[0]} onLoad={incrementLoadedCount} />
+    ));
 }

@@ -5,14 +5,15 @@ import { parseView } from '@rovedesk/backend/domain/ticketViews.js';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import { useCallback } from 'react';
-import { RecordList, Screen } from '../../components';
+import { RecordList, Screen, SplitView } from '../../components';
+import { useSession } from '../../context/session';
 import { usePermission, useWorkspace } from '../../hooks/useMember';
 import { useTicketActions } from '../ticket/useTicketActions';
 import { useTicketEditor } from '../ticket/useTicketEditor';
 import { BulkBar } from './BulkBar';
 import { InboxActions, SelectionActions, ViewTabs, ViewTitle } from './InboxHeader';
 import { SelectableRow } from './SelectableRow';
-import { SwipeableTicketRow } from './SwipeableTicketRow';
+import { HighlightedIdsContext, SwipeableTicketRow } from './SwipeableTicketRow';
 import { useInboxView } from './useInboxView';
 import { useTicketSelection } from './useTicketSelection';
 import { useViewCount } from './useViewCount';
@@ -33,8 +34,9 @@ function getEmptyState({ view, tab, setView }, { deskAddress }, canEdit) {
   };
 }
 
-/** The list pane of the Inbox. `activeTicketId` is the ticket that is open beside it. */
-export function InboxList({ activeTicketId, onOpenTicket }) {
+/** The Inbox's list. On a tablet, `detail` shows the ticket with `activeTicketId` beside it. */
+export function InboxList({ activeTicketId, detail, onOpenTicket }) {
+  const { memberId } = useSession();
   const workspace = useWorkspace();
   const canEdit = usePermission('desk.work');
   const isFocused = useIsFocused();
@@ -69,18 +71,17 @@ export function InboxList({ activeTicketId, onOpenTicket }) {
   }
 
   function renderRow(ticket) {
-    const isSelected = selectedIds.has(ticket.id);
     return (
       <SelectableRow
         ticket={ticket}
         isSelecting={isSelecting}
-        isSelected={isSelected}
+        isSelected={selectedIds.has(ticket.id)}
         onToggle={selection.toggleTicket}
       >
         <SwipeableTicketRow
-          ticket={ticket}
+          ticketId={ticket.id}
           canEdit={canEdit}
-          isHighlighted={isSelecting ? isSelected : ticket.id === activeTicketId}
+          canTake={ticket.assigneeId !== memberId}
           onOpen={onOpenTicket}
           onToggle={selection.toggleTicket}
           onTake={actions.take}
@@ -111,20 +112,29 @@ export function InboxList({ activeTicketId, onOpenTicket }) {
     // The bar handles the back button, which it must not do from behind another screen.
     footer: isFocused && <BulkBar tickets={selectedTickets} onEdit={openEditor} onClose={stopSelecting} />,
   };
+  const placeholder = {
+    icon: 'mail-open-outline',
+    title: t('inbox.placeholderTitle'),
+    message: t('inbox.placeholderMessage'),
+  };
 
   return (
-    <Screen
-      isScrollable={false}
-      toolbar={<ViewTabs tab={tab} countsByTab={countsByTab} onChange={inboxView.setTab} />}
-      {...(isSelecting ? selectingProps : browsingProps)}
-    >
-      <RecordList
-        key={listKey}
-        result={{ ...result, refresh: refreshList }}
-        empty={getEmptyState(inboxView, workspace, canEdit)}
-        renderRow={renderRow}
-      />
-      {editorSheet}
-    </Screen>
+    <SplitView detail={detail} placeholder={result.records.length > 0 && placeholder}>
+      <Screen
+        isScrollable={false}
+        toolbar={<ViewTabs tab={tab} countsByTab={countsByTab} onChange={inboxView.setTab} />}
+        {...(isSelecting ? selectingProps : browsingProps)}
+      >
+        <HighlightedIdsContext value={isSelecting ? selectedIds : new Set([activeTicketId])}>
+          <RecordList
+            key={listKey}
+            result={{ ...result, refresh: refreshList }}
+            empty={getEmptyState(inboxView, workspace, canEdit)}
+            renderRow={renderRow}
+          />
+        </HighlightedIdsContext>
+        {editorSheet}
+      </Screen>
+    </SplitView>
   );
 }

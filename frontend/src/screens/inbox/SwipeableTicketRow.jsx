@@ -1,15 +1,20 @@
 import { selectionAsync } from 'expo-haptics';
-import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+import { createContext, memo, useCallback, useContext, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, Row, Text } from '../../components';
 import { useSession } from '../../context/session';
 import { defineStyles, useAppTheme } from '../../context/theme';
+import { useCachedRecord } from '../../hooks/useRecord';
 import { TicketSummary } from './TicketSummary';
 
 const SWIPE_THRESHOLD = 88;
 const LONG_PRESS_DELAY_MS = 400;
+
+/** The ids of the tickets that are selected, or open beside the list. */
+export const HighlightedIdsContext = createContext(new Set());
 
 function SwipeHint({ action, icon, tone, justify }) {
   const { t } = useTranslation();
@@ -33,14 +38,25 @@ function preventEmulatedClick(event) {
   if (event.cancelable) event.preventDefault();
 }
 
+function RowBackground({ ticketId }) {
+  const styles = useStyles();
+  const isHighlighted = useContext(HighlightedIdsContext).has(ticketId);
+  return <View style={[styles.background, isHighlighted && styles.highlighted]} />;
+}
+
+function CachedTicketSummary({ ticketId }) {
+  const ticket = useCachedRecord(`tickets/${ticketId}`);
+  return ticket && <TicketSummary ticket={ticket} />;
+}
+
 /**
- * An Inbox row: swipe right takes, swipe left snoozes, and a long press selects. `isHighlighted` marks a
- * ticket that is selected or open beside the list.
+ * An Inbox row: swipe right takes, swipe left snoozes, and a long press selects. Neither the ticket nor its
+ * highlight is a prop, because each render of this component rebuilds its gestures.
  */
 export const SwipeableTicketRow = memo(function SwipeableTicketRow({
-  ticket,
+  ticketId,
   canEdit,
-  isHighlighted,
+  canTake,
   onOpen,
   onToggle,
   onTake,
@@ -49,18 +65,18 @@ export const SwipeableTicketRow = memo(function SwipeableTicketRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const { memberId } = useSession();
+  const { recordCache } = useSession();
   const swipeableRef = useRef(null);
-  const canTake = ticket.assigneeId !== memberId;
+  const getTicket = useCallback(() => recordCache.getRecord(`tickets/${ticketId}`), [recordCache, ticketId]);
 
   // FlashList reuses this component for another ticket, which must not inherit the swipe offset.
-  useLayoutEffect(() => swipeableRef.current.reset(), [ticket.id]);
+  useLayoutEffect(() => swipeableRef.current.reset(), [ticketId]);
 
   const handlers = {
-    activate: () => onOpen(ticket.id),
-    select: () => onToggle(ticket.id),
-    take: () => onTake(ticket),
-    snooze: () => onSnooze(ticket),
+    activate: () => onOpen(ticketId),
+    select: () => onToggle(ticketId),
+    take: () => onTake(getTicket()),
+    snooze: () => onSnooze(getTicket()),
   };
   const editActionNames = canTake ? ['take', 'snooze', 'select'] : ['snooze', 'select'];
   const actionNames = ['activate', ...(canEdit ? editActionNames : [])];
@@ -70,10 +86,10 @@ export const SwipeableTicketRow = memo(function SwipeableTicketRow({
     (direction) => {
       selectionAsync();
       swipeableRef.current?.close();
-      if (direction === 'right') onTake(ticket);
-      else onSnooze(ticket);
+      if (direction === 'right') onTake(getTicket());
+      else onSnooze(getTicket());
     },
-    [ticket, onTake, onSnooze],
+    [getTicket, onTake, onSnooze],
   );
 
   function handleLongPress() {
@@ -91,8 +107,8 @@ export const SwipeableTicketRow = memo(function SwipeableTicketRow({
       renderRightActions={renderSnoozeHint}
       onSwipeableWillOpen={handleSwipe}
       containerStyle={styles.container}
-      childrenContainerStyle={[styles.card, isHighlighted && styles.highlighted]}
     >
+      <RowBackground ticketId={ticketId} />
       <RectButton
         accessible
         accessibilityRole="button"
@@ -104,8 +120,9 @@ export const SwipeableTicketRow = memo(function SwipeableTicketRow({
         onTouchEnd={preventEmulatedClick}
         onPress={handlers.activate}
         onLongPress={canEdit ? handleLongPress : undefined}
+        style={styles.button}
       >
-        <TicketSummary ticket={ticket} />
+        <CachedTicketSummary ticketId={ticketId} />
       </RectButton>
     </Swipeable>
   );
@@ -113,12 +130,13 @@ export const SwipeableTicketRow = memo(function SwipeableTicketRow({
 
 const useStyles = defineStyles(({ colors }) => ({
   container: { borderRadius: 16 },
-  card: {
+  button: { margin: 1, borderRadius: 15, overflow: 'hidden' },
+  background: {
+    ...StyleSheet.absoluteFillObject,
     borderRadius: 16,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
-    overflow: 'hidden',
   },
   highlighted: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   hint: { flex: 1, paddingHorizontal: 18 },

@@ -87,11 +87,13 @@ export function SearchScreen() {
   return (
     <SplitView
       detail={selection && <TicketDetail key={JSON.stringify(selection)} {...selection} />}
-      placeholder={{
-        icon: 'file-tray-outline',
-        title: t('search.placeholderTitle'),
-        message: t('search.placeholderMessage'),
-      }}
+      placeholder={
+        search.groups.some(({ type }) => type === 'ticket') && {
+          icon: 'file-tray-outline',
+          title: t('search.placeholderTitle'),
+          message: t('search.placeholderMessage'),
+        }
+      }
     >
       <Screen
         isScrollable={false}

@@ -1,14 +1,9 @@
 import { queryTicketMessages } from '@rovedesk/backend/domain/queries/messages.js';
 import { queryTicketNotes } from '@rovedesk/backend/domain/queries/notes.js';
-import { MAX_SEARCHED_THREAD_LENGTH } from '@rovedesk/backend/domain/search/passages.js';
 import { listTicketMatches } from '@rovedesk/backend/domain/search/ticketMatches.js';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useQuery } from '../../hooks/useQuery';
-
-function useWholeThreadQuery(buildQuery, ticketId) {
-  return useQuery(ticketId ? { ...buildQuery({ ticketId }), limit: MAX_SEARCHED_THREAD_LENGTH } : null);
-}
+import { useThreadQuery } from './useThreadQuery';
 
 /**
  * Finds the search `text` in a ticket's subject, mail and notes. Returns the `highlight` that MatchBar,
@@ -18,10 +13,10 @@ function useWholeThreadQuery(buildQuery, ticketId) {
 export function useTicketMatches({ ticket, text, onSegmentChange }) {
   const [closedText, setClosedText] = useState(null);
   const [selection, setSelection] = useState({ key: null, stepCount: 0 });
-  const ticketId = text && text !== closedText ? ticket?.id : null;
-  const subject = ticket?.subject;
-  const messages = useWholeThreadQuery(queryTicketMessages, ticketId);
-  const notes = useWholeThreadQuery(queryTicketNotes, ticketId);
+  const ticketId = text && text !== closedText ? ticket.id : null;
+  const { subject } = ticket;
+  const messages = useThreadQuery(ticketId && queryTicketMessages({ ticketId }), { isSearched: true });
+  const notes = useThreadQuery(ticketId && queryTicketNotes({ ticketId }), { isSearched: true });
   const isLoading = !useIsOffline() && !(messages.isSynced && notes.isSynced);
 
   const matches = useMemo(

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, EmptyState, Pill, ResultState } from '../../components';
@@ -13,19 +15,26 @@ const SPACED_ROW_TYPES = ['event', 'collapsed', 'header'];
 const getRowKey = (row) => row.id;
 const getRowType = (row) => row.rowType;
 
-/** A ticket's mail and events, oldest first, under `header`. `highlight` is from useTicketMatches. */
-export function Thread({ ticket, header, highlight }) {
+// Keeps its previous `children` while `isFrozen`.
+const Freeze = memo(
+  function Freeze({ children }) {
+    return children;
+  },
+  (previousProps, { isFrozen }) => isFrozen,
+);
+
+function ThreadList({ thread, header, highlight }) {
   const { t } = useTranslation();
-  const thread = useThreadRows(ticket.id, highlight);
   const { listProps, hasUnseenMessage, showNewestMessage } = useThreadScroll(thread, highlight?.active);
 
-  function renderRow({ item: row }) {
-    return (
-      <View style={[styles.cell, SPACED_ROW_TYPES.includes(row.rowType) && styles.spaced]}>
-        <ThreadRow {...row} highlight={highlight} setFold={thread.setFold} />
-      </View>
-    );
-  }
+  const renderRow = ({ item: row }) => (
+    <ThreadRow
+      {...row}
+      highlight={highlight}
+      setFold={thread.setFold}
+      style={SPACED_ROW_TYPES.includes(row.rowType) ? styles.spacedCell : styles.cell}
+    />
+  );
 
   const listHeader = (
     <Column gap={LIST_GAP} style={styles.cell}>
@@ -61,7 +70,7 @@ export function Thread({ ticket, header, highlight }) {
           getItemType={getRowType}
           renderItem={renderRow}
           ListHeaderComponent={listHeader}
-          ListEmptyComponent={<View style={[styles.cell, styles.spaced]}>{placeholder}</View>}
+          ListEmptyComponent={<View style={styles.spacedCell}>{placeholder}</View>}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />
@@ -75,10 +84,22 @@ export function Thread({ ticket, header, highlight }) {
   );
 }
 
+/** A ticket's mail and events, oldest first, under `header`. `highlight` is from useTicketMatches. */
+export function Thread({ ticket, header, highlight }) {
+  const thread = useThreadRows(ticket.id, highlight);
+  // Under the composer the list cannot scroll to the new reply, and rendering it would delay the send.
+  const isCovered = !useIsFocused();
+  return (
+    <Freeze isFrozen={isCovered}>
+      <ThreadList thread={thread} header={header} highlight={highlight} />
+    </Freeze>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   cell: { ...READABLE_LAYOUT, paddingHorizontal: GUTTER },
+  spacedCell: { ...READABLE_LAYOUT, paddingHorizontal: GUTTER, paddingTop: LIST_GAP },
   content: { paddingTop: 8, paddingBottom: GUTTER },
-  spaced: { paddingTop: LIST_GAP },
   floating: { position: 'absolute', bottom: 8, alignSelf: 'center' },
 });

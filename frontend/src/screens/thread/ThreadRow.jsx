@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { EventRow } from '../ticket/EventRow';
 import { BlockRow, QuoteToggleRow } from './MessageBodyRows';
 import { MessageFooterRow } from './MessageFooterRow';
@@ -15,7 +16,11 @@ const COMPONENTS_BY_ROW_TYPE = {
 };
 
 /** Takes the fields of a row of buildThreadRows as props, so that a rebuilt but equal row does not render. */
-export const ThreadRow = memo(function ThreadRow({ setFold, ...props }) {
+export const ThreadRow = memo(function ThreadRow({ setFold, style, ...props }) {
   const RowComponent = COMPONENTS_BY_ROW_TYPE[props.rowType];
-  return <RowComponent {...props} onFoldChange={(changes) => setFold(props.message.id, changes)} />;
+  return (
+    <View style={style}>
+      <RowComponent {...props} onFoldChange={(changes) => setFold(props.message.id, changes)} />
+    </View>
+  );
 });

@@ -1,8 +1,8 @@
 import { queryTicketMessages } from '@rovedesk/backend/domain/queries/messages.js';
 import { queryTicketEvents } from '@rovedesk/backend/domain/queries/tickets.js';
-import { MAX_SEARCHED_THREAD_LENGTH } from '@rovedesk/backend/domain/search/passages.js';
 import { useCallback, useMemo, useState } from 'react';
 import { useQuery } from '../../hooks/useQuery';
+import { useThreadQuery } from '../search/useThreadQuery';
 import { isShownInThread } from '../ticket/EventRow';
 import { buildThreadRows } from './buildThreadRows';
 
@@ -33,14 +33,10 @@ function useFoldState(activeMatch) {
 
 /** Returns the `rows` of a ticket's thread. It starts with the latest messages, and only the newest expanded. */
 export function useThreadRows(ticketId, highlight) {
-  // Closing the match bar must not take away the messages around the last match.
-  const [isSearched] = useState(Boolean(highlight));
+  const isSearched = Boolean(highlight);
   const [showsEarlier, setShowsEarlier] = useState(isSearched);
   const [foldsById, setFold] = useFoldState(highlight?.active);
-  const messages = useQuery({
-    ...queryTicketMessages({ ticketId }),
-    ...((isSearched || highlight) && { limit: MAX_SEARCHED_THREAD_LENGTH }),
-  });
+  const messages = useThreadQuery(queryTicketMessages({ ticketId }), { isSearched });
   const events = useQuery(queryTicketEvents({ ticketId }));
   const [newestMessage = null] = messages.records;
 

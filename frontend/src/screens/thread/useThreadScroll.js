@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSession } from '../../context/session';
 
@@ -25,7 +24,6 @@ async function revealRow(list, index, position = 0) {
 /** Keeps the active search match or the newest message in view. Returns `listProps` for the FlashList. */
 export function useThreadScroll({ rows, newestMessage, isSynced }, activeMatch) {
   const { memberId } = useSession();
-  const isFocused = useIsFocused();
   const listRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [hasSynced, setHasSynced] = useState(false);
@@ -33,10 +31,7 @@ export function useThreadScroll({ rows, newestMessage, isSynced }, activeMatch) 
   const [seenMessageId, setSeenMessageId] = useState(null);
   if (isSynced && !hasSynced) setHasSynced(true);
 
-  // A reply arrives while the composer covers this screen, when the list cannot scroll.
-  const [newestId, setNewestId] = useState(null);
-  if (isFocused && newestMessage && newestMessage.id !== newestId) setNewestId(newestMessage.id);
-
+  const newestId = newestMessage?.id ?? null;
   const hasUnseenMessage =
     seenMessageId !== null && seenMessageId !== newestId && newestMessage?.authorId !== memberId;
   const findRowIndex = (rowId) => rows.findIndex(({ id }) => id === rowId);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Badge, Icon, Row, Text, Touchable } from '../../components';
@@ -8,7 +9,7 @@ import { useTeam } from '../../hooks/useTeam';
 import { SlaBadge } from './SlaBadge';
 import { formatStatus, getTicketTags, PRIORITY_APPEARANCE, STATUS_APPEARANCE } from './ticketLabels';
 
-function FieldChip({ field, value, shortValue = value, tone, onEdit }) {
+const FieldChip = memo(function FieldChip({ field, value, shortValue = value, tone, onEdit }) {
   const { t } = useTranslation();
   const { fill } = useAppTheme().tones[tone];
   const chip = (
@@ -27,7 +28,7 @@ function FieldChip({ field, value, shortValue = value, tone, onEdit }) {
       {chip}
     </Touchable>
   );
-}
+});
 
 /** One line of status, priority, assignee, deadline and tags. Without `onEdit(field)` it is read-only. */
 export function TicketChips({ ticket, onEdit }) {

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, Segments, StateScreen, Text } from '../../components';
+import { useSession } from '../../context/session';
 import { usePermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecord';
 import { PresenceRow } from '../chat/PresenceRow';
@@ -13,6 +14,7 @@ import { MatchBar } from '../search/MatchBar';
 import { useTicketMatches } from '../search/useTicketMatches';
 import { Thread } from '../thread/Thread';
 import { TimerButton } from '../time/TimerButton';
+import { ThreadPrefetch } from './ThreadPrefetch';
 import { TicketChips } from './TicketChips';
 import { formatClientName, formatSubject, formatTicketNumber } from './ticketLabels';
 import { TicketMenu } from './TicketMenu';
@@ -20,7 +22,7 @@ import { TicketProperties } from './TicketProperties';
 import { TicketReadMarker } from './TicketReadMarker';
 import { useTicketEditor } from './useTicketEditor';
 
-function TicketSegments({ ticketId, value, onChange }) {
+const TicketSegments = memo(function TicketSegments({ ticketId, value, onChange }) {
   const { t } = useTranslation();
   const options = [
     { value: 'mail', label: t('ticket.segments.mail') },
@@ -28,14 +30,24 @@ function TicketSegments({ ticketId, value, onChange }) {
     { value: 'details', label: t('ticket.segments.details') },
   ];
   return <Segments label={t('ticket.segmentsLabel')} options={options} value={value} onChange={onChange} />;
+});
+
+/** Mounts `children` in a later render, so that the ticket's header paints first. */
+function Deferred({ children }) {
+  return useDeferredValue(true, false) && children;
 }
 
 function LoadedTicket({ ticket, highlightText, initialSegment = 'mail', onLeave }) {
+  const { recordCache } = useSession();
   const canEdit = usePermission('desk.work');
   const [segment, setSegment] = useState(initialSegment);
   const highlight = useTicketMatches({ ticket, text: highlightText, onSegmentChange: setSegment });
   const { openEditor, editorSheet } = useTicketEditor();
-  const onEdit = canEdit ? (name) => openEditor(name, [ticket]) : undefined;
+  const editField = useCallback(
+    (name) => openEditor(name, [recordCache.getRecord(`tickets/${ticket.id}`)]),
+    [openEditor, recordCache, ticket.id],
+  );
+  const onEdit = canEdit ? editField : undefined;
 
   return (
     <Screen
@@ -55,17 +67,22 @@ function LoadedTicket({ ticket, highlightText, initialSegment = 'mail', onLeave 
       toolbar={
         <>
           <TicketChips ticket={ticket} onEdit={onEdit} />
-          <PresenceRow ticketId={ticket.id} />
+          <Deferred>
+            <PresenceRow ticketId={ticket.id} />
+            <TicketReadMarker ticket={ticket} />
+          </Deferred>
           <TicketSegments ticketId={ticket.id} value={segment} onChange={setSegment} />
           {highlight && <MatchBar highlight={highlight} />}
-          <TicketReadMarker ticket={ticket} />
           {editorSheet}
         </>
       }
       footer={canEdit && segment === 'mail' && <ReplyBar ticket={ticket} />}
     >
       {segment === 'mail' && (
-        <Thread ticket={ticket} header={<FileSenderNotice ticket={ticket} />} highlight={highlight} />
+        <Deferred>
+          {' '}
+          <Thread ticket={ticket} header={<FileSenderNotice ticket={ticket} />} highlight={highlight} />
+        </Deferred>
       )}
       {segment === 'team' && <TeamChat ticket={ticket} highlight={highlight} />}
       {segment === 'details' && <TicketProperties ticket={ticket} onEdit={onEdit} />}
@@ -77,6 +94,11 @@ function LoadedTicket({ ticket, highlightText, initialSegment = 'mail', onLeave 
 export function TicketDetail({ ticketId, ...props }) {
   const { t } = useTranslation();
   const result = useRecord(`tickets/${ticketId}`);
-  if (!result.record) return <StateScreen title={t('ticket.title')} result={result} />;
-  return <LoadedTicket {...props} ticket={result.record} />;
+  if (result.record) return <LoadedTicket {...props} ticket={result.record} />;
+  return (
+    <>
+      <StateScreen title={t('ticket.title')} result={result} />
+      {result.status === 'loading' && <ThreadPrefetch ticketId={ticketId} />}
+    </>
+  );
 }

@@ -8,13 +8,10 @@ import { useTicketActions } from './useTicketActions';
 
 const PEOPLE_ICONS = { contacts: 'person-add', followers: 'people' };
 
-/** The ticket's "More actions" button and menu. Without `onEdit(field)` it only offers Mark unread. */
-export function TicketMenu({ ticket, onEdit, onLeave }) {
+function MenuSheet({ ticket, onEdit, onLeave, onOpenSheet, onClose }) {
   const { t } = useTranslation();
   const { memberId } = useSession();
   const actions = useTicketActions();
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
   const buildAction = (key, icon, tone, onPress) => ({
     label: t(`ticket.actions.${key}`),
     icon,
@@ -38,12 +35,26 @@ export function TicketMenu({ ticket, onEdit, onLeave }) {
     buildAction('snooze', 'moon', 'amber', () => onEdit('snooze')),
     buildAction(isPinned ? 'unpin' : 'pin', 'pin', 'primary', () => actions.setPinned(ticket, !isPinned)),
     markUnreadAction,
-    buildAction('addPeople', 'person-add', 'purple', () => setOpenSheet('people')),
-    buildAction('time', 'time', 'primary', () => setOpenSheet('time')),
+    buildAction('addPeople', 'person-add', 'purple', () => onOpenSheet('people')),
+    buildAction('time', 'time', 'primary', () => onOpenSheet('time')),
     ticket.archived
       ? buildAction('restore', 'arrow-undo', 'grey', reopenTicket)
       : buildAction('archive', 'archive', 'grey', () => actions.archive([ticket])),
   ];
+  return (
+    <ActionSheet
+      title={formatTicketNumber(ticket)}
+      actions={onEdit ? editorActions : [markUnreadAction]}
+      onClose={onClose}
+    />
+  );
+}
+
+/** The ticket's "More actions" button and menu. Without `onEdit(field)` it only offers Mark unread. */
+export function TicketMenu({ ticket, onEdit, onLeave }) {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
   const peopleActions = Object.entries(PEOPLE_ICONS).map(([field, icon]) => ({
     icon,
     label: t(`ticket.fields.${field}`),
@@ -59,9 +70,11 @@ export function TicketMenu({ ticket, onEdit, onLeave }) {
         onPress={() => setOpenSheet('menu')}
       />
       {openSheet === 'menu' && (
-        <ActionSheet
-          title={formatTicketNumber(ticket)}
-          actions={onEdit ? editorActions : [markUnreadAction]}
+        <MenuSheet
+          ticket={ticket}
+          onEdit={onEdit}
+          onLeave={onLeave}
+          onOpenSheet={setOpenSheet}
           onClose={closeSheet}
         />
       )}
