@@ -29,11 +29,13 @@ export function ReportsScreen() {
   return (
     <SplitView
       detail={selectedId && <ReportDetail reportId={selectedId} />}
-      placeholder={{
-        icon: 'document-text-outline',
-        title: t('reports.chooseTitle'),
-        message: t('reports.chooseMessage'),
-      }}
+      placeholder={
+        result.records.length > 0 && {
+          icon: 'document-text-outline',
+          title: t('reports.chooseTitle'),
+          message: t('reports.chooseMessage'),
+        }
+      }
     >
       <Screen
         isScrollable={false}

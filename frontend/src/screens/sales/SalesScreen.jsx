@@ -2,6 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterPills, IconButton, Screen, Segments, SplitView, useSplitSelection } from '../../components';
+import { useQuery } from '../../hooks/useQuery';
+import { useToday } from '../../hooks/useToday';
 import { InvoiceListActions } from './invoices/InvoiceListActions';
 import { SalesList } from './list/SalesList';
 import { SALES_TABS } from './list/salesTabs';
@@ -12,6 +14,8 @@ function SalesTab({ tab, filter }) {
   const { t } = useTranslation();
   const { collection, icon } = RECORD_TYPES[tab.type];
   const { selectedId, openRecord, clearSelection } = useSplitSelection(`/${collection}`);
+  const today = useToday();
+  const result = useQuery(tab.buildQuery({ filter, today }));
   const [invoiceSheet, setInvoiceSheet] = useState(null);
   const isInvoiceTab = tab.type === 'invoice';
   const createAction = {
@@ -46,7 +50,7 @@ function SalesTab({ tab, filter }) {
           <SalesRecordDetail key={selectedId} type={tab.type} id={selectedId} onDeleted={clearSelection} />
         )
       }
-      placeholder={{ icon, title: t(`sales.${tab.type}.choose`) }}
+      placeholder={result.records.length > 0 && { icon, title: t(`sales.${tab.type}.choose`) }}
     >
       <Screen
         isScrollable={false}
@@ -63,6 +67,7 @@ function SalesTab({ tab, filter }) {
           key={filter}
           tab={tab}
           filter={filter}
+          result={result}
           selectedId={selectedId}
           createAction={createAction}
           onOpen={openRecord}

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { RecordList, Row, Text } from '../../../components';
 import { useAggregate } from '../../../hooks/useFetchedValue';
 import { useWorkspace } from '../../../hooks/useMember';
-import { useQuery } from '../../../hooks/useQuery';
 import { useToday } from '../../../hooks/useToday';
 import { formatMoney } from '../../../utils/format';
 import { RECORD_TYPES } from '../recordTypes';
@@ -36,10 +35,9 @@ function ListTotals({ type, result, summedQuery }) {
   );
 }
 
-export function SalesList({ tab, filter, selectedId, createAction, onOpen }) {
+export function SalesList({ tab, filter, result, selectedId, createAction, onOpen }) {
   const { t } = useTranslation();
   const today = useToday();
-  const result = useQuery(tab.buildQuery({ filter, today }));
   const summedQuery = tab.buildQuery({ filter, today, isSummed: true });
   const RecordRow = tab.id === 'renewals' ? ContractRenewalRow : SalesRow;
   const emptyState =
