@@ -40,7 +40,10 @@ export function AlertsScreen() {
   return (
     <Screen
       title={t('sections.alerts')}
-      subtitle={t('alerts.unreadCount', { count: unreadCount, shownCount: formatCount(unreadCount) })}
+      subtitle={
+        unreadAlerts.status === 'ready' &&
+        t('alerts.unreadCount', { count: unreadCount, shownCount: formatCount(unreadCount) })
+      }
       isScrollable={false}
       actions={
         <>

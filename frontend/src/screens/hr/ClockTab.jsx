@@ -37,17 +37,17 @@ function ClockedInTeammates() {
 const useOwnShifts = () => useQuery(queryOwnShifts({ memberId: useMember().id }));
 
 /** On a tablet the shifts sit beside ClockTab instead of under it. */
-export function OwnShiftsPane() {
+export function OwnShiftsPane({ onEditShift }) {
   const { t } = useTranslation();
   const result = useOwnShifts();
   return (
     <Screen isScrollable={false} title={t('hr.shifts.mine')}>
-      <ShiftList isEditable result={result} />
+      <ShiftList result={result} onEditShift={onEditShift} />
     </Screen>
   );
 }
 
-export function ClockTab() {
+export function ClockTab({ onEditShift }) {
   const { t } = useTranslation();
   const { id: memberId } = useMember();
   const isTablet = useIsTablet();
@@ -83,5 +83,5 @@ export function ClockTab() {
       {!isTablet && <GroupHeading>{t('hr.shifts.mine')}</GroupHeading>}
     </Column>
   );
-  return isTablet ? header : <ShiftList isEditable result={result} header={header} />;
+  return isTablet ? header : <ShiftList result={result} onEditShift={onEditShift} header={header} />;
 }

@@ -1,6 +1,7 @@
 import { queryTimeOffByStatus } from '@rovedesk/backend/domain/queries/hr.js';
 import { queryTimesheetsAwaitingApproval } from '@rovedesk/backend/domain/queries/time.js';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, Segments, SplitView, useSplitSelection } from '../../components';
 import { useIsTablet } from '../../hooks/useIsTablet';
@@ -8,10 +9,9 @@ import { usePermission } from '../../hooks/useMember';
 import { useQuery } from '../../hooks/useQuery';
 import { ApprovalsTab } from './ApprovalsTab';
 import { ClockTab, OwnShiftsPane } from './ClockTab';
+import { ShiftSheet } from './ShiftSheet';
 import { TimeOffDetail } from './TimeOffScreen';
 import { TimeOffTab } from './TimeOffTab';
-
-const COMPONENTS_BY_TAB = { clock: ClockTab, timeOff: TimeOffTab, approvals: ApprovalsTab };
 
 export function HrScreen() {
   const { t } = useTranslation();
@@ -21,7 +21,8 @@ export function HrScreen() {
   const waitingTimesheets = useQuery(canApprove ? queryTimesheetsAwaitingApproval() : null).records;
   const tabs = canApprove ? ['clock', 'timeOff', 'approvals'] : ['clock', 'timeOff'];
   const tab = tabs.includes(params.tab) ? params.tab : 'clock';
-  const Tab = COMPONENTS_BY_TAB[tab];
+  // Kept here, so that the sheet stays open when a rotation moves the shifts to the other pane.
+  const [editedShift, setEditedShift] = useState(null);
   const isTablet = useIsTablet();
   const { selectedId, openRecord, clearSelection } = useSplitSelection('/time-off');
   const requestDetail = selectedId && <TimeOffDetail key={selectedId} id={selectedId} />;
@@ -33,7 +34,7 @@ export function HrScreen() {
 
   return (
     <SplitView
-      detail={tab === 'clock' ? <OwnShiftsPane /> : requestDetail}
+      detail={tab === 'clock' ? <OwnShiftsPane onEditShift={setEditedShift} /> : requestDetail}
       placeholder={{
         icon: 'sunny-outline',
         title: t('hr.timeOff.chooseTitle'),
@@ -56,7 +57,10 @@ export function HrScreen() {
           />
         }
       >
-        <Tab selectedId={selectedId} onOpenRequest={openRecord} />
+        {tab === 'clock' && <ClockTab onEditShift={setEditedShift} />}
+        {tab === 'timeOff' && <TimeOffTab selectedId={selectedId} onOpenRequest={openRecord} />}
+        {tab === 'approvals' && <ApprovalsTab selectedId={selectedId} onOpenRequest={openRecord} />}
+        {editedShift && <ShiftSheet shift={editedShift} onClose={() => setEditedShift(null)} />}
       </Screen>
     </SplitView>
   );

@@ -1,9 +1,7 @@
 import { countShiftMinutes, MAX_SHIFT_MS } from '@rovedesk/backend/domain/shifts.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, RecordList, Row, Text } from '../../components';
 import { formatDate, formatDateTime, formatDuration, formatTime, toDeviceDate } from '../../utils/format';
-import { ShiftSheet } from './ShiftSheet';
 
 function formatShiftTimes({ start, end }) {
   if (end === null) return formatTime(start);
@@ -36,24 +34,21 @@ function ShiftRow({ shift, onPress }) {
   );
 }
 
-export function ShiftList({ result, header, isEditable }) {
+/** With `onEditShift(shift)`, each row is a button. */
+export function ShiftList({ result, header, onEditShift }) {
   const { t } = useTranslation();
-  const [editedShift, setEditedShift] = useState(null);
   return (
-    <>
-      <RecordList
-        result={result}
-        header={header}
-        renderRow={(shift) => (
-          <ShiftRow shift={shift} onPress={isEditable ? () => setEditedShift(shift) : undefined} />
-        )}
-        empty={{
-          icon: 'time-outline',
-          title: t('hr.shifts.emptyTitle'),
-          message: t('hr.shifts.emptyMessage'),
-        }}
-      />
-      {editedShift && <ShiftSheet shift={editedShift} onClose={() => setEditedShift(null)} />}
-    </>
+    <RecordList
+      result={result}
+      header={header}
+      renderRow={(shift) => (
+        <ShiftRow shift={shift} onPress={onEditShift ? () => onEditShift(shift) : undefined} />
+      )}
+      empty={{
+        icon: 'time-outline',
+        title: t('hr.shifts.emptyTitle'),
+        message: t('hr.shifts.emptyMessage'),
+      }}
+    />
   );
 }

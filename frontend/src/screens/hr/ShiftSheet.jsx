@@ -4,13 +4,14 @@ import { clockTimeSchema, dateSchema } from '@rovedesk/backend/domain/schemas.js
 import { assertShiftIsInPast } from '@rovedesk/backend/domain/shifts.js';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Button, DateField, FormSheet, Row, TimeField } from '../../components';
+import { Button, DateField, FormSheet, Row } from '../../components';
 import { useDialogs } from '../../context/DialogProvider';
 import { useSession } from '../../context/session';
 import { useCommands } from '../../hooks/useCommands';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { toDeviceClockTime, toDeviceDate, toDeviceInstant } from '../../utils/format';
 import { buildDeletePrompt } from '../../utils/prompts';
+import { TimeRangeFields } from '../time/TimeRangeFields';
 
 const formSchema = z.object({ date: dateSchema, start: clockTimeSchema, end: clockTimeSchema.nullable() });
 
@@ -48,16 +49,12 @@ export function ShiftSheet({ shift, onClose }) {
   return (
     <FormSheet title={t('hr.shifts.correct')} form={form} onSubmit={correctShift} onClose={onClose}>
       <DateField form={form} name="date" label={t('hr.shifts.date')} />
-      <Row align="flex-start">
-        <TimeField grow form={form} name="start" label={t('hr.shifts.start')} />
-        <TimeField
-          grow
-          form={form}
-          name="end"
-          label={t('hr.shifts.end')}
-          placeholder={t('hr.shifts.inProgress')}
-        />
-      </Row>
+      <TimeRangeFields
+        form={form}
+        startName="start"
+        endName="end"
+        endPlaceholder={t('hr.shifts.inProgress')}
+      />
       <Row>
         <Button variant="danger" icon="trash-outline" label={t('hr.shifts.delete')} onPress={removeShift} />
       </Row>

@@ -40,7 +40,7 @@ function SectionGroups({ groups, sections }) {
 }
 
 function SectionColumns({ groups, sections }) {
-  const splitIndex = Math.ceil(groups.length / 2);
+  const splitIndex = Math.floor(groups.length / 2);
   return (
     <Row gap={16} align="flex-start">
       <Column grow gap={16}>

@@ -28,7 +28,10 @@ function OrderedPrefEditor({ prefName }) {
   }
 
   return (
-    <Screen title={t(`settings.lists.${prefName}.title`)}>
+    <Screen
+      title={t(`settings.lists.${prefName}.title`)}
+      footer={isFull && <Notice message={t('settings.listFull', { maxCount })} />}
+    >
       <Text variant="small" color="textSecondary">
         {t(`settings.lists.${prefName}.message`, { maxCount })}
       </Text>
@@ -51,7 +54,6 @@ function OrderedPrefEditor({ prefName }) {
         ))}
         {selection.length === 0 && <ListRow label={t('common.none')} hint={t('settings.addHint')} />}
       </RowGroup>
-      {isFull && <Notice message={t('settings.listFull', { maxCount })} />}
       {remainingOptions.length > 0 && (
         <RowGroup title={t('common.add')}>
           {remainingOptions.map(({ value: id, ...rowProps }) => (

@@ -5,10 +5,11 @@ import { resolveRangePeriod } from '@rovedesk/backend/domain/timePeriods.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Notice, PillField, Row, SwitchField, Text, TextField, TimeField } from '../../components';
+import { Column, Notice, PillField, SwitchField, Text, TextField } from '../../components';
 import { useWorkspace } from '../../hooks/useMember';
 import { formatDuration, formatTime, formatTimeZone } from '../../utils/format';
 import { formatEntryRange, formatTicketTitle } from './timeFormat';
+import { TimeRangeFields } from './TimeRangeFields';
 import { useOwnWeek } from './useOwnWeek';
 import { WorkTypeField } from './WorkTypeField';
 
@@ -63,10 +64,7 @@ export function PeriodFields({ form, entry }) {
       <PillField form={form} name="isRange" label={t('time.fields.mode')} options={modeOptions} />
       {isRange ? (
         <>
-          <Row gap={12} align="flex-start">
-            <TimeField grow form={form} name="startTime" label={t('time.fields.start')} />
-            <TimeField grow form={form} name="endTime" label={t('time.fields.end')} />
-          </Row>
+          <TimeRangeFields form={form} startName="startTime" endName="endTime" />
           <RangeSummary form={form} entry={entry} />
         </>
       ) : (

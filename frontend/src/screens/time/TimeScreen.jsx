@@ -39,6 +39,7 @@ export function TimeScreen() {
   const view = params.view === 'week' && !isTablet ? 'week' : 'day';
   const week = useOwnWeek(getWeekStart(date));
   const { weekStart, entries, status } = week;
+  const isLoaded = week.result.status === 'ready';
 
   // Today is stored as no date, so that the screen follows the calendar past midnight.
   function showDate(nextDate, nextView = view) {
@@ -79,7 +80,7 @@ export function TimeScreen() {
   );
   const weekPane = (
     <Screen title={t('time.timesheets.detailTitle')} subtitle={formatWeek(weekStart)} footer={submitButton}>
-      {week.result.status === 'ready' && weekDetails}
+      {isLoaded ? weekDetails : <ResultState {...week.result} />}
     </Screen>
   );
 
@@ -87,10 +88,13 @@ export function TimeScreen() {
     <SplitView detail={weekPane}>
       <Screen
         title={t('sections.time')}
-        subtitle={t('time.week.summary', {
-          duration: formatDuration(sumEntries(entries).minutes),
-          status: t(`time.week.statuses.${status}`),
-        })}
+        subtitle={
+          isLoaded &&
+          t('time.week.summary', {
+            duration: formatDuration(sumEntries(entries).minutes),
+            status: t(`time.week.statuses.${status}`),
+          })
+        }
         actions={actions}
         toolbar={toolbar}
         footer={view === 'week' && submitButton}

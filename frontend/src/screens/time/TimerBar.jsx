@@ -8,6 +8,8 @@ import { ElapsedTime } from './ElapsedTime';
 import { formatTicketTitle } from './timeFormat';
 import { useTimer } from './useTimer';
 
+const TEXT_PROPS = { color: 'green', maxFontSizeMultiplier: 1.4 };
+
 /** The running timer, under the title bar of every screen. */
 export function TimerBar() {
   const { t } = useTranslation();
@@ -26,14 +28,14 @@ export function TimerBar() {
         style={[styles.target, styles.summary]}
       >
         <Icon name="stopwatch" size={18} color="green" />
-        {isFocused && <ElapsedTime startedAt={running.startedAt} variant="bodyStrong" color="green" />}
-        <Text variant="small" color="green" numberOfLines={1} style={styles.title}>
+        {isFocused && <ElapsedTime {...TEXT_PROPS} startedAt={running.startedAt} variant="bodyStrong" />}
+        <Text {...TEXT_PROPS} variant="small" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
       </Touchable>
       <Touchable onPress={stop} style={styles.target}>
         <Icon name="stop-circle" size={20} color="green" />
-        <Text variant="bodyStrong" color="green">
+        <Text {...TEXT_PROPS} variant="bodyStrong">
           {t('time.timer.stop')}
         </Text>
       </Touchable>

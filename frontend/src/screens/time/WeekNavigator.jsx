@@ -52,6 +52,13 @@ export function WeekNavigator({ date, today, onChange }) {
 
 const styles = StyleSheet.create({
   navigator: { paddingLeft: 16, paddingRight: 6 },
-  week: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  week: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingRight: 4,
+  },
   weekLabel: { flexShrink: 1 },
 });

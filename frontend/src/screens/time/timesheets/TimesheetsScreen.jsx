@@ -71,11 +71,13 @@ function TimesheetList() {
   return (
     <SplitView
       detail={selectedId && <TimesheetDetail key={selectedId} id={selectedId} />}
-      placeholder={{
-        icon: 'calendar-outline',
-        title: t('time.timesheets.chooseTitle'),
-        message: t('time.timesheets.chooseMessage'),
-      }}
+      placeholder={
+        result.records.length > 0 && {
+          icon: 'calendar-outline',
+          title: t('time.timesheets.chooseTitle'),
+          message: t('time.timesheets.chooseMessage'),
+        }
+      }
     >
       <Screen
         isScrollable={false}
