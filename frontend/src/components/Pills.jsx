@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { GUTTER, TOUCH_TARGET } from '../config/theme';
 import { defineStyles } from '../context/theme';
 import { Icon } from './Icon';
+import { TabStrip } from './TabStrip';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,35 +24,24 @@ export function Pill({ label, icon, trailingIcon, isSelected = false, ...props }
 }
 
 /** A scrolling single choice for a screen's `toolbar`. `options` are `{ value, label, icon, count }`. */
-export function FilterPills({ label, options, value, onChange }) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
-      <View role="tablist" aria-label={label} style={styles.pills}>
-        {options.map((option) => (
-          <Pill
-            key={String(option.value)}
-            role="tab"
-            aria-selected={option.value === value}
-            isSelected={option.value === value}
-            icon={option.icon}
-            label={option.count ? `${option.label} ${option.count}` : option.label}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
-    </ScrollView>
-  );
+export function FilterPills(props) {
+  function renderTab({ value, label, icon, count }, tabProps) {
+    return (
+      <Pill
+        key={String(value)}
+        {...tabProps}
+        isSelected={value === props.value}
+        icon={icon}
+        label={count ? `${label} ${count}` : label}
+      />
+    );
+  }
+
+  return <TabStrip {...props} renderTab={renderTab} style={useStyles().pills} />;
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  scroller: { flexGrow: 0 },
-  pills: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER },
+  pills: { gap: 8, paddingHorizontal: GUTTER },
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
