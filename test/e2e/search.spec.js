@@ -2,7 +2,7 @@ import { clientCommands } from '../../backend/domain/commands/clients.js';
 import { noteCommands } from '../../backend/domain/commands/notes.js';
 import { searchCommands } from '../../backend/domain/commands/search.js';
 import { deliverMail } from '../support/deliverMail.js';
-import { buildLongThread } from '../support/sampleMails.js';
+import { buildLongChat, buildLongThread } from '../support/sampleMails.js';
 import { expect, getVisibleText, test } from './fixtures.js';
 import { getButton } from './locators.js';
 
@@ -50,12 +50,18 @@ test('a search leads through every match in mail, history and Team, and is remem
   await expect(getButton(page, 'toner')).toBeVisible();
 });
 
-test('a match deep in a long thread is opened and scrolled to', async ({ workspace, openApp }) => {
-  await workspace.seed(buildLongThread('long', 200));
+test('a match deep in a long thread or chat is scrolled to', async ({ workspace, openApp }) => {
+  await workspace.seed({
+    ...buildLongThread('long', 200),
+    ...buildLongChat('long', 200, workspace.members.tech),
+  });
 
   const { page } = await openApp('tech', '/tickets/long?highlight=137');
 
   await expect(page.getByText('Desk 137 is patched.')).toBeInViewport();
+  await expect(page.getByText('1 of 3')).toBeVisible();
+  await getButton(page, 'Previous match').click();
+  await expect(page.getByText('Checked port 137.')).toBeInViewport();
 });
 
 test('offline, search covers what is on the device and says so', async ({ workspace, openApp }) => {

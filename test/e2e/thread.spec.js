@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { buildInboundRequest } from '../../dev/inboundRequest.js';
 import { buildRawMail } from '../support/buildMail.js';
 import { deliverMail } from '../support/deliverMail.js';
-import { BACKUP_REPORT_MAIL, buildLongThread } from '../support/sampleMails.js';
+import { BACKUP_REPORT_MAIL, buildLongChat, buildLongThread } from '../support/sampleMails.js';
 import { expect, getVisibleText, test } from './fixtures.js';
 import { getButton } from './locators.js';
 
@@ -18,12 +18,16 @@ async function readDownload(page, button) {
   return readFile(await download.path(), 'utf8');
 }
 
+function scrollUpTo(page, text) {
+  return expect(async () => {
+    await page.mouse.wheel(0, -5000);
+    await expect(page.getByText(text)).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+}
+
 async function showEarlierMessages(page, oldestText) {
   await page.getByRole('button', { name: 'Show earlier messages' }).click();
-  await expect(async () => {
-    await page.mouse.wheel(0, -5000);
-    await expect(page.getByText(oldestText)).toBeInViewport({ timeout: 1000 });
-  }).toPass();
+  await scrollUpTo(page, oldestText);
 }
 
 test('acceptance 03: a remote image is a placeholder until "Load images" is tapped', async ({
@@ -105,8 +109,14 @@ test('a table-layout mail is readable in light and dark, and its wide table scro
   await expect(lastCell).toBeInViewport();
 });
 
-test('a long thread opens at its newest message and pages back', async ({ workspace, openApp }) => {
-  await workspace.seed(buildLongThread('long', 100));
+test('a long thread and its chat open at their newest entry and page back', async ({
+  workspace,
+  openApp,
+}) => {
+  await workspace.seed({
+    ...buildLongThread('long', 100),
+    ...buildLongChat('long', 70, workspace.members.tech),
+  });
   const { page } = await openApp('tech', '/tickets/long');
   await expect(page.getByText('Desk 100 is patched.')).toBeInViewport();
 
@@ -115,6 +125,11 @@ test('a long thread opens at its newest message and pages back', async ({ worksp
   await page.getByText('Update 41.').click();
 
   await expect(page.getByText('Desk 41 is patched.')).toBeInViewport();
+
+  await page.getByRole('tab', { name: 'Team' }).click();
+  await expect(page.getByText('Checked port 0.')).toBeInViewport();
+  await page.getByText('Checked port 0.').hover();
+  await scrollUpTo(page, 'Checked port 69.');
 });
 
 test('my reply to a long mail scrolls into view', async ({ workspace, openApp }) => {

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { MINUTE_MS } from '../../backend/domain/dates.js';
 import { buildMessage } from '../../backend/domain/messages.js';
+import { buildNotePatch } from '../../backend/domain/notes.js';
 import { buildTicket } from '../../backend/domain/tickets.js';
 
 const LOGO = readFileSync(new URL('../../frontend/assets/mark.png', import.meta.url));
@@ -36,4 +37,15 @@ export function buildLongThread(ticketId, messageCount) {
     return [`tickets/${ticketId}/messages/message-${index}`, message];
   });
   return { [`tickets/${ticketId}`]: ticket, ...Object.fromEntries(messages) };
+}
+
+/** Returns `{ path: fields }` for notes by `member`. The newest is `note-0`, which reads "Checked port 0.". */
+export function buildLongChat(ticketId, noteCount, member) {
+  const patches = Array.from({ length: noteCount }, (_, index) =>
+    buildNotePatch(
+      { id: `note-${index}`, ticketId, text: `Checked port ${index}.`, mentions: [] },
+      { member, now: Date.now() - index * MINUTE_MS },
+    ),
+  );
+  return Object.fromEntries(patches.map(({ path, fields }) => [path, fields]));
 }

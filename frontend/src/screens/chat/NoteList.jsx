@@ -9,18 +9,18 @@ import { formatDate, toDeviceDate } from '../../utils/format';
 import { NoteBubble } from './NoteBubble';
 
 const BOTTOM_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+// Following the newest note would scroll away from a search match.
+const MATCH_ANCHORING = { startRenderingFromBottom: true };
 
-const getRowKey = (row) => row.id;
-const getRowType = (row) => (row.note ? 'note' : 'day');
+const getRowKey = (row) => row.note.id;
 
-/** Returns the rows oldest first, with a heading before each day. */
+/** Returns the rows oldest first. A day heading is no row of its own, or paging would anchor to it. */
 function buildRows(notesNewestFirst) {
-  return [...notesNewestFirst].reverse().flatMap((note, index, notes) => {
-    const date = toDeviceDate(note.createdAt);
-    const isNewDay = index === 0 || date !== toDeviceDate(notes[index - 1].createdAt);
-    const noteRow = { id: note.id, note, isLast: index === notes.length - 1 };
-    return isNewDay ? [{ id: date, instant: note.createdAt }, noteRow] : [noteRow];
-  });
+  return [...notesNewestFirst].reverse().map((note, index, notes) => ({
+    note,
+    startsDay: index === 0 || toDeviceDate(note.createdAt) !== toDeviceDate(notes[index - 1].createdAt),
+    isLast: index === notes.length - 1,
+  }));
 }
 
 export function NoteList({ listRef, notes, highlight, onLoadOlder, onOpenNote, onEditNote }) {
@@ -28,7 +28,7 @@ export function NoteList({ listRef, notes, highlight, onLoadOlder, onOpenNote, o
   const [isLoaded, setIsLoaded] = useState(false);
   const heightRef = useRef(0);
   const rows = useMemo(() => buildRows(notes), [notes]);
-  const matchIndex = rows.findIndex(({ id }) => id === highlight?.active?.sourceId);
+  const matchIndex = rows.findIndex(({ note }) => note.id === highlight?.active?.sourceId);
 
   useEffect(() => {
     if (isLoaded && matchIndex >= 0) listRef.current.scrollToIndex({ index: matchIndex, viewPosition: 0.3 });
@@ -38,29 +38,28 @@ export function NoteList({ listRef, notes, highlight, onLoadOlder, onOpenNote, o
   function handleLayout({ nativeEvent: { layout } }) {
     const lostHeight = heightRef.current - layout.height;
     heightRef.current = layout.height;
-    if (lostHeight > 0)
+    if (lostHeight > 0 && matchIndex < 0)
       listRef.current.scrollToOffset({
         offset: listRef.current.getAbsoluteLastScrollOffset() + lostHeight,
         animated: false,
       });
   }
 
-  function renderRow({ item: { note, isLast, instant } }) {
+  function renderRow({ item: { note, startsDay, isLast } }) {
     return (
       <View style={styles.cell}>
-        {note ? (
-          <NoteBubble
-            note={note}
-            isLast={isLast}
-            highlight={highlight}
-            onOpen={onOpenNote}
-            onEdit={onEditNote}
-          />
-        ) : (
+        {startsDay && (
           <Text variant="overline" color="textMuted" style={styles.day}>
-            {isToday(instant) ? t('common.today') : formatDate(instant, 'day')}
+            {isToday(note.createdAt) ? t('common.today') : formatDate(note.createdAt, 'day')}
           </Text>
         )}
+        <NoteBubble
+          note={note}
+          isLast={isLast}
+          highlight={highlight}
+          onOpen={onOpenNote}
+          onEdit={onEditNote}
+        />
       </View>
     );
   }
@@ -71,11 +70,12 @@ export function NoteList({ listRef, notes, highlight, onLoadOlder, onOpenNote, o
         ref={listRef}
         data={rows}
         keyExtractor={getRowKey}
-        getItemType={getRowType}
+        initialScrollIndex={matchIndex < 0 ? undefined : matchIndex}
         renderItem={renderRow}
-        maintainVisibleContentPosition={BOTTOM_ANCHORING}
+        maintainVisibleContentPosition={matchIndex < 0 ? BOTTOM_ANCHORING : MATCH_ANCHORING}
         onLoad={() => setIsLoaded(true)}
         onStartReached={onLoadOlder}
+        onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
       />
     </Column>
@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingBottom: 12,
   },
-  day: { paddingTop: 12, textAlign: 'center' },
+  day: { paddingVertical: 12, textAlign: 'center' },
 });

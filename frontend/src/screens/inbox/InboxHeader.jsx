@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, formatCount, Icon, IconButton, Row, Segments, Text, Touchable } from '../../components';
 import { TOUCH_TARGET } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ViewSheet } from './ViewSheet';
 
 function CountLine({ tab, count }) {
@@ -31,7 +32,7 @@ export function ViewTitle({ view, tab, label, count, onChange }) {
           </Text>
           <Icon name="chevron-down" size={18} color="primary" />
         </Row>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           <CountLine tab={tab} count={count} />
         </Text>
       </Touchable>
@@ -69,9 +70,15 @@ export function InboxActions({ hasTickets, onSelect }) {
 
 export function SelectionActions({ onSelectAll, onClose }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <Button variant="text" label={t('inbox.selection.selectAll')} onPress={onSelectAll} />
+      <Button
+        variant="text"
+        aria-label={t('inbox.selection.selectAll')}
+        label={t(isLargeText ? 'common.all' : 'inbox.selection.selectAll')}
+        onPress={onSelectAll}
+      />
       <IconButton icon="close" label={t('inbox.selection.stop')} onPress={onClose} />
     </>
   );

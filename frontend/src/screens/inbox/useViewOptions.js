@@ -1,7 +1,7 @@
 import { FIXED_VIEWS } from '@rovedesk/backend/domain/ticketViews.js';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/session';
-import { useWorkspace } from '../../hooks/useMember';
+import { usePermission, useWorkspace } from '../../hooks/useMember';
 import { useDeskMembers } from '../ticket/useDeskMembers';
 
 const FIXED_VIEW_APPEARANCE = {
@@ -20,9 +20,10 @@ export function useViewOptions() {
   const { t } = useTranslation();
   const { memberId } = useSession();
   const { boards, tags } = useWorkspace();
+  const isAssignable = usePermission('desk.work');
   const teammates = useDeskMembers().filter(({ id }) => id !== memberId);
   return [
-    ...FIXED_VIEWS.map((view) => ({
+    ...FIXED_VIEWS.filter((view) => isAssignable || view !== 'mine').map((view) => ({
       view,
       label: t(`inbox.views.${view}`),
       group: 'fixed',

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Icon, IconButton, Row, Text } from '../../components';
 import { GUTTER } from '../../config/theme';
-import { defineStyles } from '../../context/theme';
 
 /** The position among a ticket's search matches, with previous and next. `highlight` is from useTicketMatches. */
 export function MatchBar({ highlight }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { text, activeIndex, matchCount, isLoading, showNext, showPrevious, close } = highlight;
   const emptyLabel = t(isLoading ? 'common.loading' : 'common.noMatches');
   const arrowProps = { variant: 'plain', color: 'text', disabled: matchCount === 0 };
@@ -34,8 +33,8 @@ export function MatchBar({ highlight }) {
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
-  bar: { paddingLeft: GUTTER, paddingRight: 4, backgroundColor: colors.accentTint },
+const styles = StyleSheet.create({
+  bar: { paddingLeft: GUTTER, paddingRight: 4 },
   query: { flex: 1, marginHorizontal: 8 },
   position: { marginRight: 4, fontVariant: ['tabular-nums'] },
-}));
+});

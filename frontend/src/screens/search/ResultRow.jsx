@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, IconTile, Row, Text } from '../../components';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTeam } from '../../hooks/useTeam';
 import { formatListTime } from '../../utils/format';
 import { HighlightedText } from './HighlightedText';
@@ -14,6 +15,12 @@ export function ResultRow({ type, record, match, queryText, isSelected, onPress 
   const detail = getDetail(record);
   const inactiveLabel = getInactiveLabel(record);
   const author = match.authorId ? getMemberName(match.authorId) : match.authorName;
+  const isLargeText = useIsLargeText();
+  const time = Boolean(record.lastMessageAt) && (
+    <Text variant="caption" color="textMuted" style={styles.time}>
+      {formatListTime(record.lastMessageAt)}
+    </Text>
+  );
 
   return (
     <Card onPress={onPress} isSelected={isSelected}>
@@ -21,14 +28,10 @@ export function ResultRow({ type, record, match, queryText, isSelected, onPress 
         <IconTile name={icon} tone={tone} />
         <Column grow gap={2}>
           <Row align="flex-start">
-            <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2} style={styles.title}>
               <HighlightedText text={record[titleField] || t('search.untitled')} highlight={highlight} />
             </Text>
-            {Boolean(record.lastMessageAt) && (
-              <Text variant="caption" color="textMuted" style={styles.time}>
-                {formatListTime(record.lastMessageAt)}
-              </Text>
-            )}
+            {!isLargeText && time}
           </Row>
           <Row>
             {Boolean(detail) && (
@@ -38,6 +41,7 @@ export function ResultRow({ type, record, match, queryText, isSelected, onPress 
             )}
             {inactiveLabel && <Badge label={inactiveLabel} />}
           </Row>
+          {isLargeText && time}
           {match.field !== titleField && (
             <Text variant="small" color="textSecondary" numberOfLines={3} style={styles.snippet}>
               <Text variant="smallStrong">{t(`search.fields.${match.field}`, { author })}: </Text>

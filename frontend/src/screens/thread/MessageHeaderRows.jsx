@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Card, Column, Icon, IconButton, Row, Text, Touchable } from '../../components';
 import { TOUCH_TARGET } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDateTime, formatListTime } from '../../utils/format';
 import { SendStatus } from '../composer/SendStatus';
 import { formatSenderName } from '../ticket/ticketLabels';
@@ -26,6 +27,7 @@ function KindBadge({ message }) {
 
 function SenderButton({ message, isExpanded, trailing, onFoldChange, children }) {
   const name = formatSenderName(message);
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-expanded={isExpanded}
@@ -34,8 +36,8 @@ function SenderButton({ message, isExpanded, trailing, onFoldChange, children })
     >
       <Avatar name={name} />
       <Column grow gap={1}>
-        <Row gap={6}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+        <Row gap={6} wrap={isLargeText}>
+          <Text variant="bodyStrong" numberOfLines={1} style={!isLargeText && styles.fill}>
             {name}
           </Text>
           {trailing}
@@ -75,9 +77,9 @@ export function CollapsedMessageRow({ message, onFoldChange }) {
 export function MessageHeaderRow({ message, highlight, onFoldChange }) {
   const [isSheetOpen, setIsSheetOpen] = useRecyclingState(false, [message.id]);
   const recipients = [...message.to, ...message.cc].join(', ');
-  // A display name is easy to forge, so inbound mail always shows the address too.
-  const addressLine =
-    message.direction === 'in' ? message.fromName && message.from : t('thread.to', { recipients });
+  const isInbound = message.direction === 'in';
+  // A display name is easy to forge, so inbound mail always shows the whole address too.
+  const addressLine = isInbound ? message.fromName && message.from : t('thread.to', { recipients });
   const isMail = message.kind !== 'log';
 
   return (
@@ -86,7 +88,7 @@ export function MessageHeaderRow({ message, highlight, onFoldChange }) {
         <Column grow>
           <SenderButton isExpanded message={message} onFoldChange={onFoldChange}>
             {isMail && Boolean(addressLine) && (
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              <Text variant="caption" color="textSecondary" numberOfLines={isInbound ? undefined : 1}>
                 {addressLine}
               </Text>
             )}

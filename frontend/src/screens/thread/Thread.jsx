@@ -10,8 +10,6 @@ import { ThreadRow } from './ThreadRow';
 import { useThreadRows } from './useThreadRows';
 import { useThreadScroll } from './useThreadScroll';
 
-const SPACED_ROW_TYPES = ['event', 'collapsed', 'header'];
-
 const getRowKey = (row) => row.id;
 const getRowType = (row) => row.rowType;
 
@@ -27,12 +25,12 @@ function ThreadList({ thread, header, highlight }) {
   const { t } = useTranslation();
   const { listProps, hasUnseenMessage, showNewestMessage } = useThreadScroll(thread, highlight?.active);
 
-  const renderRow = ({ item: row }) => (
+  const renderRow = ({ item: row, index }) => (
     <ThreadRow
       {...row}
+      isLast={index === thread.rows.length - 1}
       highlight={highlight}
       setFold={thread.setFold}
-      style={SPACED_ROW_TYPES.includes(row.rowType) ? styles.spacedCell : styles.cell}
     />
   );
 
@@ -70,7 +68,7 @@ function ThreadList({ thread, header, highlight }) {
           getItemType={getRowType}
           renderItem={renderRow}
           ListHeaderComponent={listHeader}
-          ListEmptyComponent={<View style={styles.spacedCell}>{placeholder}</View>}
+          ListEmptyComponent={<View style={[styles.cell, styles.spaced]}>{placeholder}</View>}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />
@@ -99,7 +97,7 @@ export function Thread({ ticket, header, highlight }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   cell: { ...READABLE_LAYOUT, paddingHorizontal: GUTTER },
-  spacedCell: { ...READABLE_LAYOUT, paddingHorizontal: GUTTER, paddingTop: LIST_GAP },
-  content: { paddingTop: 8, paddingBottom: GUTTER },
+  spaced: { paddingTop: LIST_GAP },
+  content: { paddingTop: 8 },
   floating: { position: 'absolute', bottom: 8, alignSelf: 'center' },
 });
