@@ -41,4 +41,4 @@ export function TimeOffCard({ request, memberName, isSelected, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flexShrink: 1 } });
+const styles = StyleSheet.create({ title: { maxWidth: '100%' } });

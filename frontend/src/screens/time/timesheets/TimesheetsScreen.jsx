@@ -5,6 +5,7 @@ import {
 } from '@rovedesk/backend/domain/queries/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Badge,
@@ -39,7 +40,9 @@ function TimesheetRow({ timesheet, isSelected, onPress }) {
         <Avatar name={name} />
         <Column grow gap={2}>
           <Row wrap gap={4} justify="space-between">
-            <Text variant="bodyStrong">{name}</Text>
+            <Text variant="bodyStrong" style={styles.name}>
+              {name}
+            </Text>
             <Text variant="bodyStrong" color="primary">
               {formatDuration(timesheet.minutes)}
             </Text>
@@ -123,3 +126,5 @@ export function TimesheetsScreen() {
     </RoleGate>
   );
 }
+
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });
