@@ -38,7 +38,7 @@ export function buildFunctions(vendors) {
     unregisterDevice: onCall({ memory: '512MiB' }, createAnonymousHandler(unregisterDevice, services)),
     inboundMail: onRequest(MAIL_OPTIONS, bindServices(handleInboundMail)),
     radarWebhook: onRequest({ memory: '512MiB' }, bindServices(handleRadarWebhook)),
-    clientPages: onRequest({ memory: '512MiB' }, bindServices(handleClientPage)),
+    clientPages: onRequest({ memory: '1GiB' }, bindServices(handleClientPage)),
     jobRunner: onDocumentCreated(
       { ...JOB_OPTIONS, document: 'workspaces/{workspaceId}/jobs/{jobId}' },
       handleJobCreated,

@@ -68,7 +68,18 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   tabs: { width: '100%', maxWidth: 600, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  // A long name takes width from its neighbours.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 52,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingTop: 8,
+    paddingBottom: 6,
+  },
   pill: { width: 44, height: 32, borderRadius: 12, alignItems: 'center', justifyContent: 'center' },
   selectedPill: { backgroundColor: colors.primaryTint },
   homeCircle: {
