@@ -39,7 +39,8 @@ export function DirectoryScreen({
   ...screenProps
 }) {
   const { t } = useTranslation();
-  const placeholder = { icon, title: t('common.noSelection'), message: placeholderMessage };
+  const hasRows = (list.rows ?? list.result.records).length > 0;
+  const placeholder = hasRows && { icon, title: t('common.noSelection'), message: placeholderMessage };
   const toolbar = (
     <>
       {search && <SearchBar {...search} />}
