@@ -30,6 +30,7 @@ describe('a file as people save it reads like a clean one', () => {
       'sep=;\nAssets, March\n\nClient;Name;Warranty end\nCafé Elm;Till, front;2027-03-25',
     'empty rows and padding':
       'Client,Name,Warranty end,\n\n,,,\n Café\u00a0Elm ,"Till, front", 2027-03-25,\n,,,\n',
+    'a Markdown code fence': '```csv\nClient,Name,Warranty end\nCafé Elm,"Till, front",2027-03-25\n```',
     'a repeated header':
       'Client,Name,Warranty end\nCafé Elm,"Till, front",2027-03-25\nClient,Name,Warranty end',
   };
@@ -134,6 +135,11 @@ test('the surname Na is kept, and the marker NA is blank', () => {
     listValues(file).map(({ lastName }) => lastName),
     ['Na', ''],
   );
+});
+
+test('a password after a padded separator is an error, not a password with a space', () => {
+  const { rows } = readText('Title, Password\nRouter, hunter-2', 'passwords');
+  assert.equal(rows[0].errors[0].field, 'secret');
 });
 
 test('unknown columns are reported', () => {

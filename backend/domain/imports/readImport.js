@@ -29,6 +29,12 @@ function readCell(text, column, dateOrder) {
   if (UNREADABLE_CHARACTER_PATTERN.test(text)) {
     return { message: 'This cell has damaged or invisible characters. Type it again.' };
   }
+  if (column.isVerbatim && column.isPadded && text !== text.trim()) {
+    return {
+      message:
+        'A space here may not be part of the password. Remove the spaces around the separators, in the header too.',
+    };
+  }
   if (ROUNDED_NUMBER_PATTERN.test(text)) {
     return {
       message: 'A spreadsheet has rounded this long number. Format the column as text and enter it again.',

@@ -10,6 +10,7 @@ const MAX_HEADER_LENGTH = 200;
 const createFileError = (message) => new CommandError('unreadable', message);
 const foldHeader = (text) => foldText(text.slice(0, MAX_HEADER_LENGTH)).replace(/[^a-z0-9]/g, '');
 const hasContent = (cell) => cell.trim() !== '';
+const isCodeFence = (cells) => cells.join('').trim() === '```';
 
 export function assertImportSize(byteCount) {
   if (byteCount > MAX_IMPORT_BYTES)
@@ -31,10 +32,11 @@ function matchColumns(cells, columns) {
     const name = [column.header, ...(column.aliases ?? [])]
       .map(foldHeader)
       .find((alias) => names.includes(alias));
+    if (!name) return [];
     const index = names.indexOf(name);
-    return name
-      ? [{ ...column, index, title: cells[index].trim(), isRepeated: names.lastIndexOf(name) > index }]
-      : [];
+    const title = cells[index].trim();
+    const isRepeated = names.lastIndexOf(name) > index;
+    return [{ ...column, index, title, isRepeated, isPadded: title !== cells[index] }];
   });
 }
 
@@ -82,7 +84,7 @@ function readRows(text, header) {
       hasExtraCells: cells.slice(header.cells.length).some(hasContent),
     }))
     .slice(header.rowIndex + 1)
-    .filter(({ cells }) => cells.some(hasContent) && !isRepeatedHeader(cells));
+    .filter(({ cells }) => cells.some(hasContent) && !isRepeatedHeader(cells) && !isCodeFence(cells));
 
   if (rows.length === 0) throw createFileError('This file has no rows under its header.');
   if (rows.length > MAX_IMPORT_ROW_COUNT) {
