@@ -1,5 +1,13 @@
 import { selectionAsync } from 'expo-haptics';
-import { createContext, memo, useCallback, useContext, useLayoutEffect, useRef } from 'react';
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
@@ -44,9 +52,15 @@ function RowBackground({ ticketId }) {
   return <View style={[styles.background, isHighlighted && styles.highlighted]} />;
 }
 
+const MemoizedTicketSummary = memo(TicketSummary);
+
+// A bulk change reaches every row, so it is drawn after the tap's frame. A recycled row cannot wait.
 function CachedTicketSummary({ ticketId }) {
   const ticket = useCachedRecord(`tickets/${ticketId}`);
-  return ticket && <TicketSummary ticket={ticket} />;
+  const deferredTicket = useDeferredValue(ticket);
+  return (
+    ticket && <MemoizedTicketSummary ticket={deferredTicket?.id === ticketId ? deferredTicket : ticket} />
+  );
 }
 
 /**
