@@ -31,7 +31,8 @@ export async function startNetworkProxy() {
       return;
     }
 
-    const delayMs = isBackend ? conditions.roundTripMs / 2 : 0;
+    // A phone sends no CORS preflight, so one must not add a round trip.
+    const delayMs = isBackend && request.method !== 'OPTIONS' ? conditions.roundTripMs / 2 : 0;
     const runDelayed = (action) => (delayMs > 0 ? setTimeout(action, delayMs) : action());
     const { method, headers } = request;
     const upstream = sendRequest({

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, EmptyState, Pill, ResultState } from '../../components';
@@ -86,7 +86,8 @@ function ThreadList({ thread, header, highlight }) {
 export function Thread({ ticket, header, highlight }) {
   const thread = useThreadRows(ticket.id, highlight);
   // Under the composer the list cannot scroll to the new reply, and rendering it would delay the send.
-  const isCovered = !useIsFocused();
+  // The value is deferred so that the composer closes first.
+  const isCovered = useDeferredValue(!useIsFocused());
   return (
     <Freeze isFrozen={isCovered}>
       <ThreadList thread={thread} header={header} highlight={highlight} />
