@@ -58,6 +58,11 @@ export default defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{6}|rgba?\\()/i]', message: 'Take colours from the theme.' },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native renders a string only inside Text.',
+        },
       ],
     },
   },

@@ -1,5 +1,4 @@
 import { buildLabelLink } from '../domain/assetLabels.js';
-import { findUnprintableText } from '../domain/pdfText.js';
 import { renderPdf, setTextStyle } from './pdf/document.js';
 
 // In points. `a4` is 3 x 8 labels of 63.5 x 33.9 mm; `letter` is 3 x 10 labels of 2.625 x 1 inch.
@@ -26,9 +25,9 @@ function drawQrCode(pdf, modules, left, top) {
   pdf.fill('black').restore();
 }
 
-/** Returns the first of `texts` that the PDF fonts can draw whole, or else the empty string. */
-function findPrintableText(texts) {
-  return texts.find((text) => text && !findUnprintableText(text)) ?? '';
+/** Returns the first of `texts` that the fonts of `pdf` can draw whole, or else the empty string. */
+function findPrintableText(pdf, texts) {
+  return texts.find((text) => text && pdf.canDrawText(text)) ?? '';
 }
 
 function drawCaption(pdf, { asset, workspace }, { left, top, width }) {
@@ -48,7 +47,7 @@ function drawCaption(pdf, { asset, workspace }, { left, top, width }) {
     { texts: [workspace.name], offset: 45, style: { font: 'bold', size: 7, color: 'primary' } },
   ];
   for (const { texts, offset, style } of lines) {
-    setTextStyle(pdf, style).text(findPrintableText(texts), left, top + offset, singleLine);
+    setTextStyle(pdf, style).text(findPrintableText(pdf, texts), left, top + offset, singleLine);
   }
 }
 

@@ -4,7 +4,7 @@ export const FAULT_ADDRESSES = {
   hang: 'hang@faults.example',
 };
 
-export function createSmtpError(responseCode, message) {
+function createSmtpError(responseCode, message) {
   return Object.assign(new Error(message), { responseCode });
 }
 

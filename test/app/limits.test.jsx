@@ -1,14 +1,14 @@
 import { queryMembers } from '@rovedesk/backend/domain/queries/members.js';
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
-import { formatCount } from '../../frontend/src/components';
-import { SessionContext } from '../../frontend/src/context/session';
+import { formatCount, OptionSheet } from '../../frontend/src/components';
 import { useQuery } from '../../frontend/src/hooks/useQuery';
 import { MentionPicker } from '../../frontend/src/screens/chat/MentionPicker';
+import { useUnreadNoteCount } from '../../frontend/src/screens/chat/useUnreadNoteCount';
 import { SearchScreen } from '../../frontend/src/screens/search/SearchScreen';
 import { OrderedPrefScreen } from '../../frontend/src/screens/settings/OrderedPrefScreen';
 import { useRemoteImages } from '../../frontend/src/screens/thread/useRemoteImages';
 import { createCachedSession } from './cachedSession';
-import { renderWithProviders } from './renderWithProviders';
+import { Providers, renderWithProviders } from './renderWithProviders';
 
 const mockRouteParams = {};
 jest.mock('expo-router', () => ({ useLocalSearchParams: () => mockRouteParams }));
@@ -25,7 +25,7 @@ function createMemberRecords(memberCount) {
 }
 
 function renderSessionHook(useHook, session) {
-  const wrapper = ({ children }) => <SessionContext value={session}>{children}</SessionContext>;
+  const wrapper = ({ children }) => <Providers session={session}>{children}</Providers>;
   return renderHook(useHook, { wrapper });
 }
 
@@ -50,6 +50,17 @@ test('the mention picker lists 20 teammates', async () => {
   renderWithProviders(<MentionPicker prefix="" onSelect={jest.fn()} />, { session });
 
   expect(await screen.findAllByText(/^member\d+$/)).toHaveLength(20);
+});
+
+test('unread notes are counted among the newest 30', () => {
+  const records = createNames('note', 31).map((id, createdAt) => [
+    `tickets/printer/notes/${id}`,
+    { id, createdAt, authorId: 'colleague', seenBy: [] },
+  ]);
+
+  const { result } = renderSessionHook(() => useUnreadNoteCount('printer'), createCachedSession({ records }));
+
+  expect(result.current).toBe(30);
 });
 
 test('a ninth recent search evicts the oldest', async () => {
@@ -87,4 +98,24 @@ test('a 501st trusted image sender evicts the oldest', () => {
 
   const [[patch]] = session.writeOwn.mock.lastCall;
   expect(patch.fields['prefs.imageSenders']).toEqual([...imageSenders.slice(1), 'new@client']);
+});
+
+test('a 101st mail with loaded images evicts the oldest', () => {
+  const imageMessageIds = createNames('mail', 100);
+  const session = createCachedSession({ deviceValues: { imageMessageIds } });
+  const { result } = renderSessionHook(() => useRemoteImages({ id: 'new', from: 'new@client' }), session);
+
+  result.current.allowMessage();
+
+  expect(session.deviceValues.setValue).toHaveBeenCalledWith('imageMessageIds', [
+    ...imageMessageIds.slice(1),
+    'new',
+  ]);
+});
+
+test('a picker lists 40 options', async () => {
+  const options = createNames('option', 41).map((value) => ({ value, label: value }));
+  renderWithProviders(<OptionSheet title="Options" options={options} onClose={jest.fn()} />);
+
+  expect(await screen.findAllByText(/^option\d+$/)).toHaveLength(40);
 });

@@ -7,18 +7,22 @@ import { SessionContext } from '../../frontend/src/context/session';
 import { ToastProvider } from '../../frontend/src/context/ToastProvider';
 import '../../frontend/src/locales/i18n';
 
-export function renderWithProviders(element, { services = {}, session = null } = {}) {
-  return render(
+export function Providers({ services = {}, session = null, children }) {
+  return (
     <ServicesContext value={services}>
       <SessionContext value={session}>
         <AppThemeProvider>
           <DialogProvider>
             <ToastProvider>
-              <Portal.Host>{element}</Portal.Host>
+              <Portal.Host>{children}</Portal.Host>
             </ToastProvider>
           </DialogProvider>
         </AppThemeProvider>
       </SessionContext>
-    </ServicesContext>,
+    </ServicesContext>
   );
+}
+
+export function renderWithProviders(element, providerProps) {
+  return render(<Providers {...providerProps}>{element}</Providers>);
 }

@@ -142,6 +142,22 @@ test('a message lists a bounded number of files', async () => {
   );
 });
 
+test("a sender's name is truncated to 100 characters", async () => {
+  const workspace = await backend.createWorkspace();
+
+  const delivery = await deliverMail(workspace, { from: `${'n'.repeat(101)} <dana@alder.example>` });
+
+  assert.equal((await getDeliveredMessage(workspace, delivery)).fromName, 'n'.repeat(100));
+});
+
+test("a file's name is truncated to 200 characters and keeps its extension", async () => {
+  const file = { fileName: `${'n'.repeat(200)}.log`, mime: 'text/plain', content: Buffer.from('Jam') };
+
+  const [{ fileName }] = await storeAttachments(null, [file]);
+
+  assert.equal(fileName, `${'n'.repeat(196)}.log`);
+});
+
 test('the original of a large mail downloads byte for byte', async () => {
   const workspace = await backend.createWorkspace({}, { media: null });
   const rawMail = await buildRawMail({

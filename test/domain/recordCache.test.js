@@ -145,6 +145,15 @@ for (const [description, previewLengths, expectedCount] of [
   });
 }
 
+test('the disk cache holds the first 500 rows of a list', async () => {
+  const cache = await openTestCache();
+  cache.emitSnapshot(Array.from({ length: 501 }, (_, index) => buildTicket(`t${index}`)));
+
+  await cache.diskCache.flush();
+
+  assert.equal(cache.deviceStorage.values.size, 500);
+});
+
 test('a dropped listener is reported and then resubscribes', async (context) => {
   context.mock.method(console, 'warn', () => {});
   const { listeners, liveQueries } = await openTestCache();

@@ -14,8 +14,9 @@ import {
 } from '../../backend/domain/commands/messages.js';
 import { extractText } from '../../backend/domain/mailHtml.js';
 import { buildMessage, buildPreview } from '../../backend/domain/messages.js';
-import { renderTextAsHtml } from '../../backend/domain/outboundMessages.js';
+import { getSendChanges, renderTextAsHtml } from '../../backend/domain/outboundMessages.js';
 import { findDefaultSource, getReplyRecipients } from '../../backend/domain/replyRecipients.js';
+import { buildTicket } from '../../backend/domain/tickets.js';
 import { getDraftKey, restoreDraft, splitAddresses } from '../../frontend/src/services/replyDrafts.js';
 
 const DESK = 'desk@msp.example';
@@ -101,6 +102,15 @@ test('restoring a message twice repeats neither its text nor its files', () => {
 
 test('a truncated preview ends in an ellipsis, within 160 characters', () => {
   assert.equal(buildPreview('x'.repeat(161)), `${'x'.repeat(159)}…`);
+});
+
+test('a ticket remembers its latest 50 pairs of replying member and day', () => {
+  const repliedOn = Array.from({ length: 50 }, (_, index) => `member${index}_2030-01-01`);
+  const message = buildMessage({ kind: 'reply', authorId: 'tess', sentAt: Date.UTC(2030, 0, 2) });
+
+  const changes = getSendChanges(buildTicket({ repliedOn }, 0), message, { timeZone: 'UTC' });
+
+  assert.deepEqual(changes.repliedOn, [...repliedOn.slice(1), 'tess_2030-01-02']);
 });
 
 test('a URL becomes a link without its trailing punctuation', () => {

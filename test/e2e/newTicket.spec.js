@@ -21,8 +21,12 @@ test('an offline ticket with a new contact and 12 minutes is numbered on reconne
   await page.getByRole('textbox', { name: 'Duration' }).fill('12');
   await page.getByRole('button', { name: 'Create ticket' }).click();
   await expect(page.getByRole('heading', { name: 'Wi-Fi drops in room 2' })).toBeVisible();
+  await getButton(page, 'Reply').click();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
   await goOnline();
 
+  await expect(getVisibleText(page, '#1001 · Wi-Fi drops in room 2')).toBeVisible();
+  await getButton(page, 'Back').click();
   await expect(getVisibleText(page, '#1001 · Alder Dental')).toBeVisible();
   const [contact] = await workspace.list('contacts');
   expect(await workspace.list('tickets')).toMatchObject([{ number: 1001, contactIds: [contact.id] }]);

@@ -25,6 +25,7 @@ export class MultiScriptDocument extends PdfDocument {
   }
 
   canDrawText(text) {
+    if (!needsFallbackFont(text)) return true;
     return splitIntoGraphemes(text.normalize(), this.#fontStack).graphemes.every(({ font }) => font);
   }
 

@@ -89,6 +89,7 @@ export function SwitchRow({ value, onChange, disabled, ...props }) {
     <>
       <Pressable
         aria-hidden
+        accessible={false}
         tabIndex={-1}
         disabled={disabled}
         onPress={() => onChange(!value)}

@@ -1,7 +1,7 @@
 export { ActionRow } from './ActionRow';
 export { ActionSheet } from './ActionSheet';
 export { AVAILABILITY_TONES, Avatar } from './Avatar';
-export { Badge, CountBadge, formatCount, MAX_SHOWN_COUNT, UnreadDot } from './Badge';
+export { Badge, formatCount, MAX_SHOWN_COUNT, UnreadDot } from './Badge';
 export { BrandMark } from './BrandMark';
 export { Button } from './Button';
 export { Card } from './Card';

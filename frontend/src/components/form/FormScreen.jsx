@@ -7,6 +7,18 @@ import { navigateBack } from '../../utils/navigation';
 import { Screen } from '../Screen';
 import { SubmitButton } from './SubmitButton';
 
+/** Calls `callback` now, or when the screen of `navigation` next has focus. */
+function runWhenFocused(navigation, callback) {
+  if (navigation.isFocused()) {
+    callback();
+    return;
+  }
+  const removeListener = navigation.addListener('focus', () => {
+    removeListener();
+    callback();
+  });
+}
+
 /**
  * A Screen for a form, which asks before it loses what was typed. After `onSubmit(values)` resolves, it
  * calls `onSaved(result)`, which by default goes back. `footer` sits above the main button, which also
@@ -26,15 +38,18 @@ export function FormScreen({
   const dialogs = useDialogs();
   const { isDirty } = useFormState({ control: form.control });
   // A ref, so that leaving needs no further render of the form.
-  const savedRef = useRef(null);
+  const isSavedRef = useRef(false);
 
   usePreventRemove(isDirty && !isAutosaved, async ({ data }) => {
-    if (savedRef.current || (await dialogs.confirm(getDiscardPrompt()))) navigation.dispatch(data.action);
+    if (isSavedRef.current || (await dialogs.confirm(getDiscardPrompt()))) navigation.dispatch(data.action);
   });
 
   async function handleSubmit(values) {
-    savedRef.current ??= { result: await onSubmit(values) };
-    if (navigation.isFocused()) onSaved(savedRef.current.result);
+    if (isSavedRef.current) return;
+    const result = await onSubmit(values);
+    isSavedRef.current = true;
+    // A tapped alert can cover the form during a slow save, and `onSaved` would then close that screen.
+    runWhenFocused(navigation, () => onSaved(result));
   }
 
   return (

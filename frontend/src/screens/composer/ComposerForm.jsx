@@ -22,7 +22,7 @@ function findRecipientName(address, { contacts, messages }) {
   return contact?.name ?? messages.find(({ from }) => from === address)?.fromName;
 }
 
-/** `ticket` and `replyContext` are as they were when the composer opened. */
+/** `replyContext` and `target` are as they were when the composer opened. */
 export const ComposerForm = memo(function ComposerForm({ ticket, replyContext, target }) {
   const { t } = useTranslation();
   const member = useMember();

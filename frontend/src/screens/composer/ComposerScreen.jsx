@@ -1,6 +1,6 @@
 import { getMessagePath } from '@rovedesk/backend/domain/outboundMessages.js';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoleGate, StateScreen } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
@@ -17,10 +17,16 @@ function TicketComposer({ ticket, title }) {
   // The form keeps the props that it opened with, so that neither a reconnect nor its own send renders it.
   const [formProps, setFormProps] = useState(null);
   if (!formProps && !isSourceMissing && !replyContext.isLoading) {
-    setFormProps({ ticket, replyContext, target: hasTarget ? { mode, source: sourceResult.record } : null });
+    setFormProps({ replyContext, target: hasTarget ? { mode, source: sourceResult.record } : null });
   }
+  // These fields stay live, since a new ticket gets its number later. A send changes none of them.
+  const { id, number, subject, clientName } = ticket;
+  const ticketFields = useMemo(
+    () => ({ id, number, subject, clientName }),
+    [id, number, subject, clientName],
+  );
 
-  if (formProps) return <ComposerForm {...formProps} />;
+  if (formProps) return <ComposerForm {...formProps} ticket={ticketFields} />;
   return <StateScreen title={title} result={isSourceMissing ? sourceResult : { status: 'loading' }} />;
 }
 

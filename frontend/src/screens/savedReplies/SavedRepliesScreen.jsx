@@ -4,6 +4,7 @@ import { matchesFilter } from '@rovedesk/backend/domain/text.js';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Badge,
   Card,
@@ -25,7 +26,7 @@ function SavedReplyCard({ reply }) {
   return (
     <Card gap={4} onPress={() => router.push(`/saved-reply/${reply.id}`)}>
       <Row wrap gap={4} justify="space-between">
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
           {reply.title}
         </Text>
         {reply.ownerId ? (
@@ -82,3 +83,5 @@ export function SavedRepliesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ title: { maxWidth: '100%' } });

@@ -80,7 +80,6 @@ function LoadedTicket({ ticket, highlightText, initialSegment = 'mail', onLeave 
     >
       {segment === 'mail' && (
         <Deferred>
-          {' '}
           <Thread ticket={ticket} header={<FileSenderNotice ticket={ticket} />} highlight={highlight} />
         </Deferred>
       )}
