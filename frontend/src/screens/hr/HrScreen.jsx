@@ -37,8 +37,8 @@ export function HrScreen() {
       detail={tab === 'clock' ? <OwnShiftsPane onEditShift={setEditedShift} /> : requestDetail}
       placeholder={{
         icon: 'sunny-outline',
-        title: t('hr.timeOff.chooseTitle'),
-        message: t('hr.timeOff.chooseMessage'),
+        title: t('common.noSelection'),
+        message: t('hr.timeOff.placeholderMessage'),
       }}
     >
       <Screen

@@ -35,6 +35,7 @@ export function TicketChips({ ticket, onEdit }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { getMember, getMemberName } = useTeam();
+  const unassignedLabel = t(onEdit ? 'ticket.actions.assign' : 'ticket.unassigned');
   return (
     <ScrollView
       horizontal
@@ -57,9 +58,7 @@ export function TicketChips({ ticket, onEdit }) {
       <FieldChip
         field="assignee"
         value={ticket.assigneeId ? getMemberName(ticket.assigneeId) : t('ticket.unassigned')}
-        shortValue={
-          ticket.assigneeId ? getMember(ticket.assigneeId)?.name.split(' ')[0] : t('ticket.actions.assign')
-        }
+        shortValue={ticket.assigneeId ? getMember(ticket.assigneeId)?.name.split(' ')[0] : unassignedLabel}
         tone={ticket.assigneeId ? 'primary' : 'grey'}
         onEdit={onEdit}
       />
