@@ -21,6 +21,12 @@ const IMPORT_ZONES = [
   },
 ];
 
+const LATE_SIDE_EFFECT_IMPORT = {
+  selector: 'ImportDeclaration[specifiers.length>0] ~ ImportDeclaration[specifiers.length=0]',
+  message:
+    "Expo's tree shaking drops a side-effect import that follows a named one. Import a function and call it.",
+};
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '*/android', '*/ios', 'dev/.data', 'test-results']),
   expoConfig,
@@ -49,6 +55,10 @@ export default defineConfig([
   },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
   {
+    files: ['frontend/**', 'backend/domain/**'],
+    rules: { 'no-restricted-syntax': ['error', LATE_SIDE_EFFECT_IMPORT] },
+  },
+  {
     files: ['frontend/app/**', 'frontend/src/{screens,components,context,hooks}/**'],
     rules: {
       'no-restricted-imports': [
@@ -57,6 +67,7 @@ export default defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        LATE_SIDE_EFFECT_IMPORT,
         { selector: 'Literal[value=/^(#[0-9a-f]{6}|rgba?\\()/i]', message: 'Take colours from the theme.' },
         {
           selector:

@@ -3,7 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ServicesContext } from './context/services';
-import './locales/i18n';
+import { loadTranslations } from './locales/i18n';
 import { CrashScreen } from './screens/shell/CrashScreen';
 import { startAlertDelivery } from './services/alerts/alertDelivery';
 import { startAuth } from './services/authState';
@@ -28,6 +28,7 @@ function App({ services }) {
  */
 export function startApp(createServices) {
   preventAutoHideAsync();
+  loadTranslations();
   try {
     const services = createServices();
     assertVendorInterfaces(services);

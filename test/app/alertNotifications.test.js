@@ -3,7 +3,6 @@ import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { buildWorkspace } from '../../backend/domain/workspace';
-import '../../frontend/src/locales/i18n';
 import { alertResponseStore, startAlertDelivery } from '../../frontend/src/services/alerts/alertDelivery';
 import { createDeviceNotifications } from '../../frontend/src/services/alerts/deviceNotifications';
 import { addSignOutHandler, waitForSession } from '../../frontend/src/services/authState';

@@ -1,5 +1,4 @@
 import { setItems } from 'expo-quick-actions';
-import '../../frontend/src/locales/i18n';
 import { addShortcutListener, setAppShortcuts } from '../../frontend/src/services/appShortcuts';
 
 jest.mock('expo-quick-actions', () => ({

@@ -4,7 +4,6 @@ import { assetCommands, assetFieldsSchema } from '../../backend/domain/commands/
 import { assertAssetUnique } from '../../backend/domain/uniqueness';
 import { SessionContext } from '../../frontend/src/context/session';
 import { useRecordForm } from '../../frontend/src/hooks/useRecordForm';
-import '../../frontend/src/locales/i18n';
 
 jest.mock('../../frontend/src/hooks/useEditedOutboxItem', () => ({ useEditedOutboxItem: () => null }));
 

@@ -5,7 +5,6 @@ import { DialogProvider } from '../../frontend/src/context/DialogProvider';
 import { ServicesContext } from '../../frontend/src/context/services';
 import { SessionContext } from '../../frontend/src/context/session';
 import { ToastProvider } from '../../frontend/src/context/ToastProvider';
-import '../../frontend/src/locales/i18n';
 
 export function Providers({ services = {}, session = null, children }) {
   return (

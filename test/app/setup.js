@@ -1,4 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
+import { loadTranslations } from '../../frontend/src/locales/i18n';
+
+loadTranslations();
 
 // Each of these is the mock that the library publishes for Jest.
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -6,7 +6,6 @@ import { createRecordCache } from '../../frontend/src/services/cache/recordCache
 import { createCommandClient } from '../../frontend/src/services/commandClient.js';
 import { loadOutbox } from '../../frontend/src/services/outbox/outbox.js';
 import { createVersionedStorage } from '../../frontend/src/services/versionedStorage.js';
-import '../../frontend/src/locales/i18n';
 
 const memberId = 'tech';
 const TIMER = { entryId: 'entry-1', startedAt: Date.parse('2026-06-05T09:00Z'), workType: 'On site' };

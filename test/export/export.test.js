@@ -34,6 +34,7 @@ for (const platform of ['ios', 'android', 'web']) {
     const sources = sourceMaps.flatMap((text) => JSON.parse(text).sources);
 
     assert.ok(sources.includes('/frontend/src/startApp.jsx'));
+    assert.ok(sources.includes('/frontend/src/locales/en/index.js'));
     assert.deepEqual(
       sources.filter((source) => /^\/(dev|test|backend(?!\/domain))\//.test(source)),
       [],
@@ -58,7 +59,8 @@ test('the web release starts, and names its missing configuration', async (conte
 
   await page.goto(url);
 
+  await page.getByText('Rovedesk hit a problem').waitFor();
   await expect(
     page.getByText('Missing configuration: EXPO_PUBLIC_FIREBASE_API_KEY, EXPO_PUBLIC_FIREBASE_PROJECT_ID'),
-  ).toBeVisible({ timeout: 30_000 });
+  ).toBeVisible();
 });
