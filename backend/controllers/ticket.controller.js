@@ -1,5 +1,6 @@
 import { ticketCommands } from '../domain/commands/tickets.js';
 import { CommandError } from '../domain/errors.js';
+import { MAX_PARTICIPANT_COUNT } from '../domain/outboundMessages.js';
 import { MAX_LINKED_ID_COUNT } from '../domain/tickets.js';
 import { getClient } from '../services/clients.js';
 import {
@@ -63,8 +64,11 @@ async function applyToTickets(context, command, input) {
 /** Lets the contacts' own mail join the ticket by its number. */
 async function addParticipants(store, ticketId, contactIds) {
   const contacts = await getExistingRecords(store, 'contacts', contactIds, 'That contact no longer exists.');
-  const participants = contacts.map(({ email }) => email).filter(Boolean);
-  if (participants.length > 0) store.update(`tickets/${ticketId}`, {}, { addTo: { participants } });
+  const addresses = contacts.map(({ email }) => email).filter(Boolean);
+  if (addresses.length === 0) return;
+  const ticket = await getTicket(store, ticketId);
+  const participants = [...new Set([...ticket.participants, ...addresses])];
+  store.update(`tickets/${ticketId}`, { participants: participants.slice(0, MAX_PARTICIPANT_COUNT) });
 }
 
 export async function takeTicket(context, input) {

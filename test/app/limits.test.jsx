@@ -1,9 +1,13 @@
+import { WORKSPACE_PATH } from '@rovedesk/backend/domain/paths.js';
 import { queryMembers } from '@rovedesk/backend/domain/queries/members.js';
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
 import { formatCount, OptionSheet } from '../../frontend/src/components';
 import { useQuery } from '../../frontend/src/hooks/useQuery';
 import { MentionPicker } from '../../frontend/src/screens/chat/MentionPicker';
 import { useUnreadNoteCount } from '../../frontend/src/screens/chat/useUnreadNoteCount';
+import { RecipientSuggestions } from '../../frontend/src/screens/composer/RecipientSuggestions';
+import { LineFields } from '../../frontend/src/screens/sales/editor/LineFields';
 import { SearchScreen } from '../../frontend/src/screens/search/SearchScreen';
 import { OrderedPrefScreen } from '../../frontend/src/screens/settings/OrderedPrefScreen';
 import { useRemoteImages } from '../../frontend/src/screens/thread/useRemoteImages';
@@ -118,4 +122,25 @@ test('a picker lists 40 options', async () => {
   renderWithProviders(<OptionSheet title="Options" options={options} onClose={jest.fn()} />);
 
   expect(await screen.findAllByText(/^option\d+$/)).toHaveLength(40);
+});
+
+test('the composer suggests 4 recipients', async () => {
+  const ticket = { id: 'printer', participants: createNames('person@client', 5) };
+  const session = createCachedSession({ records: [['tickets/printer', ticket]] });
+  renderWithProviders(
+    <RecipientSuggestions ticketId="printer" filter="person" excludedAddresses={[]} onSelect={jest.fn()} />,
+    { session },
+  );
+
+  expect(await screen.findAllByText(/^person@client\d$/)).toHaveLength(4);
+});
+
+test('a line suggests 6 products', async () => {
+  const products = createNames('product', 7).map((id) => ({ id, desc: id, unitPrice: '1.00', taxPct: 0 }));
+  const lines = [{ desc: '', qty: '1', unitPrice: '', taxPct: '0' }];
+  const { result } = renderHook(() => useForm({ defaultValues: { lines } }));
+  const session = createCachedSession({ records: [[WORKSPACE_PATH, { id: 'current', currency: 'USD' }]] });
+  renderWithProviders(<LineFields form={result.current} index={0} products={products} />, { session });
+
+  expect(await screen.findAllByText(/^product\d/)).toHaveLength(6);
 });

@@ -181,6 +181,33 @@ test("a scanner that sends from the desk's own address still opens a ticket", as
   assert.equal(outcome, 'stored');
 });
 
+for (const [referenceCount, isJoined] of [
+  [100, true],
+  [101, false],
+]) {
+  test(`the oldest of ${referenceCount} References ${isJoined ? 'joins its ticket' : 'is ignored'}`, async () => {
+    const workspace = await backend.createWorkspace();
+    const references = Array.from({ length: referenceCount }, (_, index) => `mail${index}@alder.example`);
+    const { ticketId } = await deliverMail(workspace, { messageId: references[0] });
+
+    const delivery = await deliverMail(workspace, { references, text: 'Any news?' });
+
+    assert.equal(delivery.ticketId === ticketId, isJoined);
+  });
+}
+
+test('inbound mail adds at most 200 participants to a ticket', async () => {
+  const workspace = await backend.createWorkspace();
+  const addresses = Array.from({ length: 200 }, (_, index) => `person${index}@alder.example`);
+
+  const { ticketId } = await deliverMail(workspace, {
+    to: addresses.slice(0, 100),
+    cc: addresses.slice(100),
+  });
+
+  assert.equal((await workspace.get(`tickets/${ticketId}`)).participants.length, 200);
+});
+
 test('oversized headers are cut to their limits', async () => {
   const workspace = await backend.createWorkspace();
   const addresses = Array.from({ length: 300 }, (_, index) => `person${index}@alder.example`);

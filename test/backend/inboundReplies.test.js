@@ -82,6 +82,21 @@ test('a bounce finds the reply when the relay replaced our Message-ID', async ()
   assert.equal((await getReply()).sendState, 'failed');
 });
 
+test('a bounce names at most 5 recipients', async () => {
+  const { workspace, reply, getReply } = await sendReply();
+  const addresses = Array.from({ length: 6 }, (_, index) => `person${index}@alder.example`);
+
+  await deliverMail(workspace, {
+    from: 'mailer-daemon@relay.example',
+    inReplyTo: reply.messageId,
+    headers: { 'X-Failed-Recipients': addresses.join(', ') },
+    text: '550 No such user',
+  });
+
+  const { sendError } = await getReply();
+  assert.equal(sendError.message, `Not delivered to ${addresses.slice(0, 5).join(', ')}: 550 No such user`);
+});
+
 test('a delay warning leaves the reply sent', async () => {
   const { workspace, reply, getReply } = await sendReply();
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { messageCommands } from '../../backend/domain/commands/messages.js';
-import { DAY_MS, HOUR_MS } from '../../backend/domain/dates.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../backend/domain/dates.js';
 import { MAX_JOB_ATTEMPTS } from '../../backend/jobs/runJob.js';
 import { RequestError } from '../../frontend/src/services/errors.js';
 import { loadOutbox } from '../../frontend/src/services/outbox/outbox.js';
@@ -126,6 +126,20 @@ test("a deferred reply holds back the ticket's later mail, and both leave in ord
 
   const recipients = smtp.mails.flatMap((mail) => mail.recipients);
   assert.deepEqual(recipients, ['dana@alder.example', 'lee@alder.example']);
+});
+
+test('the eighth delivery attempt follows the seventh by 64 minutes', async () => {
+  const { workspace, sendMessage } = await openConversation();
+  await workspace.drainJobs();
+  refuseRecipient(451);
+  await sendMessage();
+  await workspace.drainJobs();
+  const [job] = await workspace.list('jobs');
+  await workspace.seed({ [`jobs/${job.id}`]: { ...job, attemptCount: 6 } });
+
+  await workspace.drainJobs(job.runAt);
+
+  assert.equal((await workspace.get(`jobs/${job.id}`)).runAt - job.runAt, 64 * MINUTE_MS);
 });
 
 test('a reply that is deferred on every attempt fails', async () => {

@@ -194,6 +194,32 @@ test('a list on a ticket cannot grow past its limit', async () => {
   await assert.rejects(workspace.run('tech', ticketCommands.changeTags, input), { code: 'limit' });
 });
 
+for (const [field, command, inputField, collection] of [
+  ['contactIds', ticketCommands.changePeople, 'addContactIds', 'contacts'],
+  ['followerIds', ticketCommands.changePeople, 'addFollowerIds', 'members'],
+  ['assetIds', ticketCommands.changeAssets, 'addAssetIds', 'assets'],
+]) {
+  test(`a ticket has at most 50 ${field}`, async () => {
+    const ids = Array.from({ length: 50 }, (_, index) => `record-${index}`);
+    const [ticketId] = await seedTickets(workspace, [{ [field]: ids }]);
+    await workspace.seed({ [`${collection}/extra`]: { name: 'Extra' } });
+
+    await assert.rejects(workspace.run('tech', command, { ticketId, [inputField]: ['extra'] }), {
+      code: 'limit',
+    });
+  });
+}
+
+test('adding a contact does not add a 201st participant', async () => {
+  const participants = Array.from({ length: 200 }, (_, index) => `person${index}@alder.example`);
+  const [ticketId] = await seedTickets(workspace, [{ participants }]);
+  await workspace.seed({ 'contacts/dana': { name: 'Dana', email: 'dana@alder.example' } });
+
+  await workspace.run('tech', ticketCommands.changePeople, { ticketId, addContactIds: ['dana'] });
+
+  assert.equal((await getFirstTicket()).participants.length, 200);
+});
+
 test('a viewer cannot be assigned a ticket', async () => {
   const input = { ticketIds: await seedTickets(workspace, [{}]), assigneeId: getMemberId('viewer') };
   await assert.rejects(workspace.run('lead', ticketCommands.assign, input), { code: 'invalid' });
