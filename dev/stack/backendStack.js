@@ -11,7 +11,7 @@ import { startEmulators } from './emulators.js';
 import { addCleanup } from './lifecycle.js';
 
 /** Starts the SMTP server, its mailbox page, and the server for files and pushes. */
-export async function startLocalServers(dataDirectory) {
+async function startLocalServers(dataDirectory) {
   const smtp = await startSmtpServer(PORTS.smtp);
   enableFaultAddresses(smtp);
   const mailbox = await startHttpServer(createMailboxApp(smtp.mails), PORTS.mailbox);
